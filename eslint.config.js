@@ -1,0 +1,82 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const PLAIN_LAYERS = ['core', 'services', 'db', 'formats', 'data'];
+const REACT_LAYERS = ['screens', 'components', 'stores', 'navigation', 'features', 'theme', 'widget'];
+
+const forbid = (layers, others) => ({
+  target: layers.map((layer) => `./src/${layer}`),
+  from: others.map((layer) => `./src/${layer}`),
+  message: 'Imports run one way: screens, components, stores, core, then services, db and formats.',
+});
+
+const NODE_BUILT_INS = { group: ['node:*'], message: 'App code also runs on phones and in browsers.' };
+const REACT_AND_EXPO = {
+  regex: '^(react|expo|zustand|@react-|@expo/)',
+  message: 'This layer also runs in plain Node, so it is handed what it needs.',
+};
+
+const lacking = (element, attributes, message) => ({
+  selector: `JSXOpeningElement[name.name=/^(${element})$/]:not(:has(> JSXSpreadAttribute, > JSXAttribute[name.name=/^(${attributes}|accessible|aria-hidden)$/]))`,
+  message,
+});
+
+export default defineConfig([
+  globalIgnores(['dist/', '.expo/', 'android/', 'ios/', 'test-results/']),
+  expo,
+  {
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // These parse every imported package, which is slow, and misread CommonJS ones.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // The resolver does not know the `exports` field of packages.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  {
+    files: ['*.js', '{bench,demo,node,plugins,relay,scripts,test}/**', '**/*.cjs'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['test/phone/**', 'test/support/phone/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    // A Playwright fixture calls `use`, which is not React's, and must destructure its first argument.
+    files: ['test/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
+  {
+    files: ['src/**', 'App.js'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [NODE_BUILT_INS] }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            forbid(PLAIN_LAYERS, [...REACT_LAYERS, 'platform']),
+            forbid(['services', 'db', 'formats', 'data'], ['core']),
+            forbid(['formats'], ['services', 'db']),
+            forbid(['platform'], ['screens', 'components', 'stores', 'navigation', 'features']),
+            forbid(['stores'], ['screens', 'components']),
+            forbid(['components'], ['screens']),
+            { target: './src', from: ['./node', './relay', './scripts', './demo', './test', './bench'] },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        lacking('Pressable|Touchable.*', 'role|accessibilityRole', 'Give this control a role.'),
+        lacking('TextInput|Switch', 'aria-label|aria-labelledby|accessibilityLabel', 'Label this control.'),
+      ],
+    },
+  },
+  {
+    files: [`src/{${PLAIN_LAYERS}}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [NODE_BUILT_INS, REACT_AND_EXPO] }] },
+  },
+]);
