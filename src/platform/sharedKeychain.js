@@ -1,0 +1,2 @@
+/** Only iOS has a keychain that reaches the user's other devices. */
+export const sharedKeychain = null;
