@@ -1,0 +1,97 @@
+import { describeQuote } from '../../../core/reading/quotes';
+import { hostOf, isPrivateHost } from '../../../formats/address';
+import { handleTap, watchHeldLinks } from './handleTap';
+import { paintHighlights } from './paintHighlights';
+import { prepareArticle } from './prepareArticle';
+import { mapText } from './textMap';
+
+const SELECTION_SETTLE_MS = 150;
+
+/**
+ * Fills `root` with an article and reports what happens in it through `emit`. The page that holds it does
+ * the scrolling, so places are reported as distances from the top of `root`.
+ */
+export function mountArticle(root, content, { emit, loadLocalImage, spokenTint }) {
+  const { html, localImages, remoteImages, allowPrivate, playsEmbeds } = content;
+  const mayLoad = (address) => /^https?:/i.test(address) && (allowPrivate || !isPrivateHost(hostOf(address)));
+  root.replaceChildren(prepareArticle(html, { localImages, remoteImages, mayLoad, loadLocalImage }));
+
+  let map = mapText(root);
+  let spoken = null;
+  let selectionTimer;
+  const topOf = (nodeOrRange) => nodeOrRange.getBoundingClientRect().top - root.getBoundingClientRect().top;
+  const placeOf = (paragraph) => paragraph.start / map.text.length;
+
+  function reportLayout() {
+    const { width, height, top } = root.getBoundingClientRect();
+    // A screen that lies under another has no size, and says nothing about where its reader is.
+    if (!width) return;
+    const marks = map.paragraphs.map((paragraph) => [
+      placeOf(paragraph),
+      Math.round(map.rangeOf(paragraph).getBoundingClientRect().top - top),
+    ]);
+    emit({ type: 'layout', height: Math.ceil(height), marks });
+    tintSpoken();
+  }
+
+  function tintSpoken() {
+    const paragraph = map.paragraphs[spoken];
+    spokenTint.hidden = !paragraph;
+    if (!paragraph) return null;
+    const range = map.rangeOf(paragraph);
+    const box = { top: topOf(range), height: range.getBoundingClientRect().height };
+    Object.assign(spokenTint.style, { top: `${box.top}px`, height: `${box.height}px` });
+    return box;
+  }
+
+  function reportSelection() {
+    const selection = document.getSelection();
+    const range = selection.isCollapsed ? null : selection.getRangeAt(0);
+    const span = range?.intersectsNode(root) ? map.spanOf(range) : null;
+    emit({ type: 'selection', quote: span && describeQuote(map.text, span.start, span.end) });
+  }
+
+  const stop = new AbortController();
+  const on = (target, type, listener) => target.addEventListener(type, listener, { signal: stop.signal });
+  const tap = (event) => handleTap(event, { root, topOf, emit, mayLoad, playsEmbeds });
+  on(root, 'click', tap);
+  on(root, 'keydown', (event) => event.key === 'Enter' && event.target.matches('img, mark') && tap(event));
+  on(document, 'selectionchange', () => {
+    clearTimeout(selectionTimer);
+    selectionTimer = setTimeout(reportSelection, SELECTION_SETTLE_MS);
+  });
+  watchHeldLinks(root, emit, stop.signal);
+  const resizing = new ResizeObserver(reportLayout);
+  resizing.observe(root);
+
+  emit({
+    type: 'paragraphs',
+    paragraphs: map.paragraphs.map((paragraph) => ({
+      text: map.text.slice(paragraph.start, paragraph.end),
+      place: placeOf(paragraph),
+    })),
+  });
+
+  return {
+    showHighlights(highlights) {
+      if (!highlights.length && !root.querySelector('mark[data-highlight]')) return;
+      const missing = paintHighlights(root, highlights);
+      map = mapText(root);
+      emit({ type: 'painted', missing });
+    },
+    revealHighlight(id) {
+      const mark = [...root.querySelectorAll('mark')].find(({ dataset }) => dataset.highlight === id);
+      if (mark) emit({ type: 'reveal', top: topOf(mark) });
+    },
+    showSpoken(index) {
+      spoken = index;
+      const box = tintSpoken();
+      if (box) emit({ type: 'spoken', ...box });
+    },
+    unmount() {
+      stop.abort();
+      resizing.disconnect();
+      clearTimeout(selectionTimer);
+    },
+  };
+}

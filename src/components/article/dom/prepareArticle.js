@@ -1,0 +1,97 @@
+import { hostOf } from '../../../formats/address';
+import { ADDED } from './textMap';
+
+const SMALLEST_PICTURE = 120;
+
+/**
+ * Turns cleaned HTML into the nodes that are shown. The work is done in an inert template, so that nothing is
+ * requested before its address has been checked.
+ */
+export function prepareArticle(html, { localImages, remoteImages, mayLoad, loadLocalImage }) {
+  const template = document.createElement('template');
+  template.innerHTML = html;
+  const all = (selector) => template.content.querySelectorAll(selector);
+
+  // In a browser the article shares the app's page, where an author's ids would clash with the app's.
+  for (const element of all('[id], a[name]')) {
+    element.dataset.anchor = element.id || element.getAttribute('name');
+    element.removeAttribute('id');
+    element.removeAttribute('name');
+  }
+  for (const link of all('a[href]')) link.rel = 'noreferrer noopener';
+  for (const embed of all('a[data-embed]')) embed.setAttribute(ADDED, '');
+  for (const table of all('table')) {
+    const scroller = Object.assign(document.createElement('div'), { className: 'table', tabIndex: 0 });
+    table.replaceWith(template.content.ownerDocument.adoptNode(scroller));
+    scroller.append(table);
+  }
+  for (const code of all('pre')) Object.assign(code, { tabIndex: 0, dir: 'ltr' });
+  for (const source of all('picture source')) source.remove();
+  for (const media of all('video, audio')) {
+    Object.assign(media, { controls: true, preload: 'none', autoplay: false });
+    if (!remoteImages || !mayLoad(media.getAttribute('poster'))) media.removeAttribute('poster');
+  }
+  for (const source of all('video[src], audio[src], source[src], track[src]')) {
+    if (!mayLoad(source.getAttribute('src'))) source.removeAttribute('src');
+  }
+  for (const image of all('img')) {
+    prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImage });
+  }
+  return template.content;
+}
+
+function prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImage }) {
+  const address = image.getAttribute('src') ?? '';
+  image.dataset.address = address;
+  image.setAttribute('alt', image.getAttribute('alt') ?? '');
+  image.setAttribute('referrerpolicy', 'no-referrer');
+  image.setAttribute('loading', 'lazy');
+  image.addEventListener('load', () => makeZoomable(image));
+  image.addEventListener('error', () => image.replaceWith(missingImage(image)));
+
+  if (localImages.includes(address)) {
+    image.removeAttribute('src');
+    image.removeAttribute('srcset');
+    loadLocalImage(address).then(
+      (uri) => image.setAttribute('src', uri),
+      () => image.replaceWith(missingImage(image)),
+    );
+  } else if (!address.startsWith('data:')) {
+    const candidates = image.getAttribute('srcset')?.match(/https?:\/\/\S+/g) ?? [];
+    if (![address, ...candidates].every(mayLoad)) image.replaceWith(missingImage(image));
+    else if (!remoteImages) image.replaceWith(withheldImage(image));
+  }
+}
+
+function makeZoomable(image) {
+  if (Math.max(image.width, image.height) < SMALLEST_PICTURE) return;
+  image.classList.add('picture');
+  if (!image.closest('a[href]')) {
+    image.tabIndex = 0;
+    image.alt ||= 'Picture';
+  }
+}
+
+/** The author's description stands in for a picture that cannot load; a picture without one leaves no box. */
+function missingImage(image) {
+  const description = Object.assign(document.createElement('span'), { textContent: image.alt });
+  // An emoji drawn as a picture has itself as its description.
+  if (image.alt.length > 4) description.className = 'missing-image';
+  description.setAttribute(ADDED, '');
+  return description;
+}
+
+function withheldImage(image) {
+  const button = Object.assign(document.createElement('button'), {
+    type: 'button',
+    className: 'withheld-image',
+    textContent: `Load image from ${hostOf(image.dataset.address)}${image.alt && `: ${image.alt}`}`,
+  });
+  button.setAttribute(ADDED, '');
+  button.addEventListener('click', (event) => {
+    event.preventDefault();
+    event.stopPropagation();
+    button.replaceWith(image);
+  });
+  return button;
+}

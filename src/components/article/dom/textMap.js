@@ -1,0 +1,110 @@
+const BLOCKS = new Set(
+  'ADDRESS ARTICLE ASIDE BLOCKQUOTE CAPTION DD DETAILS DIV DL DT FIGCAPTION FIGURE FOOTER H1 H2 H3 H4 H5 H6 HEADER HR LI OL P PRE SECTION SUMMARY TABLE TR UL'.split(
+    ' ',
+  ),
+);
+const CELLS = new Set(['TD', 'TH']);
+const UNREAD = new Set(['AUDIO', 'VIDEO', 'RT', 'RP', 'annotation']);
+
+/** Marks what the reader adds to an article, which is no part of the author's text. */
+export const ADDED = 'data-added';
+
+/**
+ * The article as one string, with the way between its offsets and the page's text nodes.
+ * Paragraphs are parted by a blank line, so a passage cut from `text` reads as it was laid out.
+ */
+export function mapText(root) {
+  const nodes = [];
+  const starts = [];
+  const paragraphs = [];
+  let text = '';
+  let paragraph = null;
+  let lineBreaks = 0;
+
+  function endParagraph() {
+    if (paragraph) text += '\n\n';
+    paragraph = null;
+    lineBreaks = 0;
+  }
+
+  function addText(node, inCode) {
+    const blank = !node.data.trim();
+    if (blank && !paragraph) return;
+    if (!blank) {
+      if (!paragraph) paragraphs.push((paragraph = { start: text.length + node.data.search(/\S/) }));
+      paragraph.end = text.length + node.data.trimEnd().length;
+      lineBreaks = 0;
+    }
+    nodes.push(node);
+    starts.push(text.length);
+    text += inCode ? node.data : node.data.replace(/[\n\r\t]/g, ' ');
+  }
+
+  function visit(node, inCode) {
+    if (node.nodeType === node.TEXT_NODE) return addText(node, inCode);
+    if (node.nodeType !== node.ELEMENT_NODE || UNREAD.has(node.nodeName) || node.hasAttribute(ADDED)) return;
+    if (node.nodeName === 'BR') {
+      // Older blogs part their paragraphs with two line breaks.
+      if (++lineBreaks > 1 && !inCode) endParagraph();
+      else if (paragraph) text += '\n';
+      return;
+    }
+    const isBlock = BLOCKS.has(node.nodeName);
+    if (isBlock) endParagraph();
+    for (let child = node.firstChild; child; child = child.nextSibling) {
+      visit(child, inCode || node.nodeName === 'PRE');
+    }
+    if (isBlock) endParagraph();
+    else if (CELLS.has(node.nodeName) && paragraph) text += ' ';
+  }
+  visit(root, false);
+
+  /** The index of the last text node for which `isBefore` holds. */
+  function lastNodeWhere(isBefore) {
+    let [low, high] = [0, nodes.length - 1];
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if (isBefore(middle)) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+
+  /** The stretches of text nodes that hold `start` to `end`. */
+  function piecesOf({ start, end }) {
+    const pieces = [];
+    for (let i = lastNodeWhere((n) => starts[n] <= start); i < nodes.length && starts[i] < end; i++) {
+      const [from, to] = [Math.max(0, start - starts[i]), Math.min(nodes[i].length, end - starts[i])];
+      if (from < to) pieces.push({ node: nodes[i], from, to });
+    }
+    return pieces;
+  }
+
+  function rangeOf(span) {
+    const pieces = piecesOf(span);
+    const last = pieces[pieces.length - 1];
+    const range = root.ownerDocument.createRange();
+    range.setStart(pieces[0].node, pieces[0].from);
+    range.setEnd(last.node, last.to);
+    return range;
+  }
+
+  function offsetOf(container, offset) {
+    const point = root.ownerDocument.createRange();
+    point.setStart(container, offset);
+    const index = lastNodeWhere((n) => point.comparePoint(nodes[n], 0) <= 0);
+    if (nodes[index] === container) return starts[index] + offset;
+    return starts[index] + (point.comparePoint(nodes[index], 0) < 0 ? nodes[index].length : 0);
+  }
+
+  /** The author's text within a selection, without the white space at its ends; null if it holds none. */
+  function spanOf(range) {
+    if (!nodes.length) return null;
+    const from = offsetOf(range.startContainer, range.startOffset);
+    const selected = text.slice(from, offsetOf(range.endContainer, range.endOffset));
+    if (!selected.trim()) return null;
+    return { start: from + selected.search(/\S/), end: from + selected.trimEnd().length };
+  }
+
+  return { text, paragraphs, piecesOf, rangeOf, spanOf };
+}

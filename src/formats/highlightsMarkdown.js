@@ -1,0 +1,33 @@
+const MARKUP = /[\\`*_[\]<>|~]|&(?=#?\w+;)/g;
+const OPENS_BLOCK = /^(\s*)(?:([#+=-])|(\d+)([.)])(?=\s|$))/gm;
+
+/** The text as Markdown that shows exactly these characters. */
+const literal = (text) =>
+  text
+    .replace(MARKUP, '\\$&')
+    .replace(
+      OPENS_BLOCK,
+      (_, indent, sign, number, dot) => indent + (sign ? `\\${sign}` : `${number}\\${dot}`),
+    );
+
+const quoted = (text) => text.replace(/^/gm, '> ').replace(/^> $/gm, '>');
+
+function heading({ title, url }) {
+  const words = literal(title.replace(/\s+/g, ' ')).replace(/#$/, '\\#');
+  const address = url?.replace(/[()<>\s\\]/g, (sign) => `%${sign.charCodeAt(0).toString(16).toUpperCase()}`);
+  return address ? `## [${words}](${address})` : `## ${words}`;
+}
+
+/** `articles` are `{ title, url, sourceTitle, note, highlights: [{ text, note }] }`. */
+export function highlightsMarkdown(articles) {
+  const blocks = articles.flatMap((article) => [
+    heading(article),
+    article.sourceTitle && `From ${literal(article.sourceTitle)}`,
+    article.note && `**Note:** ${literal(article.note)}`,
+    ...article.highlights.flatMap(({ text, note }) => [
+      quoted(literal(text)),
+      note ? `**Note:** ${literal(note)}` : null,
+    ]),
+  ]);
+  return `${['# Highlights', ...blocks.filter(Boolean)].join('\n\n')}\n`;
+}

@@ -1,0 +1,71 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+/** Lets sound go on with the screen locked or the phone silenced. Lock screen controls need `doNotMix`. */
+export const claimSoundOutput = () =>
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+
+/** Starts playing one recording. `onStatus` gets `{ playing, loading, seconds, duration, ended, failed }`. */
+export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }, onStatus) {
+  const player = createAudioPlayer({ uri });
+  let stage = 'loading';
+  let wanted = true;
+
+  async function begin() {
+    stage = 'seeking';
+    await claimSoundOutput();
+    if (startSeconds && stage !== 'closed') await player.seekTo(startSeconds);
+    if (stage === 'closed') return;
+    stage = 'ready';
+    player.setPlaybackRate(rate, 'high');
+    player.setActiveForLockScreen(
+      true,
+      { title, artist: subtitle, artworkUrl: imageUrl ?? undefined },
+      { showSeekForward: true, showSeekBackward: true },
+    );
+    if (wanted) player.play();
+  }
+
+  function report(status) {
+    if (status.error) return onStatus({ failed: true });
+    if (stage === 'loading' && status.isLoaded) begin().catch(() => onStatus({ failed: true }));
+    // Until the seek is done the player reports second 0, which would overwrite the remembered position.
+    if (stage !== 'ready') return;
+    onStatus({
+      playing: status.playing || (status.isBuffering && wanted),
+      loading: status.isBuffering,
+      seconds: status.currentTime,
+      duration: status.duration || 0,
+      ended: status.didJustFinish,
+    });
+  }
+
+  const subscription = player.addListener('playbackStatusUpdate', report);
+  // A file on the device may be ready before the listener is.
+  if (player.isLoaded) report(player.currentStatus);
+
+  return {
+    play() {
+      wanted = true;
+      if (stage === 'ready') player.play();
+    },
+    pause() {
+      wanted = false;
+      player.pause();
+    },
+    seek(seconds) {
+      startSeconds = seconds;
+      if (stage !== 'loading') player.seekTo(seconds);
+    },
+    setRate(value) {
+      rate = value;
+      player.setPlaybackRate(value, 'high');
+    },
+    close() {
+      stage = 'closed';
+      subscription.remove();
+      player.pause();
+      player.clearLockScreenControls();
+      player.remove();
+    },
+  };
+}
