@@ -48,3 +48,19 @@ test('an override answers until it is undone, and a stopped web refuses until it
   await web.start();
   assert.equal((await fetchFrom(blog.feedUrl)).status, 200);
 });
+
+test('every link and picture in the samples leads somewhere, and every blog says that it is a sample', async (t) => {
+  const web = await startSampleWeb();
+  t.after(web.close);
+  const addresses = new Set([web.address('', '/sample.opml')]);
+  for (const blog of Object.values(web.blogs)) {
+    assert.match(blog.title, /\(sample\)$/);
+    for (const post of blog.posts) {
+      for (const [, href] of post.html.matchAll(/(?:href|src)="([^"#]+)"/g)) {
+        addresses.add(new URL(href, post.url).href);
+      }
+    }
+  }
+  assert.ok(addresses.size > 20);
+  for (const address of addresses) assert.equal((await fetchFrom(address)).status, 200, address);
+});
