@@ -1,0 +1,85 @@
+import { parser } from 'imapflow/lib/handler/imap-handler.js';
+import { ImapStream } from 'imapflow/lib/handler/imap-stream.js';
+import moment from 'moment';
+
+import { headerLines, isInSet, matchesSearch } from './imapSearch.js';
+
+const CAPABILITIES = 'IMAP4rev1 SPECIAL-USE';
+const FOLDER_FLAGS = { Sent: '\\Sent', Archive: '\\Archive', Junk: '\\Junk' };
+
+function fetchedItem(message, { value, section, partial }) {
+  const literal = (text) => `{${text.length}}\r\n${text}`;
+  if (value === 'UID') return `UID ${message.uid}`;
+  if (value === 'INTERNALDATE') {
+    return `INTERNALDATE "${moment.utc(message.date).format('DD-MMM-YYYY HH:mm:ss ZZ')}"`;
+  }
+  if (!section.length) {
+    return `BODY[]<0> ${literal(message.bytes.toString('latin1', 0, partial[1]))}`;
+  }
+  const names = section[1].map((name) => name.value);
+  const lines = [...headerLines(message, names), '', ''].join('\r\n');
+  return `BODY[HEADER.FIELDS (${names.join(' ')})] ${literal(lines)}`;
+}
+
+/** Serves one connection with the little of IMAP that the app uses. */
+export function serveImap(socket, mailbox) {
+  const say = (line) => socket.write(`${line}\r\n`, 'latin1');
+  let signedIn = false;
+  let messages = [];
+
+  const commands = {
+    CAPABILITY: () => say(`* CAPABILITY ${CAPABILITIES}`),
+    LOGIN(user, password) {
+      signedIn = mailbox.accepts(user.value, password.value);
+      if (!signedIn) throw new Error('[AUTHENTICATIONFAILED] Authentication failed.');
+    },
+    LOGOUT: () => say('* BYE'),
+    NOOP() {},
+    LSUB() {},
+    LIST(_reference, pattern) {
+      if (!pattern.value) return say('* LIST (\\Noselect) "/" ""');
+      for (const name of Object.keys(mailbox.folders)) {
+        say(`* LIST (${FOLDER_FLAGS[name] ?? ''}) "/" "${name}"`);
+      }
+    },
+    EXAMINE(name) {
+      messages = [...mailbox.folders[name.value]];
+      say(`* ${messages.length} EXISTS`);
+      say(`* OK [UIDVALIDITY ${mailbox.uidValidity}] ok`);
+      say(`* OK [UIDNEXT ${messages.length + 1}] ok`);
+      return '[READ-ONLY]';
+    },
+    APPEND: (name, ...rest) => mailbox.file(name.value, Buffer.from(rest.at(-1).value)),
+    'UID SEARCH'(...keys) {
+      const found = messages.filter((message) => matchesSearch(keys, message, messages.length));
+      say(['* SEARCH', ...found.map(({ uid }) => uid)].join(' '));
+    },
+    'UID FETCH'(set, items) {
+      for (const message of messages.filter(({ uid }) => isInSet(set.value, uid, messages.length))) {
+        message.fetched = true;
+        say(`* ${message.uid} FETCH (${items.map((item) => fetchedItem(message, item)).join(' ')})`);
+      }
+    },
+  };
+
+  async function answer({ payload, literals }) {
+    const { tag, command, attributes = [] } = await parser(payload, { literals });
+    try {
+      if (!signedIn && !/^(CAPABILITY|LOG(IN|OUT))$/.test(command)) throw new Error('Sign in first');
+      const code = commands[command](...attributes);
+      say(`${tag} OK ${typeof code === 'string' ? `${code} ` : ''}done`);
+      if (command === 'LOGOUT') socket.end();
+    } catch (error) {
+      say(`${tag} NO ${error.message}`);
+    }
+  }
+
+  say(`* OK [CAPABILITY ${CAPABILITIES}] Sample mailbox ready`);
+  socket
+    .on('error', () => {})
+    // A client that announces a literal waits to be told to send it.
+    .on('data', (bytes) => /\{\d+\}\r\n$/.test(bytes) && say('+ go on'))
+    .pipe(new ImapStream({ logger: false }))
+    .on('error', () => socket.destroy())
+    .on('data', (line) => answer(line).then(line.next, () => socket.destroy()));
+}

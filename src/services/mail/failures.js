@@ -1,0 +1,26 @@
+import { UserError } from '../../formats/UserError.js';
+
+export const SIGN_IN_REFUSED = 'Sign-in refused by mail server';
+const MAX_SERVER_WORDS = 400;
+
+/** What a server said, on one line and short enough to show. */
+export const serverWords = (text) =>
+  String(text ?? '')
+    .slice(0, MAX_SERVER_WORDS)
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** `cause` carries the server's own words, which often say that an app password is needed. */
+export const signInRefused = (words) =>
+  new UserError(SIGN_IN_REFUSED, { code: 'mailSignIn', cause: serverWords(words) });
+
+/** The server answered, and said no. */
+export const refusedByServer = (words) =>
+  new UserError(`The mail server said: ${serverWords(words)}`, { code: 'mailRefused' });
+
+/** The connection failed, so whatever was under way may or may not have happened. */
+export const connectionFailed = (problem, error) =>
+  new UserError(error ? `${problem} (${serverWords(error.message || error.code)})` : problem, {
+    code: 'mailConnection',
+    cause: error,
+  });

@@ -1,0 +1,60 @@
+import PostalMime, { addressParser } from 'postal-mime';
+
+import { isDeliveryReport, readBounce } from './bounces.js';
+import { messageIdsIn } from './messageIds.js';
+
+const RECIPIENT_HEADERS = ['to', 'cc', 'delivered-to', 'x-delivered-to', 'x-original-to', 'envelope-to'];
+
+/** Enough of a mail to tell whether it concerns the app. */
+export const TELLING_HEADERS = [
+  ...['from', 'subject', 'message-id', 'in-reply-to', 'references', 'content-type', 'return-path'],
+  ...RECIPIENT_HEADERS,
+];
+
+const mailboxesIn = (headers) =>
+  headers
+    .flatMap((header) => addressParser(header, { flatten: true }))
+    .map(({ name, address }) => ({ name, address: (address ?? '').toLowerCase() }));
+
+function bounceIn(mail, attachments) {
+  const partsOfType = (type) =>
+    attachments
+      .filter(({ mimeType }) => type.test(mimeType))
+      .map(({ content }) => new TextDecoder().decode(content))
+      .join('\n');
+  return readBounce({
+    ...mail,
+    report: partsOfType(/delivery-status$/),
+    returned: partsOfType(/rfc822|global(-headers)?$/),
+  });
+}
+
+/** A mail's bytes, or just its headers, as the plain record that the rest of the app works with. */
+export async function readMessage(bytes) {
+  const parsed = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const all = (...names) => parsed.headers.filter(({ key }) => names.includes(key)).map(({ value }) => value);
+  const first = (name) => all(name)[0] ?? '';
+  const from = mailboxesIn(all('from'))[0] ?? { name: '', address: '' };
+  const mail = {
+    messageId: messageIdsIn(first('message-id'))[0] ?? null,
+    inReplyTo: messageIdsIn(first('in-reply-to')),
+    references: messageIdsIn(first('references')),
+    from,
+    replyTo: mailboxesIn(all('reply-to'))[0]?.address || from.address,
+    recipients: mailboxesIn(all(...RECIPIENT_HEADERS)).map(({ address }) => address),
+    subject: parsed.subject ?? '',
+    text: (parsed.text ?? '').replace(/\r\n/g, '\n'),
+    html: parsed.html ?? '',
+    attachmentCount: parsed.attachments.filter(({ filename }) => filename).length,
+    unsubscribe: (first('list-unsubscribe').match(/<[^<>]+>/g) ?? []).map((link) =>
+      link.replace(/[<>\s]/g, ''),
+    ),
+    unsubscribesInOneClick: /one-click/i.test(first('list-unsubscribe-post')),
+    isReport: isDeliveryReport({
+      from,
+      contentType: first('content-type'),
+      returnPath: first('return-path'),
+    }),
+  };
+  return { ...mail, bounce: mail.isReport ? bounceIn(mail, parsed.attachments) : null };
+}
