@@ -1,0 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { CACHE_FOLDER, ROOT, run } from './project.js';
+
+const require = createRequire(import.meta.url);
+
+export const packageFolder = (name) => dirname(require.resolve(`${name}/package.json`));
+
+/** Runs Expo's command line with no network and no telemetry. */
+export function runExpo(args, { cwd = ROOT, env } = {}) {
+  // Metro caches in the temporary folder, where another user's files would block it.
+  const temporary = join(CACHE_FOLDER, 'metro');
+  mkdirSync(temporary, { recursive: true });
+  run(process.execPath, [join(packageFolder('expo'), 'bin', 'cli'), ...args], {
+    cwd,
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      TMPDIR: temporary,
+      ...env,
+    },
+  });
+}

@@ -1,0 +1,35 @@
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { UserError } from '../../src/formats/UserError.js';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+export const CACHE_FOLDER = join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'blog-rss-reader');
+
+export const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
+
+/** Runs a program with its output shown, and fails if it does. */
+export function run(program, args, { cwd = ROOT, env } = {}) {
+  const { status, error } = spawnSync(program, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+    // On Windows npm is a batch file.
+    shell: process.platform === 'win32' && program === 'npm',
+  });
+  if (status !== 0) throw new UserError(`${[program, ...args].join(' ')} failed. ${error?.message ?? ''}`);
+}
+
+/** Runs a script's work. A fault that the user can mend is one line and exit code 1, with no stack. */
+export async function main(work) {
+  try {
+    await work();
+  } catch (error) {
+    const isForUser = error instanceof UserError || error.code?.startsWith?.('ERR_PARSE_ARGS');
+    console.error(isForUser ? error.message : error);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,56 @@
+// npm test [-- unit|phone|browser|servers [files and options for that kind's runner]]
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { UserError } from '../src/formats/UserError.js';
+import { ensurePackages } from './support/packages.js';
+import { main, ROOT, run } from './support/project.js';
+import { ensureWebBuild } from './support/webBuild.js';
+
+const node = (...args) => run(process.execPath, args);
+const isFile = (arg) => !arg.startsWith('-');
+
+const testsIn = (folder, ending, { recursive }) =>
+  readdirSync(join(ROOT, folder), { recursive })
+    .filter((name) => name.endsWith(ending))
+    .map((name) => join(folder, name));
+
+const nodeTests = (args) =>
+  node('--test', '--test-reporter=spec', ...args.filter((arg) => !isFile(arg)), ...args.filter(isFile));
+
+async function playwrightTests(project, args) {
+  const { ensureChromium } = await import('./support/chromium.js');
+  await ensureChromium();
+  ensureWebBuild();
+  node('node_modules/@playwright/test/cli.js', 'test', `--project=${project}`, ...args);
+}
+
+async function serverTests(args) {
+  for (const name of readdirSync(join(ROOT, 'test/servers'))) {
+    const folder = join(ROOT, 'test/servers', name);
+    if (existsSync(join(folder, 'package.json'))) ensurePackages({ folder, tools: true });
+  }
+  const files = args.length ? args : testsIn('test/servers', '.js', { recursive: false });
+  const inNode = files.filter((file) => file.endsWith('.test.js'));
+  const inBrowser = files.filter((file) => file.endsWith('.spec.js'));
+  if (!inNode.length && !inBrowser.length)
+    throw new UserError('Name .test.js or .spec.js files in test/servers.');
+  if (inNode.length) nodeTests(['--test-concurrency=1', ...inNode]);
+  if (inBrowser.length) await playwrightTests('servers', ['--workers=1', ...inBrowser]);
+}
+
+const KINDS = {
+  unit: (args) =>
+    nodeTests(args.some(isFile) ? args : [...args, ...testsIn('test/unit', '.test.js', { recursive: true })]),
+  phone: (args) => node('node_modules/jest/bin/jest.js', '--forceExit', ...args),
+  browser: (args) => playwrightTests('browser', args),
+  servers: serverTests,
+};
+
+await main(async () => {
+  const [kind, ...args] = process.argv.slice(2);
+  if (kind && !Object.hasOwn(KINDS, kind)) {
+    throw new UserError(`There are no "${kind}" tests. Choose from: ${Object.keys(KINDS).join(', ')}.`);
+  }
+  ensurePackages({ tools: true });
+  for (const name of kind ? [kind] : ['unit', 'phone', 'browser']) await KINDS[name](args);
+});

@@ -1,0 +1,61 @@
+/* eslint-disable import/no-unresolved -- the build puts these two beside this file */
+import { cacheStatements } from './statementCache.js';
+import loadSqlite from './wasm/index.mjs';
+
+const OPEN_ATTEMPTS = 100;
+const OPEN_PAUSE_MS = 50;
+
+// The other OPFS back ends would start threads of their own that we never use.
+globalThis.sqlite3ApiConfig = { disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } } };
+
+async function openFilePool(sqlite) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await sqlite.installOpfsSAHPoolVfs({
+        directory: '.database',
+        // Without this, a failed attempt deletes the database.
+        preserveOnInitFailure: true,
+        forceReinitIfPreviouslyFailed: true,
+        verbosity: 0,
+      });
+    } catch (error) {
+      // A thread that has just ended holds its files a moment longer than its lock.
+      if (error.name !== 'NoModificationAllowedError' || attempt === OPEN_ATTEMPTS) throw error;
+      await new Promise((resume) => setTimeout(resume, OPEN_PAUSE_MS));
+    }
+  }
+}
+
+export async function openDatabase(turn) {
+  const [sqlite] = await Promise.all([loadSqlite(), turn]);
+  const { capi } = sqlite;
+  const database = new (await openFilePool(sqlite)).OpfsSAHPoolDb('/library.db');
+  // These files have no shared memory, so write-ahead logging needs the exclusive mode.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+
+  const prepared = cacheStatements({
+    prepare: (sql) => database.prepare(sql),
+    release: (statement) => statement.finalize(),
+  });
+
+  function run([sql, params = []]) {
+    try {
+      const statement = prepared.get(sql);
+      if (params.length) statement.bind(params);
+      const rows = [];
+      while (statement.step()) rows.push(statement.get({}));
+      statement.reset(true);
+      return rows;
+    } catch (error) {
+      prepared.drop(sql);
+      throw Object.assign(error, { code: capi.sqlite3_js_rc_str(error.resultCode) });
+    }
+  }
+
+  return {
+    execute: (statements) => statements.map(run),
+    script: (sql) => void database.exec(sql),
+    close: () => void database.close(),
+    isInTransaction: () => database.isOpen() && !capi.sqlite3_get_autocommit(database.pointer),
+  };
+}

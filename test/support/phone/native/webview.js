@@ -1,0 +1,12 @@
+// A view with the test id `webview` that keeps its props and runs no page.
+jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ injectJavaScript: WebView.injectJavaScript, reload() {} }), []);
+    return <View testID="webview" {...props} />;
+  }
+  WebView.injectJavaScript = jest.fn();
+  return { __esModule: true, default: WebView, WebView };
+});
