@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [],
+  plugins: ['./src/platform/nodeShims/babelPlugin.cjs'],
 };

@@ -4,11 +4,12 @@ import { transport as nodeTransport } from '../node/transport.js';
 import { FETCH_PATH } from '../src/platform/relayProtocol.js';
 import { createFetchRelay } from './fetches.js';
 import { servePages } from './pages.js';
+import { createSocketRelay } from './sockets.js';
 
 const LOOPBACK = '127.0.0.1';
 
 /** Serves the browser build in `folder` and passes its requests along. Port 0 takes a free one. */
-export async function startRelay({ folder, port = 0, transport = nodeTransport }) {
+export async function startRelay({ folder, port = 0, transport = nodeTransport, extraCertificates }) {
   const server = createServer().listen(port, LOOPBACK);
   await once(server, 'listening');
 
@@ -19,7 +20,10 @@ export async function startRelay({ folder, port = 0, transport = nodeTransport }
   // Any other Host is a site that has pointed its own name at this computer.
   const addressOf = (request) => ownAddresses.find(({ host }) => host === request.headers.host);
   const servePage = servePages(folder);
-  const tunnels = new Map([[FETCH_PATH, createFetchRelay({ transport })]]);
+  const tunnels = new Map([
+    [FETCH_PATH, createFetchRelay({ transport })],
+    ['/relay/socket', createSocketRelay({ extraCertificates })],
+  ]);
 
   server.on('request', (request, response) => {
     const address = addressOf(request);
