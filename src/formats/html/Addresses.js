@@ -1,0 +1,51 @@
+import { addressKey, hostnameOf, isPrivateHost, resolveAddress, withoutTracking } from '../address.js';
+import { percentDecoded } from '../text/percentDecoded.js';
+import { attribute, safeId } from './attributes.js';
+
+const CONTACT = /^(?:mailto|tel):[^\0-\x1f]+$/i;
+const EMAIL = /^mailto:([^\s@?,<>"]+@[^\s@?,<>"]+)/i;
+
+/** Decides where one post's links and media may point, and remembers what it linked to. */
+export class Addresses {
+  constructor(baseUrl) {
+    this.base = resolveAddress(baseUrl) ?? undefined;
+    this.ids = new Set();
+    this.links = new Set();
+    this.mailto = null;
+  }
+
+  /** Media loads without a tap, so a public post may not aim it at the user's own network. */
+  media(source) {
+    const url = resolveAddress(source, this.base);
+    if (!url) return null;
+    const isAllowed = !isPrivateHost(hostnameOf(url)) || (this.base && isPrivateHost(hostnameOf(this.base)));
+    return isAllowed ? withoutTracking(url) : null;
+  }
+
+  /** `url` is the web address if there is one; `targetId` is set if the link may point into this post. */
+  link(written) {
+    const href = written.trim();
+    if (CONTACT.test(href)) return { url: null, contact: href, targetId: null };
+    const url = withoutTracking(resolveAddress(href, this.base));
+    const hashAt = href.indexOf('#');
+    const isLocal = hashAt === 0 || (hashAt > 0 && url && this.isThisPost(url));
+    if (!url && !isLocal) return null;
+    return { url, contact: null, targetId: isLocal ? safeId(percentDecoded(href.slice(hashAt + 1))) : null };
+  }
+
+  // Feed generators often make "#fn1" absolute against the post, or wrongly against the home page.
+  isThisPost(url) {
+    if (!this.base) return false;
+    this.baseKey ??= addressKey(this.base);
+    const key = addressKey(url);
+    return key === this.baseKey || (/#.{0,20}(?:fn|note)/.test(url) && this.baseKey.startsWith(`${key}/`));
+  }
+
+  /** The href attribute for a link, or ''. Call it once every id of the post is known. */
+  href({ url, contact, targetId }) {
+    if (targetId && this.ids.has(targetId)) return attribute('href', `#${targetId}`);
+    if (contact) this.mailto ??= EMAIL.exec(percentDecoded(contact))?.[1] ?? null;
+    else if (url && !targetId) this.links.add(url);
+    return contact || url ? attribute('href', contact ?? url) : '';
+  }
+}

@@ -1,0 +1,115 @@
+import { decodeHTML } from 'entities/decode';
+import { ruleFor } from './elements.js';
+import { Media } from './Media.js';
+import { NO_ATTRIBUTES, scanHtml } from './scanHtml.js';
+import { Writer } from './Writer.js';
+
+const NOT_PLAIN = /[&<>\0-\x08\x0b\x0c\x0e-\x1f]/;
+const GIST = /^(https:\/\/gist\.github\.com\/[\w/-]+)\.js/;
+
+/** Decides what becomes of each tag. Nothing of the source is copied: the writer spells every tag afresh. */
+class Cleaner {
+  constructor(baseUrl) {
+    this.writer = new Writer(baseUrl);
+    this.media = new Media(this.writer);
+  }
+
+  text(source) {
+    if (this.writer.dropping) return;
+    if (NOT_PLAIN.test(source)) this.writer.text(decodeHTML(source));
+    else this.writer.plainText(source);
+  }
+
+  open(name, attributes, isSelfClosing) {
+    const { writer } = this;
+    const rule = ruleFor(name);
+    const family = rule.family || name;
+    if (writer.dropping || !this.openKept(name, rule, attributes)) {
+      if (rule.isVoid) return;
+      const element = writer.openUnwritten(family, rule.isTablePart && !writer.dropping);
+      if (rule.isDropped || isSecondCopy(attributes)) writer.dropping ??= element;
+    }
+    if (isSelfClosing && !rule.isVoid) writer.elements.close(family);
+  }
+
+  /** Writes the element, or what stands for it. Returns whether that opened the element itself. */
+  openKept(name, rule, attributes) {
+    const { writer, media } = this;
+    switch (name) {
+      case 'a':
+        if (attributes['data-embed'] && media.openEmbed(attributes['data-embed'])) return true;
+        return writer.open(rule, attributes, '', attributes.href && writer.addresses.link(attributes.href));
+      case 'data':
+        return writer.open(
+          rule,
+          attributes,
+          '',
+          /^https?:/.test(attributes.value) && writer.addresses.link(attributes.value),
+        );
+      case 'img':
+        return media.image(attributes);
+      case 'audio':
+      case 'video':
+        media.player(rule, attributes);
+        return true;
+      case 'source':
+        return media.source(rule, attributes);
+      case 'iframe':
+      case 'embed':
+        return media.embed(attributes.src, attributes);
+      case 'lite-youtube':
+        return media.embed(`https://www.youtube.com/embed/${attributes.videoid}`, attributes);
+      case 'script':
+        return this.openScript(attributes);
+      case 'input':
+        return attributes.type === 'checkbox' && this.taskMark(attributes);
+      default:
+        if (!rule.tag || isSecondCopy(attributes)) return false;
+        if (rule.isTablePart && !writer.elements.depthOf('table')) return false;
+        if (rule.isMath && name !== 'math' && !writer.elements.depthOf('math')) return false;
+        return writer.open(rule, attributes);
+    }
+  }
+
+  // Two kinds of script stand for content: a formula's TeX, and a code listing kept on GitHub.
+  openScript({ type, src }) {
+    const { writer } = this;
+    if (type?.startsWith('math/tex'))
+      return writer.open({ ...ruleFor('code'), family: 'script' }, NO_ATTRIBUTES);
+    const gist = GIST.exec(src ?? '')?.[1];
+    if (gist) {
+      writer.open(ruleFor('a'), NO_ATTRIBUTES, '', writer.addresses.link(gist));
+      writer.text('Code on GitHub');
+      writer.elements.close('a');
+    }
+    return false;
+  }
+
+  taskMark({ checked, disabled }) {
+    if (disabled !== undefined) this.writer.text(checked === undefined ? '☐' : '☑');
+  }
+
+  close(name) {
+    const rule = ruleFor(name);
+    const { writer } = this;
+    if (name === 'br') this.open(name, NO_ATTRIBUTES, false);
+    else if (!writer.elements.close(rule.family || name) && rule.isBlock) this.text(' ');
+  }
+}
+
+// KaTeX writes each formula twice: as MathML, and as spans that are nonsense without its style sheet.
+const isSecondCopy = (attributes) => attributes.class === 'katex-html';
+
+/**
+ * Makes a stranger's HTML safe to put in the app's own page. Cleaning the result again changes nothing.
+ * Returns `{ html, text, links, imageUrl, likeOf, inReplyTo, mailto }`: `text` is one line, as from
+ * visibleText, and `mailto` is the bare address of the first mail link. Every id, and each link to one,
+ * gains the prefix `user-content-`.
+ */
+export function cleanHtml(rawHtml, { baseUrl } = {}) {
+  const cleaner = new Cleaner(baseUrl);
+  scanHtml(rawHtml ?? '', cleaner);
+  const cleaned = cleaner.writer.finish();
+  cleaned.imageUrl = cleaner.media.imageUrl;
+  return cleaned;
+}

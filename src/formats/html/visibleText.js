@@ -1,0 +1,15 @@
+import { collapseSpace } from '../text/collapseSpace.js';
+import { BLOCK_TAGS } from './blockTags.js';
+
+const BLOCK_TAG = new RegExp(`</?(?:${BLOCK_TAGS.join('|')})\\b[^<>]*>`, 'g');
+const CHARACTERS = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
+
+/** The words of HTML that cleanHtml or textToHtml wrote, on one line. It needs no parser, so it loads fast. */
+export function visibleText(cleanedHtml) {
+  return collapseSpace(
+    (cleanedHtml ?? '')
+      .replace(BLOCK_TAG, ' ')
+      .replace(/<[^<>]*>/g, '')
+      .replace(/&(amp|lt|gt|quot|#39);/g, (_, name) => CHARACTERS[name]),
+  );
+}
