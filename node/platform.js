@@ -1,0 +1,46 @@
+import { join } from 'node:path';
+import { digest, randomBytes } from './digest.js';
+import { createFiles } from './files.js';
+import { loopbackTransport } from './loopbackTransport.js';
+import { createMemorySecrets } from './secrets.js';
+import { openSqlite } from './sqlite.js';
+
+/** A device made of Node, for tests and benchmarks. Its database and files are in `folder`. */
+export function nodePlatform(folder, overrides = {}) {
+  return {
+    sqlite: overrides.sqlite ?? openSqlite(join(folder, 'reader.db')),
+    files: createFiles(join(folder, 'files')),
+    transport: loopbackTransport(),
+    storage: memoryStorage(),
+    secrets: createMemorySecrets(),
+    connectivity: switchableConnectivity(),
+    digest,
+    randomBytes,
+    ...overrides,
+  };
+}
+
+function memoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+  };
+}
+
+function switchableConnectivity() {
+  const listeners = new Set();
+  const state = { online: true, metered: false };
+  return {
+    isOnline: () => state.online,
+    isMetered: () => state.metered,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    set(changes) {
+      Object.assign(state, changes);
+      for (const listener of listeners) listener();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import mitt from 'mitt';
+import { createDatabase } from '../db/database.js';
+import { createDeviceState } from '../db/deviceState.js';
+import { migrate } from '../db/migrations.js';
+import { attachBlog } from './blog/index.js';
+import { createClock } from './clock.js';
+import { attachData } from './data/index.js';
+import { randomId } from './ids.js';
+import { createJobs } from './jobs.js';
+import { attachLibrary } from './library/index.js';
+import { attachMail } from './mail/index.js';
+import { createHttp } from './net/http.js';
+import { attachPeople } from './people/index.js';
+import { attachPosts } from './posts/index.js';
+import { attachReading } from './reading/index.js';
+import { attachRefresh } from './refresh/index.js';
+import { attachRules } from './rules/index.js';
+import { attachSaving } from './saving/index.js';
+import { loadSettings } from './settings.js';
+import { attachSocial } from './social/index.js';
+import { attachSources } from './sources/index.js';
+
+// In the order in which they may use each other while attaching. Attaching makes no request.
+const AREAS = [
+  attachPosts,
+  attachSources,
+  attachRefresh,
+  attachRules,
+  attachReading,
+  attachSaving,
+  attachBlog,
+  attachMail,
+  attachPeople,
+  attachSocial,
+  attachLibrary,
+  attachData,
+];
+
+/**
+ * The whole product without its screens, the same on a phone, in a browser and in Node.
+ * `platform` holds sqlite, transport, storage, digest, randomBytes, connectivity, files and secrets,
+ * and whatever else an area asks for through `app.platform`.
+ *
+ * Events: 'settings', 'request' ({ host, purpose }), 'refresh' (its progress), 'posts' (those just stored),
+ * 'fault' (an error in work that no screen is waiting for), and 'close', on which timers must stop.
+ */
+export async function createApp(platform) {
+  const events = mitt();
+  const [settings] = await Promise.all([loadSettings(platform.storage, events), migrate(platform.sqlite)]);
+  const db = createDatabase(platform.sqlite);
+  const app = {
+    platform,
+    events,
+    settings,
+    db,
+    deviceState: createDeviceState(db),
+    clock: createClock(platform.now ?? (() => Date.now())),
+    http: createHttp(platform.transport, events),
+    jobs: createJobs(events),
+    connectivity: platform.connectivity,
+    files: platform.files,
+    secrets: platform.secrets,
+    newId: () => randomId(platform.randomBytes),
+    async close() {
+      events.emit('close');
+      await app.jobs.settled();
+      await db.close();
+    },
+  };
+  settings.addDefaults({ theme: 'system', textSize: 18, lineWidth: 68, remoteImages: true });
+  for (const attach of AREAS) await attach(app);
+  return app;
+}

@@ -1,0 +1,63 @@
+import { copyMarks, markPosts, markScope } from '../../db/marks.js';
+import { countPosts, selectLatestSeq, selectPage, selectUnreadCounts } from '../../db/postLists.js';
+import * as stored from '../../db/posts.js';
+import { addressKey } from '../../formats/address.js';
+import { breathe } from '../breathe.js';
+
+/** Feed entries, saved pages, newsletters and watched pages all become posts here. */
+export function attachPosts(app) {
+  const { db, clock, events } = app;
+  const intakeSteps = [];
+  const times = (at) => ({ at: at ?? clock.now(), changedAt: clock.stamp() });
+
+  /**
+   * Cleans and stores drafts in one transaction, with the `alongside` statements. A draft is
+   * `{ id, sourceId, guid, url, title, author, siteName, imageUrl, language, publishedAt, firstSeenAt, rawHtml,
+   * articleHtml, baseUrl, paywalled, summaryOnly, fingerprint, twinOf, twinSourceId, extra }`; only `id` is needed.
+   * Putting an id again rewrites the post and keeps its marks. Emits 'posts' with `{ posts, cause }`.
+   */
+  async function put(drafts, { alongside = [], cause } = {}) {
+    const { preparePost } = await import('./preparePost.js');
+    const posts = [];
+    for (const draft of drafts) {
+      await breathe();
+      posts.push(preparePost(draft, clock.now()));
+    }
+    const statements = posts.flatMap((post) =>
+      post.twinOf ? [...stored.putPost(post), copyMarks(post.twinOf, post.id)] : stored.putPost(post),
+    );
+    const stepStatements = posts.length > 0 ? await Promise.all(intakeSteps.map((step) => step(posts))) : [];
+    await db.write(statements.concat(...stepStatements, alongside));
+    if (posts.length > 0) events.emit('posts', { posts, cause });
+    return posts;
+  }
+
+  const markStatement = (ids, kind, on = true, at) => markPosts(ids, kind, on, times(at));
+
+  app.posts = {
+    put,
+    /** `step(posts)` sees each post as preparePost made it, and returns statements to store with them. */
+    addIntakeStep: (step) => intakeSteps.push(step),
+
+    get: async (id) => (await stored.selectPosts(db, [id]))[0] ?? null,
+    body: (id) => stored.selectBody(db, id),
+    findByAddress: (url) => stored.selectPostsAt(db, addressKey(url)),
+    /** See src/db/postLists.js for scopes. */
+    page: (scope, paging) => selectPage(db, scope, paging),
+    count: (scope) => countPosts(db, scope),
+    latestSeq: () => selectLatestSeq(db),
+    unreadCounts: () => selectUnreadCounts(db),
+
+    /** Sets or clears a mark (see MARKS) on posts. The statement form joins another transaction. */
+    mark: (ids, kind, on) => db.write([markStatement(ids, kind, on)]),
+    markStatement,
+    /** Returns the ids that it marked, for Undo. */
+    async markAllRead(scope) {
+      const [marked] = await db.write([markScope({ ...scope, unread: true }, 'read', true, times())]);
+      return marked.map((row) => row.itemId);
+    },
+
+    /** Deletes those of the posts that the user has not saved, liked, highlighted, noted or replied to. */
+    removeUnlessKept: (ids) => db.write([stored.deleteUnlessKept(ids)]),
+  };
+}

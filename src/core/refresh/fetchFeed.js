@@ -1,0 +1,55 @@
+import { UserError } from '../../formats/UserError.js';
+import { DAY, HOUR, MINUTE } from '../clock.js';
+import { describeStatus, MEGABYTE } from '../net/failures.js';
+
+const LONGEST_CACHE = 12 * HOUR;
+const LONGEST_RETRY_AFTER = 7 * DAY;
+const ACCEPT =
+  'application/atom+xml, application/rss+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8';
+
+export const LARGEST_FEED = 32 * MEGABYTE;
+
+export function requestFeed(app, url, { etag, lastModified, ...options } = {}) {
+  const headers = { accept: ACCEPT };
+  if (etag) headers['if-none-match'] = etag;
+  if (lastModified) headers['if-modified-since'] = lastModified;
+  return app.http.request(url, {
+    purpose: 'Followed feed',
+    from: url,
+    maxBytes: LARGEST_FEED,
+    headers,
+    ...options,
+  });
+}
+
+export async function parseResponse(response, text) {
+  const { parseFeed } = await import('../../formats/feed/parseFeed.js');
+  return parseFeed(text ?? (await response.text()), { url: response.url });
+}
+
+/** The error for an answer that holds no feed, with when to ask again. */
+export async function refusalOf(response, now) {
+  const { isBotWall } = await import('../../formats/discovery/isBotWall.js');
+  const { status, headers } = response;
+  if (status !== 429 && isBotWall({ status, headers, text: await response.text() })) {
+    const walled = new UserError('This site blocks feed readers.', { code: 'walled' });
+    return Object.assign(walled, { freshUntil: now + LONGEST_CACHE });
+  }
+  const refusal = new UserError(describeStatus(status), { code: status === 429 ? 'slow-down' : 'status' });
+  return Object.assign(refusal, {
+    retryAt: status === 429 || status === 503 ? retryTime(headers['retry-after'], now) : null,
+    freshUntil: status === 429 || status === 410 ? now + (status === 429 ? HOUR : LONGEST_CACHE) : null,
+  });
+}
+
+function retryTime(retryAfter, now) {
+  const time = /^\s*\d+\s*$/.test(retryAfter) ? now + retryAfter * 1000 : Date.parse(retryAfter);
+  return time > now ? Math.min(time, now + LONGEST_RETRY_AFTER) : null;
+}
+
+/** Until when the site's cache hints excuse a feed from automatic refresh. */
+export function freshUntil(headers, ttlMinutes, now) {
+  const maxAge = /(?:^|[\s,])max-age=(\d+)/i.exec(headers['cache-control'] ?? '')?.[1] ?? 0;
+  const expiresIn = Date.parse(headers.expires) - now || 0;
+  return now + Math.min(LONGEST_CACHE, Math.max(maxAge * 1000, expiresIn, (ttlMinutes ?? 0) * MINUTE));
+}

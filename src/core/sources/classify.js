@@ -1,0 +1,39 @@
+import { hostOf } from '../../formats/address.js';
+
+// Sites where writers get a path, not a domain. A writer's own subdomain on any of them is personal.
+// prettier-ignore
+const SHARED_SITES = new Set(['medium.com', 'dev.to', 'youtube.com', 'vimeo.com', 'reddit.com', 'github.com',
+  'gitlab.com', 'linkedin.com', 'patreon.com', 'soundcloud.com', 'flickr.com', 'substack.com', 'wordpress.com']);
+
+// prettier-ignore
+const LARGE_MEDIA = ['aljazeera', 'apnews', 'arstechnica', 'bbc', 'bloomberg', 'cnbc', 'cnn', 'economist', 'elpais',
+  'engadget', 'forbes', 'ft', 'huffpost', 'latimes', 'lemonde', 'newyorker', 'npr', 'nytimes', 'politico', 'reuters',
+  'slate', 'spiegel', 'techcrunch', 'theatlantic', 'theguardian', 'theverge', 'vox', 'washingtonpost', 'wired', 'wsj'];
+const MEDIA_DOMAIN = new RegExp(`(^|\\.)(${LARGE_MEDIA.join('|')})\\.[a-z]{2,3}(\\.[a-z]{2})?$`);
+const INSTITUTION_DOMAIN = /\.(gov|mil|int)(\.[a-z]{2})?$|^(news|press|newsroom|status|engineering)\./;
+const GROUP_NAME =
+  /\b(staff|team|editors?|editorial|newsroom|newsdesk|redaktion|inc|ltd|llc|gmbh|foundation)\b/i;
+
+function isPersonalDomain(url) {
+  const host = hostOf(url) ?? '';
+  return !SHARED_SITES.has(host) && !MEDIA_DOMAIN.test(host) && !INSTITUTION_DOMAIN.test(host);
+}
+
+/** The name under which all of a feed is written, or null if it has several or none. */
+export function soleAuthor(feed) {
+  const names = feed.entries.map((entry) => entry.author).filter(Boolean);
+  if (new Set(names.map((name) => name.toLowerCase())).size > 1) return null;
+  return names[0] ?? (feed.author || null);
+}
+
+export function kindOf(feed, feedUrl) {
+  const author = soleAuthor(feed);
+  return author && !GROUP_NAME.test(author) && isPersonalDomain(feed.siteUrl ?? feedUrl) ? 'person' : 'media';
+}
+
+export function typeOf({ entries, format }) {
+  const carries = (entry, media) => entry.enclosures.some((enclosure) => enclosure.type?.startsWith(media));
+  const mostly = (test) => entries.filter(test).length > entries.length / 2;
+  if (mostly((entry) => entry.videoId || carries(entry, 'video/'))) return 'video';
+  return mostly((entry) => carries(entry, 'audio/')) ? 'podcast' : format;
+}

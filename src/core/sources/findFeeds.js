@@ -1,0 +1,99 @@
+import { typedAddress } from '../../formats/address.js';
+import { guessFeeds } from '../../formats/discovery/guessFeeds.js';
+import { readPage } from '../../formats/discovery/readPage.js';
+import { UserError } from '../../formats/UserError.js';
+import { videoChannelFeed } from '../../formats/videoChannel.js';
+import { failures, MEGABYTE } from '../net/failures.js';
+import { parseResponse, refusalOf, requestFeed } from '../refresh/fetchFeed.js';
+import { feedKey } from './sourceId.js';
+
+const PURPOSE = 'Looking for a feed';
+const LARGEST_PAGE = 10 * MEGABYTE;
+const MOST_NAMED_FEEDS = 8;
+const GUESSES_AT_ONCE = 3;
+
+/**
+ * Looks for feeds at what the user pasted, or at an address found on the page `from`.
+ * Resolves to `{ pageUrl, feeds }`, best first; each is `{ feedUrl, feed, iconUrl }` and can be followed.
+ * Rejects with a UserError when the site cannot be read at all.
+ */
+export async function findFeeds(app, pasted, { from, signal } = {}) {
+  const typed = typedAddress(pasted);
+  if (!typed)
+    throw new UserError('That is not a web address. Try one like example.com.', { code: 'not-address' });
+  const address = videoChannelFeed(typed) ?? typed;
+  const ask = (url, foundAt) => requestFeed(app, url, { purpose: PURPOSE, from: foundAt, signal });
+
+  const response = await ask(address, from ?? address).catch((error) => {
+    // A bare domain is tried with https first, but some old blogs, and most at home, have only http.
+    const schemeWasGuessed = address.startsWith('https:') && !/https:\/\//i.test(pasted);
+    if (!schemeWasGuessed || !['unreachable', 'certificate'].includes(error.code)) throw error;
+    return ask(address.replace('https:', 'http:'), from ?? address);
+  });
+  const pageUrl = response.url;
+  const text = await response.text();
+
+  if (response.ok) {
+    const direct = await toCandidate(response, address, text).catch((error) => {
+      if (error.code !== 'not-feed') throw error;
+    });
+    if (direct) return { pageUrl, feeds: [direct] };
+    if (response.bytes.length > LARGEST_PAGE) throw failures.tooLarge(LARGEST_PAGE);
+  }
+
+  const page = response.ok ? readPage(text, { url: pageUrl }) : { feeds: [] };
+  const refusal = await refusalOf(response, app.clock.now());
+  const tryAll = async (urls) => {
+    const tried = urls.map(async (url) => toCandidate(await ask(url, pageUrl), url));
+    const found = (await Promise.allSettled(tried)).map(({ value }) => value).filter(Boolean);
+    if (signal?.aborted) throw failures.cancelled();
+    return found;
+  };
+  const named = (comments) =>
+    page.feeds.filter((feed) => Boolean(feed.comments) === comments).map((feed) => feed.url);
+
+  const channelFeed = page.canonicalUrl && videoChannelFeed(page.canonicalUrl);
+
+  let feeds = await tryAll(channelFeed ? [channelFeed] : named(false).slice(0, MOST_NAMED_FEEDS));
+  // A site that turns readers away from its pages often leaves its feed open, so it gets one round of guesses.
+  const guesses = guessFeeds(pageUrl).slice(
+    0,
+    response.ok || response.status === 404 ? Infinity : GUESSES_AT_ONCE,
+  );
+  while (feeds.length === 0 && guesses.length > 0)
+    feeds = (await tryAll(guesses.splice(0, GUESSES_AT_ONCE))).slice(0, 1);
+  if (feeds.length === 0) feeds = await tryAll(named(true).slice(0, 1));
+  if (feeds.length === 0 && (!response.ok || refusal.code === 'walled')) throw refusal;
+
+  return {
+    pageUrl,
+    feeds: distinct(feeds).map((found) => ({ ...found, iconUrl: found.iconUrl ?? page.iconUrl })),
+  };
+}
+
+async function toCandidate(response, askedUrl, text) {
+  if (!response.ok) return null;
+  const feed = await parseResponse(response, text);
+  // After a temporary redirect the lasting address is the one that was asked for, with the scheme that answered.
+  const answeredAsAsked = feedKey(response.url) === feedKey(askedUrl);
+  const feedUrl = answeredAsAsked ? response.url : (response.permanentUrl ?? askedUrl);
+  return { feedUrl, feed, response, iconUrl: feed.iconUrl };
+}
+
+// The RSS, Atom and JSON forms of one feed are no choice to put to a person. They may differ in length.
+function distinct(candidates) {
+  const latest = ({ feed }) =>
+    feed.entries.slice(0, 10).map((entry) => (entry.url ? feedKey(entry.url) : entry.title));
+  const same = (one, other) => {
+    const [shorter, longer] = [latest(one), latest(other)].sort((a, b) => a.length - b.length);
+    const sameLength = shorter.length === longer.length;
+    return (
+      (sameLength || one.feed.title === other.feed.title) && shorter.every((post) => longer.includes(post))
+    );
+  };
+  const withPosts = candidates.filter(({ feed }) => feed.entries.length > 0);
+  const offered = withPosts.length > 0 ? withPosts : candidates;
+  return offered.filter(
+    (candidate, index) => !offered.slice(0, index).some((better) => same(better, candidate)),
+  );
+}

@@ -1,0 +1,109 @@
+import { markScope } from '../../db/marks.js';
+import { deleteUnfollowed } from '../../db/posts.js';
+import { forgetValidators, putStatus, selectSource, selectSources } from '../../db/sources.js';
+import { deleteRecord, patchRecord, saveRecord } from '../../db/statements.js';
+import { UserError } from '../../formats/UserError.js';
+import { storeFeed } from '../refresh/refreshSource.js';
+import { createFolders } from './folders.js';
+import { feedKey, newSourceId } from './sourceId.js';
+import { exportOpml, importOpml } from './subscriptions.js';
+
+export function attachSources(app) {
+  const { db, clock } = app;
+  const list = () => selectSources(db);
+  const get = (id) => selectSource(db, id);
+
+  async function findByFeed(feedUrl) {
+    const key = feedKey(feedUrl);
+    return (await list()).find((source) => feedKey(source.feedUrl) === key) ?? null;
+  }
+
+  async function newSource(fields) {
+    const id = newSourceId(fields.feedUrl, new Set((await list()).map((source) => source.id)));
+    return { source: { ...fields, id }, statement: saveRecord('sources', { ...fields, id }, clock.stamp()) };
+  }
+
+  const store = async (source, candidate, statements) =>
+    storeFeed(
+      app,
+      source,
+      { ...candidate, bodyHash: await app.platform.digest(candidate.response.bytes) },
+      statements,
+    );
+
+  /** Nothing is moved onto a feed that another source follows. */
+  async function moveStatements(source, feedUrl) {
+    const holder = await findByFeed(feedUrl);
+    if (feedUrl === source.feedUrl || (holder && holder.id !== source.id)) return [];
+    const aliases = [...new Set([...source.aliases, source.feedUrl])].filter((alias) => alias !== feedUrl);
+    return [patchRecord('sources', source.id, { feedUrl, aliases }, clock.stamp())];
+  }
+
+  app.folders = createFolders(app);
+  app.sources = {
+    list,
+    get,
+    findByFeed,
+    moveStatements,
+    findFeeds: async (pasted, options) => (await import('./findFeeds.js')).findFeeds(app, pasted, options),
+    importOpml: (file) => importOpml(app, file),
+    exportOpml: () => exportOpml(app),
+
+    /** Follows one of the feeds that findFeeds gave, with the posts that it already fetched. Returns the id. */
+    async follow(candidate, { folderId = null, kind = null } = {}) {
+      const followed = await findByFeed(candidate.feedUrl);
+      if (followed) return followed.id;
+      const { feedUrl, feed } = candidate;
+      const { source, statement } = await newSource({
+        feedUrl,
+        url: feed.siteUrl,
+        title: null,
+        folderId,
+        kind,
+      });
+      await db.write([statement, forgetValidators(source.id)]);
+      await store(source, candidate);
+      return source.id;
+    },
+
+    /**
+     * Adds a source without fetching it: `{ feedUrl, type, title, url, folderId, kind }`. Returns the id.
+     * `feedUrl` need not be a web address: 'mailto:…' will do for a newsletter.
+     */
+    async add(fields) {
+      const followed = await findByFeed(fields.feedUrl);
+      if (followed) return followed.id;
+      const { source, statement } = await newSource(fields);
+      await db.write([statement, forgetValidators(source.id)]);
+      return source.id;
+    },
+
+    /** Changes what the user chose: title, folderId, kind or email. Null returns to the feed's own. */
+    update: (id, changes) => db.write([patchRecord('sources', id, changes, clock.stamp())]),
+
+    /** Records what was learned about a source, such as avatarUrl, email or blogrollUrl. */
+    learn: (id, facts) => db.write([putStatus(id, facts)]),
+
+    /** Points a source at another feed, one that findFeeds gave. Its posts and their marks stay. */
+    async readdress(id, candidate) {
+      const holder = await findByFeed(candidate.feedUrl);
+      if (holder && holder.id !== id)
+        throw new UserError(`You already follow that feed, as ${holder.title}.`);
+      const source = await get(id);
+      await store(source, candidate, await moveStatements(source, candidate.feedUrl));
+    },
+
+    /** Posts that were liked, highlighted, noted or replied to always stay; saved ones unless `deleteSaved`. */
+    async unfollow(id, { deleteSaved = false } = {}) {
+      const saved = { sourceIds: [id], mark: 'saved', withMuted: true };
+      await db.write([
+        deleteRecord('sources', id, clock.stamp()),
+        ...(deleteSaved
+          ? [markScope(saved, 'saved', false, { at: clock.now(), changedAt: clock.stamp() })]
+          : []),
+        deleteUnfollowed(),
+        forgetValidators(id),
+      ]);
+    },
+  };
+}

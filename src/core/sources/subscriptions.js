@@ -1,0 +1,70 @@
+import { forgetValidators } from '../../db/sources.js';
+import { saveRecord } from '../../db/statements.js';
+import { UserError } from '../../formats/UserError.js';
+import { MEGABYTE } from '../net/failures.js';
+import { toText } from '../net/http.js';
+import { newFolderId, nextPosition } from './folders.js';
+import { foldersUnder } from './folderTree.js';
+import { feedKey, newSourceId } from './sourceId.js';
+
+export const LARGEST_OPML = 10 * MEGABYTE;
+
+/** Adds a file's folders and feeds in one transaction, and fetches nothing. `file` has `size` and `read()`. */
+export async function importOpml(app, file) {
+  if (file.size > LARGEST_OPML)
+    throw new UserError("Couldn't read this file: it is larger than the limit of 10 MB.");
+  const { parseOpml } = await import('../../formats/opml/parseOpml.js');
+  const opml = parseOpml(await toText(await file.read()));
+
+  const [tree, sources] = await Promise.all([app.folders.tree(), app.sources.list()]);
+  const stamp = app.clock.stamp();
+  const statements = [];
+  const folderAt = folderMaker(tree, (folder) => statements.push(saveRecord('folders', folder, stamp)));
+  opml.folders.forEach(folderAt);
+
+  const known = new Set(sources.flatMap((source) => [source.feedUrl, ...source.aliases]).map(feedKey));
+  const taken = new Set(sources.map((source) => source.id));
+  const added = [];
+  for (const { feedUrl, siteUrl, title, folder } of opml.feeds) {
+    if (known.has(feedKey(feedUrl))) continue;
+    known.add(feedKey(feedUrl));
+    const id = newSourceId(feedUrl, taken);
+    const source = { id, feedUrl, url: siteUrl, title, folderId: folderAt(folder).id };
+    statements.push(saveRecord('sources', source, stamp), forgetValidators(id));
+    added.push(id);
+  }
+  await app.db.write(statements);
+  return { added, alreadyFollowed: opml.feeds.length - added.length };
+}
+
+// Finds the folder at a path of names, creating what is missing.
+function folderMaker(tree, onCreate) {
+  const existing = [tree, ...foldersUnder(tree)];
+  const byPath = new Map(existing.map((folder) => [JSON.stringify(folder.path), folder]));
+  const taken = new Set(existing.map((folder) => folder.id));
+  let position = Math.max(...existing.map(nextPosition));
+
+  return function folderAt(path) {
+    const key = JSON.stringify(path);
+    if (!byPath.has(key)) {
+      const [parentId, name] = [folderAt(path.slice(0, -1)).id, path.at(-1)];
+      const folder = { id: newFolderId(parentId, name, taken), name, parentId, position: (position += 1) };
+      byPath.set(key, folder);
+      onCreate(folder);
+    }
+    return byPath.get(key);
+  };
+}
+
+export async function exportOpml(app) {
+  const { writeOpml } = await import('../../formats/opml/writeOpml.js');
+  const tree = await app.folders.tree();
+  const folders = foldersUnder(tree);
+  // Newsletters and watched pages have no feed that another reader could follow.
+  const isFeed = (source) =>
+    /^https?:/.test(source.feedUrl) && !['watch', 'newsletter', 'topic'].includes(source.type);
+  const feeds = [tree, ...folders].flatMap(({ sources, path }) =>
+    sources.filter(isFeed).map(({ feedUrl, url, title }) => ({ feedUrl, siteUrl: url, title, folder: path })),
+  );
+  return writeOpml({ feeds, folders: folders.map((folder) => folder.path) });
+}

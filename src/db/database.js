@@ -1,0 +1,106 @@
+import { UserError } from '../formats/UserError.js';
+import { alsoChanges } from './schema/index.js';
+
+const WRITTEN_TABLE = /\b(?:INSERT(?: OR \w+)? INTO|DELETE FROM|(?<!DO )UPDATE(?: OR \w+)?)\s+"?(\w+)/i;
+const DISK_FULL = /SQLITE_FULL|disk is full|quota/i;
+
+/**
+ * One connection, used in turns. A statement is `[sql, params]`.
+ * Inside `transaction`, use its `tx` only: a call on the database itself would wait for ever.
+ */
+export function createDatabase(driver) {
+  const subscribers = new Set();
+  let lastTurn = Promise.resolve();
+
+  function inTurn(work) {
+    const result = lastTurn.then(work);
+    lastTurn = result.catch(() => {});
+    return result;
+  }
+
+  function announce(tables) {
+    for (const subscriber of [...subscribers]) {
+      if (subscriber.tables.some((table) => tables.has(table))) subscriber.listener(tables);
+    }
+  }
+
+  async function atomically(work) {
+    const written = new Set();
+    const execute = (statements) => {
+      for (const [sql] of statements) written.add(sql);
+      return driver.execute(statements);
+    };
+    const result = await inTurn(async () => {
+      try {
+        return await work(execute);
+      } catch (error) {
+        // SQLite may have rolled back already, as it does when the disk is full.
+        await executeQuietly(driver, 'ROLLBACK');
+        throw explained(error);
+      }
+    });
+    announce(tablesChangedBy(written));
+    return result;
+  }
+
+  return {
+    ...readers((statements) => inTurn(() => driver.execute(statements))),
+
+    /** Runs the statements as one transaction, and returns the rows of each. */
+    async write(statements) {
+      if (statements.length === 0) return [];
+      const results = await atomically((execute) => execute([['BEGIN', []], ...statements, ['COMMIT', []]]));
+      return results.slice(1, -1);
+    },
+
+    /** For writes that depend on reads. `work` gets `all`, `get` and `write`. */
+    transaction: (work) =>
+      atomically(async (execute) => {
+        await execute([['BEGIN', []]]);
+        const result = await work({ ...readers(execute), write: execute });
+        await execute([['COMMIT', []]]);
+        return result;
+      }),
+
+    /** Calls `listener` after each commit that wrote to one of the tables. Returns the way to stop. */
+    subscribe(tables, listener) {
+      const subscriber = { tables, listener };
+      subscribers.add(subscriber);
+      return () => subscribers.delete(subscriber);
+    },
+
+    /** For the few statements, such as VACUUM, that no transaction may hold. */
+    script: (sql) => inTurn(() => driver.script(sql)),
+
+    close: () => inTurn(() => driver.close()),
+  };
+}
+
+function readers(execute) {
+  const all = async (sql, params = []) => (await execute([[sql, params]]))[0];
+  return { all, get: async (sql, params) => (await all(sql, params))[0] ?? null };
+}
+
+async function executeQuietly(driver, sql) {
+  try {
+    await driver.execute([[sql, []]]);
+  } catch {
+    // The first error is the one to report.
+  }
+}
+
+function tablesChangedBy(sqlTexts) {
+  const tables = [...sqlTexts].map((sql) => WRITTEN_TABLE.exec(sql)?.[1]).filter(Boolean);
+  return new Set(tables.flatMap((table) => [table, ...(alsoChanges[table] ?? [])]));
+}
+
+function explained(error) {
+  if (!DISK_FULL.test(`${error.code} ${error.message}`)) return error;
+  return new UserError(
+    'This device is out of storage, so that was not saved. Free some space and try again.',
+    {
+      code: 'storage-full',
+      cause: error,
+    },
+  );
+}

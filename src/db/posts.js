@@ -1,0 +1,103 @@
+import { keptItems } from './schema/index.js';
+import { LIST, list, storable } from './statements.js';
+
+/** A post as every list and the reader see it. Select it `FROM ${POST_TABLES}` and map it with `toPost`. */
+export const POST_COLUMNS = `i.*, COALESCE(s.title, t.title, i.siteName) AS sourceTitle, t.avatarUrl,
+  COALESCE(s.kind, t.kind, 'media') AS sourceKind, COALESCE(t.type, s.type) AS sourceType`;
+export const SOURCE_JOINS =
+  'LEFT JOIN sources s ON s.id = i.sourceId LEFT JOIN source_status t ON t.id = i.sourceId';
+export const POST_TABLES = `items i ${SOURCE_JOINS}`;
+
+export const toPost = (row) => ({ ...row, extra: row.extra ? JSON.parse(row.extra) : {} });
+
+export async function selectPosts(db, ids) {
+  const rows = await db.all(`SELECT ${POST_COLUMNS} FROM ${POST_TABLES} WHERE i.id IN ${LIST}`, [list(ids)]);
+  return rows.map(toPost);
+}
+
+export async function selectPostsAt(db, urlKey) {
+  const rows = await db.all(`SELECT ${POST_COLUMNS} FROM ${POST_TABLES} WHERE i.urlKey = ? ORDER BY i.seq`, [
+    urlKey,
+  ]);
+  return rows.map(toPost);
+}
+
+export const selectBody = (db, id) => db.get('SELECT html, articleHtml FROM bodies WHERE itemId = ?', [id]);
+
+/** The stored items that a feed's entries might be: its own by guid or date, and anyone's by address. */
+export const selectCandidates = (db, sourceId, { guids, dates, urlKeys }) =>
+  db.all(
+    `SELECT i.id, i.sourceId, i.guid, i.url, i.urlKey, i.title, i.publishedAt, i.fingerprint, i.twinOf, i.inFeed,
+       (SELECT url FROM source_status WHERE id = i.sourceId) AS siteUrl
+     FROM items i WHERE i.seq IN (
+       SELECT seq FROM items WHERE sourceId = ? AND guid IN ${LIST}
+       UNION SELECT seq FROM items WHERE sourceId = ? AND publishedAt IN ${LIST}
+       UNION SELECT seq FROM items WHERE urlKey IN ${LIST})`,
+    [sourceId, list(guids), sourceId, list(dates), list(urlKeys)],
+  );
+
+// prettier-ignore
+const REWRITTEN = ['sourceId', 'guid', 'url', 'urlKey', 'title', 'excerpt', 'author', 'siteName', 'language',
+  'fingerprint', 'minutes', 'summaryOnly', 'extra'];
+// prettier-ignore
+const WRITTEN = [...REWRITTEN, 'id', 'imageUrl', 'publishedAt', 'firstSeenAt', 'paywalled', 'twinOf', 'twinSourceId'];
+
+const PUT_ITEM = `
+  INSERT INTO items (${WRITTEN.join(', ')}, inFeed)
+  VALUES (${WRITTEN.map(() => '?').join(', ')}, EXISTS (SELECT 1 FROM sources WHERE id = ? AND NOT deleted))
+  ON CONFLICT (id) DO UPDATE SET ${REWRITTEN.map((column) => `${column} = excluded.${column}`).join(', ')},
+    inFeed = excluded.inFeed,
+    imageUrl = COALESCE(excluded.imageUrl, imageUrl),
+    paywalled = IIF(excluded.summaryOnly, MAX(paywalled, excluded.paywalled), excluded.paywalled),
+    publishedAt = IIF(?, publishedAt, excluded.publishedAt)`;
+
+const PUT_BODY = `
+  INSERT INTO bodies (itemId, html, articleHtml) VALUES (?, ?, ?)
+  ON CONFLICT (itemId) DO UPDATE SET html = excluded.html, articleHtml = COALESCE(excluded.articleHtml, articleHtml)`;
+
+export function putPost(post) {
+  const values = WRITTEN.map((column) => storable(post[column]));
+  values.push(storable(post.sourceId), storable(post.undated));
+  return [
+    [PUT_ITEM, values],
+    [PUT_BODY, [post.id, post.html, storable(post.articleHtml)]],
+  ];
+}
+
+export const setArticle = (id, articleHtml) => [
+  'UPDATE bodies SET articleHtml = ? WHERE itemId = ?',
+  [articleHtml, id],
+];
+
+export function patchPost(id, changes) {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  return [
+    `UPDATE items SET ${assignments.join(', ')} WHERE id = ?`,
+    [...Object.values(changes).map(storable), id],
+  ];
+}
+
+/** True of an item that the user saved, liked, highlighted, noted or replied to. */
+export const IS_KEPT = `id IN (SELECT * FROM (${keptItems.join(' UNION ALL ')}))`;
+const NOT_KEPT = `(${IS_KEPT}) IS NOT TRUE`;
+
+export const deleteUnlessKept = (ids) => [
+  `DELETE FROM items WHERE id IN ${LIST} AND ${NOT_KEPT}`,
+  [list(ids)],
+];
+
+export const deleteUnfollowed = () => [
+  `DELETE FROM items WHERE sourceId IN (SELECT id FROM sources WHERE deleted) AND ${NOT_KEPT}`,
+  [],
+];
+
+// A blog that has been silent for years keeps its latest posts.
+const OLD_READ_POSTS = `
+  FROM items WHERE inFeed AND readAt IS NOT NULL AND publishedAt < ? AND ${NOT_KEPT}
+  AND seq NOT IN (
+    SELECT seq FROM items latest WHERE latest.sourceId = items.sourceId ORDER BY publishedAt DESC LIMIT 10)`;
+
+export const countOldRead = async (db, before) =>
+  (await db.get(`SELECT COUNT(*) AS posts ${OLD_READ_POSTS}`, [before])).posts;
+
+export const deleteOldRead = (before) => [`DELETE ${OLD_READ_POSTS}`, [before]];

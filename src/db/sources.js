@@ -1,0 +1,32 @@
+import { upsert } from './statements.js';
+
+const toSource = (row) => row && { ...row, aliases: JSON.parse(row.aliases) };
+
+export const selectSources = async (db) =>
+  (await db.all('SELECT * FROM source_details WHERE NOT deleted ORDER BY title COLLATE NOCASE')).map(
+    toSource,
+  );
+
+/** Also finds an unfollowed source, whose kept posts still name it. */
+export const selectSource = async (db, id) =>
+  toSource(await db.get('SELECT * FROM source_details WHERE id = ?', [id]));
+
+export const selectFolders = (db) =>
+  db.all('SELECT id, name, parentId, position FROM folders WHERE NOT deleted ORDER BY position, id');
+
+export const putStatus = (id, status) => upsert('source_status', { id, ...status });
+
+/** The next fetch of these sources is made without conditions, and its posts are all read again. */
+export const forgetValidators = (id) =>
+  putStatus(id, { etag: null, lastModified: null, bodyHash: null, freshUntil: null, retryAt: null });
+
+export const countFailure = (id, failure) => [
+  `INSERT INTO source_status (id, failCount, failure) VALUES (?, 1, ?)
+   ON CONFLICT (id) DO UPDATE SET failCount = failCount + 1, failure = excluded.failure`,
+  [id, failure],
+];
+
+export const noteLatestPost = (id) => [
+  'UPDATE source_status SET lastItemAt = (SELECT MAX(publishedAt) FROM items WHERE sourceId = ?) WHERE id = ?',
+  [id, id],
+];
