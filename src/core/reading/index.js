@@ -1,1 +1,36 @@
-export function attachReading() {}
+import { selectFullTextChoice, selectPlace } from '../../db/reading.js';
+import { saveRecord, upsert } from '../../db/statements.js';
+import { createAnnotations } from './annotations.js';
+import { createReadingDays } from './days.js';
+import { episodeOf, videoOf } from './media.js';
+
+export function attachReading(app) {
+  const { db, clock, posts } = app;
+  app.settings.addDefaults({ showVideos: false, voices: {}, speechRate: 1, audioRate: 1 });
+  app.annotations = createAnnotations(app);
+  app.readingDays = createReadingDays(app);
+
+  app.reading = {
+    /** Only this counts a post as read for Recent, the streak, the paper and the year; Mark read does not. */
+    recordOpened: (post) =>
+      db.write([
+        posts.markStatement([post.id], 'read'),
+        posts.markStatement([post.id], 'opened'),
+        app.readingDays.openedStatement(post),
+      ]),
+
+    placeOf: async (itemId) => (await selectPlace(db, itemId)) ?? { place: 0, seconds: 0, duration: 0 },
+    /** Takes `{ place }` in the text, or `{ seconds, duration }` in the episode. */
+    rememberPlace: (itemId, where) => db.write([upsert('reading_places', { id: itemId, ...where })]),
+
+    /** Whether to show the article from the post's own page: the user's choice for its source, else a guess. */
+    async wantsFullText(post, body) {
+      const choice = post.sourceId && (await selectFullTextChoice(db, post.sourceId));
+      if (choice) return Boolean(choice.fullText);
+      const isCutShort = post.summaryOnly && post.url && !episodeOf(post) && !videoOf(post);
+      return Boolean(body.articleHtml || isCutShort);
+    },
+    chooseFullText: (sourceId, fullText) =>
+      db.write([saveRecord('full_text_choices', { id: sourceId, fullText }, clock.stamp())]),
+  };
+}

@@ -15,6 +15,7 @@ export function describeQuote(text, start, end) {
     text: text.slice(start, end),
     prefix: text.slice(Math.max(0, start - CONTEXT_LENGTH), start).replace(/^[\udc00-\udfff]/, ''),
     suffix: text.slice(end, end + CONTEXT_LENGTH).replace(/[\ud800-\udbff]$/, ''),
+    place: start / text.length,
   };
 }
 

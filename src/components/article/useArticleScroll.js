@@ -1,0 +1,133 @@
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { createLayout } from './places';
+
+const REPORT_AFTER_MS = 400;
+const JUMP_MARGIN = 24;
+
+/**
+ * A phone cannot draw a web view of any height. A longer article is seen through a window of this height,
+ * which moves down it by half its own length at a time.
+ */
+export const WINDOW_HEIGHT = Platform.OS === 'web' ? Infinity : 32000;
+const windowTopAt = (top) =>
+  top < WINDOW_HEIGHT * 0.75 ? 0 : Math.floor(top / (WINDOW_HEIGHT / 2) - 0.5) * (WINDOW_HEIGHT / 2);
+
+/** Keeps the reader at their place while the article loads and reflows, and reports the place as they move. */
+export function useArticleScroll({ initialPlace, onPlace }) {
+  const scroller = useRef(null);
+  const view = useRef({
+    y: 0,
+    height: 0,
+    bodyTop: 0,
+    layout: null,
+    contentKey: null,
+    wantedPlace: initialPlace,
+  });
+  const pendingReport = useRef(null);
+  const [bodyHeight, setBodyHeight] = useState(null);
+  const [windowTop, setWindowTop] = useState(0);
+
+  useEffect(() => () => pendingReport.current?.flush(), []);
+
+  function scrollTo(y, animated = false) {
+    view.current.y = Math.max(0, y);
+    scroller.current?.scrollTo({ y: view.current.y, animated });
+  }
+
+  /** A phone's scroll view learns its new length after the article does, so the move is made again then. */
+  function hold(y) {
+    view.current.heldY = y;
+    scrollTo(y);
+  }
+
+  function restore() {
+    const { wantedPlace, layout, bodyTop } = view.current;
+    if (wantedPlace && layout) hold(Math.round(bodyTop + layout.topOf(wantedPlace)));
+  }
+
+  function currentPlace() {
+    const { y, bodyTop, layout, height } = view.current;
+    if (!layout) return { place: 0, atEnd: false };
+    return { place: layout.placeAt(y - bodyTop), atEnd: y + height >= bodyTop + layout.height };
+  }
+
+  function reportSoon() {
+    clearTimeout(pendingReport.current?.timer);
+    const where = currentPlace();
+    const flush = () => {
+      clearTimeout(pendingReport.current.timer);
+      pendingReport.current = null;
+      onPlace?.(where);
+    };
+    pendingReport.current = { flush, timer: setTimeout(flush, REPORT_AFTER_MS) };
+  }
+
+  /** Scrolls so that a distance from the article's top lies `margin` below the top of the screen. */
+  function show(top, { margin = JUMP_MARGIN, animated = true } = {}) {
+    Object.assign(view.current, { wantedPlace: null, heldY: null });
+    const y = view.current.bodyTop + top - margin;
+    scrollTo(y, animated && Math.abs(y - view.current.y) < 3 * view.current.height);
+  }
+
+  return {
+    scroller,
+    bodyHeight,
+    windowTop,
+    currentPlace,
+    show,
+    top: () => view.current.y - view.current.bodyTop,
+    reveal: (top) => show(top, { margin: view.current.height / 4, animated: false }),
+
+    /** Keeps the spoken paragraph in sight, unless the reader has scrolled well away from it. */
+    follow({ top, height }) {
+      const { y, bodyTop, height: screen } = view.current;
+      const onScreen = bodyTop + top - y;
+      const isOutOfSight = onScreen < 0 || onScreen + height > screen;
+      if (isOutOfSight && onScreen > -screen && onScreen < 2 * screen) show(top, { margin: screen / 6 });
+    },
+
+    onArticleLayout({ height, marks }, contentKey) {
+      const { layout: before, y, bodyTop } = view.current;
+      const layout = createLayout(height, marks);
+      const isReflow = before && contentKey === view.current.contentKey;
+      Object.assign(view.current, { layout, contentKey });
+      setBodyHeight(height);
+      if (view.current.wantedPlace) return restore();
+      if (!isReflow || y <= bodyTop) return;
+      const paragraph = y - bodyTop >= before.height ? 1 : before.paragraphAt(y - bodyTop);
+      const shift = layout.topOf(paragraph) - before.topOf(paragraph);
+      if (Math.abs(shift) > 1) hold(y + shift);
+    },
+
+    onHeaderLayout({ nativeEvent: { layout } }) {
+      if (!layout.width) return;
+      const { bodyTop, y } = view.current;
+      view.current.bodyTop = layout.height;
+      if (view.current.wantedPlace) restore();
+      else if (bodyTop && y > bodyTop && layout.height !== bodyTop) hold(y + layout.height - bodyTop);
+    },
+
+    scrollProps: {
+      scrollEventThrottle: 16,
+      onLayout({ nativeEvent: { layout } }) {
+        view.current.height = layout.height || view.current.height;
+      },
+      onContentSizeChange() {
+        if (typeof view.current.heldY === 'number') scrollTo(view.current.heldY);
+      },
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const { y } = contentOffset;
+        if (!layoutMeasurement.height) return;
+        const { heldY, bodyTop } = view.current;
+        const furthest = contentSize.height - layoutMeasurement.height;
+        const isOurMove = typeof heldY === 'number' && Math.abs(y - Math.min(heldY, furthest)) <= 2;
+        view.current.y = y;
+        setWindowTop(windowTopAt(y - bodyTop));
+        if (isOurMove) return;
+        Object.assign(view.current, { wantedPlace: null, heldY: null });
+        reportSoon();
+      },
+    },
+  };
+}

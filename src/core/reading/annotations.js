@@ -1,0 +1,67 @@
+import {
+  selectHighlights,
+  selectHighlightsOf,
+  selectPostNote,
+  selectPostNotes,
+} from '../../db/annotations.js';
+import { deleteRecord, patchRecord, saveRecord } from '../../db/statements.js';
+import { highlightsMarkdown } from '../../formats/highlightsMarkdown.js';
+import { citationOf } from './citation.js';
+
+/** Highlights, the notes attached to them, and each post's own note. All are private. */
+export function createAnnotations({ db, clock, newId }) {
+  const changeHighlight = (id, changes) => db.write([patchRecord('highlights', id, changes, clock.stamp())]);
+
+  /** Everything, by post, the latest annotated first: `{ itemId, title, url, sourceTitle, note, highlights, … }`. */
+  async function byPost() {
+    const [highlights, notes] = await Promise.all([selectHighlights(db), selectPostNotes(db)]);
+    const posts = new Map();
+    function postOf({ itemId, title, url, sourceTitle, stored, muted }, at) {
+      const post = posts.get(itemId) ?? {
+        itemId,
+        title,
+        url,
+        sourceTitle,
+        stored,
+        muted,
+        at,
+        highlights: [],
+      };
+      post.at = Math.max(post.at, at);
+      posts.set(itemId, post);
+      return post;
+    }
+    for (const highlight of highlights) postOf(highlight, highlight.createdAt).highlights.push(highlight);
+    for (const note of notes) postOf(note, note.writtenAt).note = note.text;
+    return [...posts.values()].sort((a, b) => b.at - a.at);
+  }
+
+  return {
+    byPost,
+    exportMarkdown: async () => highlightsMarkdown(await byPost()),
+
+    highlightsOf: (itemId) => selectHighlightsOf(db, itemId),
+    /** `quote` comes from describeQuote. Highlighting the same passage again returns the highlight that it has. */
+    async highlight(post, { text, prefix, suffix, place }) {
+      const isSame = (other) => other.text === text && other.prefix === prefix && other.suffix === suffix;
+      const existing = (await selectHighlightsOf(db, post.id)).find(isSame);
+      if (existing) return existing;
+      const highlight = { id: newId(), itemId: post.id, text, prefix, suffix, place, createdAt: clock.now() };
+      await db.write([saveRecord('highlights', { ...highlight, ...citationOf(post) }, clock.stamp())]);
+      return highlight;
+    },
+    setHighlightNote: (id, note) => changeHighlight(id, { note: note.trim() || null }),
+    removeHighlight: (id) => db.write([deleteRecord('highlights', id, clock.stamp())]),
+    restoreHighlight: (id) => changeHighlight(id, { deleted: 0 }),
+
+    noteOf: async (itemId) => (await selectPostNote(db, itemId))?.text ?? '',
+    /** An empty note removes it. */
+    setNote(post, text) {
+      const note = { id: post.id, text: text.trim(), writtenAt: clock.now(), ...citationOf(post) };
+      const stamp = clock.stamp();
+      return db.write([
+        note.text ? saveRecord('post_notes', note, stamp) : deleteRecord('post_notes', post.id, stamp),
+      ]);
+    },
+  };
+}
