@@ -1,11 +1,12 @@
 import Database from 'better-sqlite3';
+import { CONNECTION_PRAGMAS } from '../src/platform/sqlitePragmas.js';
 import { cacheStatements } from '../src/platform/statementCache.js';
 
-// better-sqlite3 binds every number as a float, where the phone and the browser bind whole ones as integers.
+// better-sqlite3 binds every number as a float, where Android and the browser bind whole ones as integers.
 const bindable = (value) => (Number.isSafeInteger(value) ? BigInt(value) : value);
 
 export function openSqlite(path = ':memory:') {
-  const database = new Database(path);
+  const database = new Database(path).exec(CONNECTION_PRAGMAS);
   const prepared = cacheStatements({ prepare: (sql) => database.prepare(sql) });
 
   function run([sql, params = []]) {

@@ -40,7 +40,8 @@ function sourcesHash() {
 function addDatabaseThread() {
   const folder = join(BUILD_FOLDER, 'sqlite');
   cpSync(join(ROOT, 'src/platform/sqliteWorker'), folder, { recursive: true });
-  cpSync(join(ROOT, 'src/platform/statementCache.js'), join(folder, 'statementCache.js'));
+  for (const name of ['sqlitePragmas.js', 'statementCache.js'])
+    cpSync(join(ROOT, 'src/platform', name), join(folder, name));
   cpSync(join(packageFolder('@sqlite.org/sqlite-wasm'), 'dist'), join(folder, 'wasm'), {
     recursive: true,
     filter: (path) => !/(\.mts|node\.mjs)$/.test(path),

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { CONNECTION_PRAGMAS } from './sqlitePragmas';
 import { cacheStatements } from './statementCache';
 
 const ignore = () => {};
@@ -6,9 +7,15 @@ const ignore = () => {};
 /** Only a browser has a second tab that can take the database over. */
 export const otherTab = { hasTakenOver: () => false, subscribe: () => ignore, takeBack: ignore };
 
+async function connect() {
+  // Expo's clean-up would also finalize the statements that FTS5 owns and frees itself.
+  const database = await openDatabaseAsync('library.db', { finalizeUnusedStatementsBeforeClosing: false });
+  await database.execAsync(CONNECTION_PRAGMAS);
+  return database;
+}
+
 export function openSqlite() {
-  // Expo's clean-up would also finalize the statements that FTS5 owns, which crashes on close.
-  const opening = openDatabaseAsync('library.db', { finalizeUnusedStatementsBeforeClosing: false });
+  const opening = connect();
   const prepared = cacheStatements({
     prepare: async (sql) => (await opening).prepareAsync(sql),
     release: (preparing) => preparing.then((statement) => statement.finalizeAsync()).catch(ignore),

@@ -1,4 +1,5 @@
-/* eslint-disable import/no-unresolved -- the build puts these two beside this file */
+/* eslint-disable import/no-unresolved -- the build puts these beside this file */
+import { CONNECTION_PRAGMAS } from './sqlitePragmas.js';
 import { cacheStatements } from './statementCache.js';
 import loadSqlite from './wasm/index.mjs';
 
@@ -31,7 +32,7 @@ export async function openDatabase(turn) {
   const { capi } = sqlite;
   const database = new (await openFilePool(sqlite)).OpfsSAHPoolDb('/library.db');
   // These files have no shared memory, so write-ahead logging needs the exclusive mode.
-  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  database.exec(`PRAGMA locking_mode = EXCLUSIVE; ${CONNECTION_PRAGMAS}`);
 
   const prepared = cacheStatements({
     prepare: (sql) => database.prepare(sql),
