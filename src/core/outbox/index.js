@@ -1,0 +1,105 @@
+import * as stored from '../../db/outbox.js';
+import { ACCOUNT_TABLES } from '../accounts/index.js';
+import { DAY } from '../clock.js';
+import { markSent } from './attempt.js';
+import { createWorker } from './worker.js';
+
+export const OUTBOX_TABLES = ['outbox', 'outbox_cleared'];
+
+const KEEP_FINISHED_MS = 30 * DAY;
+const AFRESH = { state: 'waiting', message: null, attempts: 0, retryAt: 0, notBefore: 0 };
+
+/**
+ * Everything that the app sends for the user is a job here. Its state is one of waiting, sending, sent, failed,
+ * paused (for a sign-in), unknown (only the user can tell if it arrived), held (it came from a backup) and
+ * discarded. Finished jobs are kept for 30 days, so what must last goes into `record`.
+ */
+export async function createOutbox(app) {
+  const { db, clock } = app;
+  const handlers = new Map();
+  const worker = createWorker(app, handlers);
+  const get = (id) => stored.selectJob(db, id);
+  const unsent = () => stored.selectUnsent(db);
+  const held = async () => (await unsent()).filter((job) => job.state === 'held');
+
+  const requeue = (id, changes) => [
+    stored.doubtIfRestored(id),
+    stored.patchJob(id, { ...AFRESH, ...changes }, clock.stamp()),
+    stored.clearJob(id),
+  ];
+
+  await db.write([stored.requeueInterrupted(), ...stored.deleteFinished(clock.now() - KEEP_FINISHED_MS)]);
+  db.subscribe(['outbox_cleared', ...ACCOUNT_TABLES], worker.wake);
+  app.jobs.add('outbox', async ({ reason }) => {
+    if (reason !== 'timer') await db.write([stored.endBackOff()]);
+    await worker.drain();
+  });
+
+  return {
+    /**
+     * A handler has:
+     *   account              the kind of account that it needs, if any
+     *   failsAtOnce          true if, while online, a fault should wait for the user's Retry and not for a timer
+     *   send(job)            resolves to a JSON result, or throws (see src/services/sendErrors.js). It awaits
+     *                        `job.pointOfNoReturn()` before the step that must not happen twice, and may keep
+     *                        what it has done so far in `job.progress` with `job.remember(changes)`.
+     *   look(job)            after a cut past that point: the result if it arrived, null if not, or CANNOT_TELL
+     *   record(job, result)  statements to write when it is sent; the result is null if only the user could tell
+     */
+    register: (kind, handler) => handlers.set(kind, handler),
+
+    /** Statements for the caller's transaction. Jobs in one `lane` go in order; `after` must be sent first. */
+    add: ({ id = app.newId(), kind, payload, label, lane, after }) =>
+      stored.insertJob({
+        id,
+        kind,
+        account: handlers.get(kind).account ?? '',
+        lane,
+        afterId: after,
+        label: label ?? kind,
+        payload: JSON.stringify(payload ?? null),
+        createdAt: clock.now(),
+        changedAt: clock.stamp(),
+      }),
+
+    get,
+    lastInLane: (lane) => stored.selectLastInLane(db, lane),
+    /** The waiting jobs of a kind whose turn it is, for a handler that can do several at once. */
+    inTurn: (kind, limit) => stored.selectInTurn(db, kind, limit),
+    unsent,
+    drain: worker.drain,
+
+    /** Tries now. A job that may have arrived is still looked for first. */
+    async retry(id) {
+      const job = await get(id);
+      if (!job || ['sent', 'sending'].includes(job.state)) return;
+      if (job.state === 'paused') await app.accounts.tryAgain(job.account);
+      else
+        await db.write(
+          requeue(id, job.inDoubt && job.state === 'waiting' ? { notBefore: job.notBefore } : {}),
+        );
+    },
+
+    /** The user's answer about a job whose outcome is unknown. */
+    async answer(id, arrived) {
+      const job = await get(id);
+      if (job?.state !== 'unknown') return;
+      if (arrived) await markSent(app, handlers.get(job.kind), job, null);
+      else await db.write(requeue(id, { inDoubt: 0 }));
+    },
+
+    discard: (id) => db.write([stored.discardJob(id, clock.stamp())]),
+
+    /** For news that a sent job failed after all, such as a bounce. Retry then starts it over. */
+    fail: (id, message) =>
+      db.write([
+        stored.patchJob(id, { state: 'failed', message, inDoubt: 0, progress: {} }, clock.stamp()),
+        stored.clearJob(id),
+      ]),
+
+    /** Jobs from a backup stay held until the user agrees to send them, or drops them. */
+    held,
+    sendHeld: async () => db.write((await held()).flatMap((job) => requeue(job.id))),
+    discardHeld: async () => db.write((await held()).map((job) => stored.discardJob(job.id, clock.stamp()))),
+  };
+}

@@ -1,0 +1,113 @@
+import { patchRecord, storable } from './statements.js';
+
+const UNFINISHED = `('waiting', 'sending', 'paused', 'unknown')`;
+const cleared = (job) => `${job}.id IN (SELECT id FROM outbox_cleared)`;
+
+// It is a job's turn when what it depends on was sent, and nothing before it in its lane is still to go.
+const IN_TURN = `o.state = 'waiting' AND ${cleared('o')}
+  AND NOT EXISTS (SELECT 1 FROM outbox first WHERE first.id = o.afterId AND first.state != 'sent')
+  AND NOT EXISTS (
+    SELECT 1 FROM outbox earlier WHERE earlier.lane = o.lane AND earlier.position < o.position
+    AND +earlier.state IN ${UNFINISHED} AND ${cleared('earlier')})`;
+
+const JOBS = `SELECT o.*, o.state IN ${UNFINISHED} AND NOT ${cleared('o')} AS held FROM outbox o`;
+
+const toJob = ({ held, ...row }) => ({
+  ...row,
+  state: held ? 'held' : row.state,
+  payload: JSON.parse(row.payload),
+  progress: JSON.parse(row.progress),
+  result: JSON.parse(row.result),
+});
+
+const selectJobs = async (db, rest, params) => (await db.all(`${JOBS} ${rest}`, params)).map(toJob);
+const selectOne = async (db, rest, params) => (await selectJobs(db, `${rest} LIMIT 1`, params))[0] ?? null;
+
+export const selectJob = (db, id) => selectOne(db, 'WHERE id = ?', [id]);
+
+export const selectLastInLane = (db, lane) => selectOne(db, 'WHERE lane = ? ORDER BY position DESC', [lane]);
+
+export const selectUnsent = (db) =>
+  selectJobs(db, `WHERE state IN ('waiting', 'sending', 'paused', 'unknown', 'failed') ORDER BY position`);
+
+export const selectNext = (db, account, now) =>
+  selectOne(db, `WHERE ${IN_TURN} AND account = ? AND MAX(retryAt, notBefore) <= ? ORDER BY position`, [
+    account,
+    now,
+  ]);
+
+export const selectInTurn = (db, kind, limit) =>
+  selectJobs(db, `WHERE ${IN_TURN} AND kind = ? ORDER BY position LIMIT ?`, [kind, limit]);
+
+/** For each account with work to do, when its next job is due. */
+export const selectDueTimes = (db) =>
+  db.all(
+    `SELECT account, MIN(MAX(retryAt, notBefore)) AS dueAt FROM outbox o WHERE ${IN_TURN} GROUP BY account`,
+  );
+
+export const selectPausedAccounts = (db) =>
+  db.all(`SELECT DISTINCT account FROM outbox WHERE state = 'paused'`);
+
+/** Adding an id that is already there changes nothing. */
+export function insertJob(job) {
+  const columns = Object.keys(job);
+  return [
+    [
+      `INSERT OR IGNORE INTO outbox_cleared SELECT ? WHERE ? NOT IN (SELECT id FROM outbox)`,
+      [job.id, job.id],
+    ],
+    [
+      `INSERT OR IGNORE INTO outbox (${columns}, position)
+       VALUES (${columns.map(() => '?')}, (SELECT COALESCE(MAX(position), 0) + 1 FROM outbox))`,
+      Object.values(job).map(storable),
+    ],
+  ];
+}
+
+export const patchJob = (id, changes, changedAt) => patchRecord('outbox', id, changes, changedAt);
+
+/** Returns a row only if the job was still waiting. */
+export const claimJob = (id) => [
+  `UPDATE outbox SET state = 'sending' WHERE id = ? AND state = 'waiting' RETURNING id`,
+  [id],
+];
+
+export const clearJob = (id) => ['INSERT OR IGNORE INTO outbox_cleared VALUES (?)', [id]];
+export const unclearJob = (id) => ['DELETE FROM outbox_cleared WHERE id = ?', [id]];
+
+/** The device that made a backup may have sent its jobs since. */
+export const doubtIfRestored = (id) => [
+  `UPDATE outbox SET inDoubt = 1 WHERE id = ? AND NOT ${cleared('outbox')}`,
+  [id],
+];
+
+export const discardJob = (id, changedAt) => [
+  `UPDATE outbox SET state = 'discarded', message = NULL, changedAt = MAX(?, changedAt + 1)
+   WHERE ? IN (id, afterId) AND state != 'sent' AND (state != 'sending' OR NOT ${cleared('outbox')})`,
+  [changedAt, id],
+];
+
+export const delayAccount = (account, { message, retryAt, notBefore }) => [
+  `UPDATE outbox SET message = ?, retryAt = MAX(retryAt, ?), notBefore = MAX(notBefore, ?)
+   WHERE state = 'waiting' AND account = ?`,
+  [message, retryAt, notBefore, account],
+];
+
+export const pauseAccount = (account, message) => [
+  `UPDATE outbox SET state = 'paused', message = ? WHERE state = 'waiting' AND account = ?`,
+  [message, account],
+];
+
+export const resumeAccount = (account) => [
+  `UPDATE outbox SET state = 'waiting', message = NULL, retryAt = 0 WHERE state = 'paused' AND account = ?`,
+  [account],
+];
+
+export const endBackOff = () => [`UPDATE outbox SET retryAt = 0 WHERE state = 'waiting' AND retryAt > 0`, []];
+
+export const requeueInterrupted = () => [`UPDATE outbox SET state = 'waiting' WHERE state = 'sending'`, []];
+
+export const deleteFinished = (before) => [
+  [`DELETE FROM outbox WHERE state IN ('sent', 'discarded') AND changedAt < ?`, [before]],
+  ['DELETE FROM outbox_cleared WHERE id NOT IN (SELECT id FROM outbox)', []],
+];
