@@ -1,1 +1,14 @@
-export function attachBlog() {}
+import { createAccounts } from '../accounts/index.js';
+import { createLikes } from '../likes/index.js';
+import { createSitePosts } from '../sitePosts/index.js';
+import { createOutbox } from '../outbox/index.js';
+import { createBlogConnection } from './connection.js';
+import { createMentions } from './mentions.js';
+
+export async function attachBlog(app) {
+  app.accounts = createAccounts(app);
+  app.outbox = await createOutbox(app);
+  app.blog = { ...createBlogConnection(app), mention: createMentions(app) };
+  app.likes = createLikes(app);
+  app.sitePosts = createSitePosts(app);
+}

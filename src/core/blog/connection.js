@@ -1,0 +1,72 @@
+import { hostOf, isPrivateHost, typedAddress } from '../../formats/address.js';
+import { isKnownEntry } from '../../db/siteLikes.js';
+import { UserError } from '../../formats/UserError.js';
+import { signInNeeded } from '../../services/sendErrors.js';
+import { whyAddressIsPrivate } from './publishable.js';
+
+export const loadBlogServices = () => import('../../services/blog/index.js');
+
+/** Why a post, given with its feed's address, must stay off the blog at `siteUrl`, or null. */
+export function whyPostIsPrivate(post, siteUrl) {
+  if (post.sourceType === 'newsletter' || post.feedUrl?.startsWith('mailto:')) return 'it is a newsletter';
+  const blogIsPrivate = Boolean(siteUrl) && isPrivateHost(hostOf(siteUrl));
+  return whyAddressIsPrivate(post.url, { feedUrl: post.feedUrl, blogIsPrivate });
+}
+
+/** The user's own blog: finding it, signing in, and opening it for the outbox's handlers. */
+export function createBlogConnection(app) {
+  const { accounts, clock, http, platform } = app;
+  const context = { http, now: clock.now, digest: platform.digest, randomBytes: platform.randomBytes };
+  const signIn = async (site) => (await loadBlogServices()).signInFor(context, site);
+
+  return {
+    account: () => accounts.get('blog'),
+
+    discover: async (typed) => (await loadBlogServices()).discoverBlog(context, typed),
+
+    /** Starts an approval in the browser: `{ url, returns, whyUnfinished, finish(callbackUrl) -> secret }`. */
+    beginSignIn: async (site, redirectUri) => (await signIn(site)).begin(redirectUri),
+
+    /** The secret is `{ username, password }` for WordPress, or `{ accessToken }` for Micropub. */
+    async connect(site, secret) {
+      const { details, options } = await (await signIn(site)).verify(secret);
+      const isNew = (await accounts.get('blog'))?.details.url !== details.url;
+      const first = isNew ? { connectedAt: clock.now() } : {};
+      await accounts.connect('blog', { details, secret, options: { ...options, ...first } });
+    },
+
+    disconnect: () => accounts.disconnect('blog'),
+
+    /** A Micropub site lists likes wherever it chooses, so the user says where. */
+    async setLikesAddress(typed) {
+      const { details } = await accounts.get('blog');
+      const text = typed.trim();
+      const likesUrl = text.startsWith('/') ? new URL(text, details.url).href : typedAddress(text);
+      if (text && !likesUrl)
+        throw new UserError('That is not a web address. Try one like example.com/likes.');
+      await accounts.setOptions('blog', { likesUrl });
+    },
+
+    /** The blog as src/services/blog/index.js describes it, with its `url`. */
+    async open() {
+      const [account, secret] = await Promise.all([accounts.get('blog'), accounts.secret('blog')]);
+      if (!secret) throw signInNeeded('Sign in to your blog.');
+      const blog = (await loadBlogServices()).openBlog(context, {
+        ...account,
+        secret,
+        saveSecret: (renewed) => accounts.saveSecret('blog', renewed),
+        setOptions: (changes) => accounts.setOptions('blog', changes),
+      });
+      return { ...blog, url: account.details.url };
+    },
+
+    searchSince: (since) => ({ since, isKnown: (url) => isKnownEntry(app.db, url) }),
+
+    /** A stored post with the address of its feed, which the rules on what may be published need. */
+    async loadPost(itemId) {
+      const post = await app.posts.get(itemId);
+      const source = post?.sourceId ? await app.sources.get(post.sourceId) : null;
+      return post && { ...post, feedUrl: source?.feedUrl };
+    },
+  };
+}

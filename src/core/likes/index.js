@@ -1,0 +1,99 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { selectHandledIds, selectLiked, selectSiteLike, selectUnliked } from '../../db/siteLikes.js';
+import { ACCOUNT_TABLES } from '../accounts/index.js';
+import { loadBlogServices, whyPostIsPrivate } from '../blog/connection.js';
+import { OUTBOX_TABLES } from '../outbox/index.js';
+import { registerLikeSending } from './sending.js';
+import { toLike } from './toLike.js';
+
+export const LIKE_TABLES = ['marks', 'site_likes', ...OUTBOX_TABLES, ...ACCOUNT_TABLES];
+
+/**
+ * A like is the post's `liked` mark. Only a tap on this device queues it for the blog, so one that arrives by
+ * sync or from a backup is never sent again; `site_likes` travels with it and says where it is.
+ */
+export function createLikes(app) {
+  const { blog, clock, db, outbox, posts } = app;
+  const { isLiked } = registerLikeSending(app);
+
+  function queue(kind, like) {
+    const label = `${kind === 'like' ? 'Like' : 'Unlike'}: ${like.title || like.url}`;
+    return outbox.add({ kind, lane: like.id, label, payload: like });
+  }
+
+  async function publishable(siteUrl) {
+    const allowed = (await selectLiked(db)).filter((post) => !whyPostIsPrivate(post, siteUrl));
+    return uniqBy(
+      allowed.map((post) => toLike(post, siteUrl)),
+      'id',
+    );
+  }
+
+  /** The likes from before the blog was connected that could be on it, and are not. */
+  async function earlier() {
+    const account = await blog.account();
+    if (!account || account.options.whyNoLikes) return [];
+    const handled = await selectHandledIds(db, account.details.url);
+    const likes = await publishable(account.details.url);
+    return likes.filter((like) => like.likedAt <= account.options.connectedAt && !handled.has(like.id));
+  }
+
+  /** Another device may unlike a post before it learns that this one published the like. */
+  async function withdrawUnliked() {
+    const account = await blog.account();
+    for (const { id } of account ? await selectUnliked(db, account.details.url) : []) {
+      const last = await outbox.lastInLane(id);
+      if (last?.kind !== 'like' || last.state !== 'sent' || (await isLiked(last.payload))) continue;
+      await db.write(queue('unlike', last.payload));
+    }
+  }
+  app.jobs.add('likes', withdrawUnliked);
+
+  return {
+    /** Likes or unlikes a post, and in the same transaction queues the change for the blog, if it belongs there. */
+    async set(itemId, liked) {
+      const [post, account] = await Promise.all([blog.loadPost(itemId), blog.account()]);
+      const statements = [posts.markStatement([itemId], 'liked', liked)];
+      if (post && account && Boolean(post.likedAt) !== liked) {
+        const like = toLike(post, account.details.url, clock.now());
+        const belongs = !account.options.whyNoLikes && !whyPostIsPrivate(post, like.site);
+        if (belongs || (!liked && (await selectSiteLike(db, like)))) {
+          const last = await outbox.lastInLane(like.id);
+          // The new job settles the matter, so an old failure is no longer worth showing.
+          if (last?.state === 'failed' && !last.inDoubt) await outbox.discard(last.id);
+          statements.push(...queue(liked ? 'like' : 'unlike', like));
+        }
+      }
+      await db.write(statements);
+    },
+
+    /** `{ liked }`, and with a blog at most one of: `job` (not sent yet), `siteUrl`, `whyPrivate`. */
+    async status(itemId) {
+      const [post, account] = await Promise.all([blog.loadPost(itemId), blog.account()]);
+      const liked = Boolean(post?.likedAt);
+      if (!post || !account) return { liked };
+
+      const like = toLike(post, account.details.url);
+      const [onSite, job] = await Promise.all([selectSiteLike(db, like), outbox.lastInLane(like.id)]);
+      if (liked && onSite)
+        return { liked, siteUrl: onSite.entryUrl ?? account.options.likesUrl ?? like.site };
+      if (job && !['sent', 'discarded'].includes(job.state)) return { liked, job };
+      return { liked, whyPrivate: liked ? whyPostIsPrivate(post, like.site) : null };
+    },
+
+    countEarlier: async () => (await earlier()).length,
+
+    /** The answer to the question asked once on connecting. */
+    async answerEarlier(publish) {
+      const likes = publish ? await earlier() : [];
+      await db.write(likes.reverse().flatMap((like) => queue('like', like)));
+      await app.accounts.setOptions('blog', { askedAboutEarlier: true });
+    },
+
+    /** For a static site: `{ html, count }`. The page may go anywhere, so nothing private is in it. */
+    async exportPage() {
+      const [{ likesDocument }, likes] = await Promise.all([loadBlogServices(), publishable('')]);
+      return { html: likesDocument(likes), count: likes.length };
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { selectSiteLike } from '../../db/siteLikes.js';
+import { patchRecord, saveRecord } from '../../db/statements.js';
+import { CANNOT_TELL } from '../../services/sendErrors.js';
+import { likeKey } from './toLike.js';
+
+/**
+ * The outbox's handlers for 'like' and 'unlike', whose payload is a like (see toLike). Each first asks whether
+ * it is still wanted, so a like that was taken back while offline sends nothing.
+ */
+export function registerLikeSending(app) {
+  const { blog, clock, db, outbox, posts } = app;
+
+  /** One page may be stored twice, as a feed's post and as a saved page. */
+  async function isLiked({ itemId, url }) {
+    if ((await posts.get(itemId))?.likedAt) return true;
+    return (await posts.findByAddress(url)).some(
+      (post) => post.likedAt && likeKey(post.url) === likeKey(url),
+    );
+  }
+
+  const isWanted = async (like, site) =>
+    like.site === site.url && (await isLiked(like)) && !(await selectSiteLike(db, like));
+
+  /** A site that takes many likes in one write gets the waiting ones too, whose own jobs then have nothing to do. */
+  async function batchFor(job, site) {
+    const batch = [job.payload];
+    for (const { payload } of await outbox.inTurn('like', site.likesAtOnce - 1)) {
+      if (await isWanted(payload, site)) batch.push(payload);
+    }
+    return batch;
+  }
+
+  outbox.register('like', {
+    account: 'blog',
+
+    async send(job) {
+      const site = await blog.open();
+      if (!(await isWanted(job.payload, site))) return { added: [] };
+      const batch = await batchFor(job, site);
+      const entryUrls = await site.addLikes(batch, job);
+      return { added: batch.map((like, index) => ({ ...like, entryUrl: entryUrls[index] })) };
+    },
+
+    async look({ payload: like }) {
+      const site = await blog.open();
+      if (like.site !== site.url || (await selectSiteLike(db, like))) return { added: [] };
+      const found = await site.findLike(like, blog.searchSince(like.likedAt));
+      return found && found !== CANNOT_TELL ? { added: [{ ...like, entryUrl: found.url }] } : found;
+    },
+
+    record: (job, result) =>
+      (result?.added ?? [job.payload]).flatMap((like) => {
+        const { id, site, itemId, url, likedAt, entryUrl } = like;
+        return [
+          saveRecord(
+            'site_likes',
+            { id, site, itemId, url, likedAt, entryUrl, removed: false },
+            clock.stamp(),
+          ),
+          ...blog.mention({ id, site, source: entryUrl, target: like }),
+        ];
+      }),
+  });
+
+  // Removing twice does no harm, so an unlike has no point of no return.
+  outbox.register('unlike', {
+    account: 'blog',
+
+    async send({ payload: like }) {
+      const site = await blog.open();
+      if (like.site !== site.url || (await isLiked(like))) return {};
+      const removed = await selectSiteLike(db, like);
+      await site.removeLike(removed?.id ?? like.id, removed?.entryUrl);
+      return { removed };
+    },
+
+    // Only a restored unlike is ever in doubt.
+    look: async () => null,
+
+    record({ payload: like }, { removed }) {
+      if (!removed) return [];
+      const { id, site, entryUrl: source, url } = removed;
+      return [
+        patchRecord('site_likes', id, { removed: true }, clock.stamp()),
+        ...blog.mention({ id, site, source, target: { ...like, url }, withdrawn: true }),
+      ];
+    },
+  });
+
+  return { isLiked };
+}

@@ -1,0 +1,57 @@
+import { addressesIn, typedAddress } from '../../formats/address.js';
+import { whyPostIsPrivate } from '../blog/connection.js';
+
+export const MOST_CHARACTERS = 5000;
+export const MOST_PHOTOS = 4;
+export const MOST_LINKS = 10;
+export const MOST_ALT_CHARACTERS = 1000;
+export const NETWORKS = { mastodon: 'Mastodon', atproto: 'Bluesky' };
+
+/** An emoji counts once. */
+export const countCharacters = (text) => [...text].length;
+
+/** What goes out of a draft: its text trimmed, and its links as whole addresses. */
+export const toContent = ({ text, quote, links, photos, networks }) => ({
+  text: text.trim(),
+  quote,
+  links: links.map(typedAddress).filter(Boolean),
+  photos: photos.map(({ path, alt }) => ({ path, alt: alt.trim() })),
+  networks,
+});
+
+function addressFault(urls, siteUrl) {
+  for (const url of urls) {
+    const why = whyPostIsPrivate({ url }, siteUrl);
+    if (why) return `${url} cannot be published: ${why}. Shorten it or take it out.`;
+  }
+  return null;
+}
+
+function textFault(draft, siteUrl) {
+  const { text, quote, links, photos } = toContent(draft);
+  const over = countCharacters(text) - MOST_CHARACTERS;
+  if (over > 0) return `This is ${over} over the limit of 5,000 characters.`;
+  if (!text && (draft.kind === 'reply' || links.length + photos.length === 0))
+    return 'Write something first.';
+  return addressFault(addressesIn(`${text} ${quote ?? ''}`), siteUrl);
+}
+
+function linksFault({ links }, siteUrl) {
+  const bad = links.find((typed) => typed.trim() && !typedAddress(typed));
+  if (bad) return `“${bad.trim()}” is not a web address.`;
+  if (links.length > MOST_LINKS) return `A note holds up to ${MOST_LINKS} links.`;
+  return addressFault(links.map(typedAddress).filter(Boolean), siteUrl);
+}
+
+/** What stops a draft from being posted, by field. Empty if nothing does. */
+export function faultsIn(draft, { post, siteUrl }) {
+  const whyPrivate =
+    draft.itemId && (post ? whyPostIsPrivate(post, siteUrl) : 'it is no longer on this device');
+  const faults = {
+    post: whyPrivate && `This post cannot be linked from your blog: ${whyPrivate}.`,
+    text: textFault(draft, siteUrl),
+    links: linksFault(draft, siteUrl),
+    photos: draft.photos.length > MOST_PHOTOS && `A note holds up to ${MOST_PHOTOS} photos.`,
+  };
+  return Object.fromEntries(Object.entries(faults).filter(([, fault]) => fault));
+}

@@ -1,0 +1,46 @@
+import { POST_COLUMNS, POST_TABLES, toPost } from './posts.js';
+
+const ON_SITE = 'NOT l.removed AND NOT l.deleted';
+
+/** By the post's address, or by the post itself, whose address may have been corrected since. */
+export const selectSiteLike = (db, { id, site, itemId }) =>
+  db.get(`SELECT * FROM site_likes l WHERE (id = ? OR itemId = ?) AND site = ? AND ${ON_SITE}`, [
+    id,
+    itemId,
+    site,
+  ]);
+
+/** Likes on the site whose posts have been unliked since, on any device. */
+export const selectUnliked = (db, site) =>
+  db.all(
+    `SELECT l.* FROM site_likes l JOIN marks m ON m.id = l.itemId || ':liked'
+     WHERE l.site = ? AND ${ON_SITE} AND m.deleted`,
+    [site],
+  );
+
+/** Every liked post, latest liked first, with the address of its feed. */
+export async function selectLiked(db) {
+  const rows = await db.all(
+    `SELECT ${POST_COLUMNS}, s.feedUrl FROM ${POST_TABLES} WHERE i.likedAt IS NOT NULL ORDER BY i.likedAt DESC`,
+  );
+  return rows.map(toPost);
+}
+
+/** The ids of the likes that are on the site or on their way there. */
+export async function selectHandledIds(db, site) {
+  const rows = await db.all(
+    `SELECT id FROM site_likes l WHERE site = ? AND ${ON_SITE}
+     UNION SELECT lane FROM outbox WHERE kind = 'like' AND state NOT IN ('sent', 'discarded')`,
+    [site],
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+/** True if the address is a like, note or reply that the app has already accounted for. */
+export async function isKnownEntry(db, url) {
+  const row = await db.get(
+    `SELECT 1 FROM site_likes l WHERE entryUrl = ? AND ${ON_SITE} UNION ALL SELECT 1 FROM site_posts WHERE blogUrl = ?`,
+    [url, url],
+  );
+  return Boolean(row);
+}

@@ -1,0 +1,68 @@
+import { decodeHTML } from 'entities';
+import { contentHtml, contentText } from '../postMarkup.js';
+import { formBody } from '../signedRequests.js';
+import { visit } from '../webmention.js';
+import { createApi } from './api.js';
+import { findRecent } from './findRecent.js';
+import { publishPost } from './publishPost.js';
+
+const GONE = [404, 410];
+const BACKDATE_AFTER_MS = 60 * 60 * 1000;
+
+// What is left of a text however the site formats it.
+const bareWords = (text) => text.replace(/[\s!-/:-@[-`{-~‘’“”–—…]/g, '');
+const wordsOfHtml = (html) => bareWords(decodeHTML(html.replace(/<[^<>]*>/g, '')));
+
+export function createMicropubBlog(context, account) {
+  const { details } = account;
+  const api = createApi(context, details, account);
+
+  return {
+    likesAtOnce: 1,
+
+    async addLikes([{ url, likedAt }], job) {
+      await api.config();
+      // A fresh like takes the site's own time: by our clock it might be in the future, and be held back.
+      const dated =
+        likedAt < context.now() - BACKDATE_AFTER_MS ? { published: new Date(likedAt).toISOString() } : {};
+      await job.pointOfNoReturn();
+      return [(await api.post(formBody({ h: 'entry', 'like-of': url, ...dated }))).url];
+    },
+
+    findLike: (like, search) =>
+      findRecent(api, search, {
+        isIt: (post) => post.likeOf === like.url,
+        // Some sites file a like as a plain post that links to the page.
+        mightBeIt: (post) =>
+          !post.likeOf && !post.inReplyTo && (!post.content || post.content.includes(like.url)),
+      }),
+
+    async removeLike(id, entryUrl) {
+      if (!entryUrl) return;
+      await api.config();
+      try {
+        await api.post(formBody({ action: 'delete', url: entryUrl }));
+      } catch (error) {
+        // It may have gone before a cut, or through another device.
+        if (!error.status || !GONE.includes((await visit(context, entryUrl, details.url)).status))
+          throw error;
+      }
+    },
+
+    async publish(post, job) {
+      const { url, status } = await publishPost(context, api, details.endpoint, post, job);
+      return { url, pending: status === 202 };
+    },
+
+    findPost(post, search) {
+      const sent = [bareWords(contentText(post)), wordsOfHtml(contentHtml(post))].filter(Boolean);
+      const sameKind = (other) => !other.likeOf && other.inReplyTo === post.inReplyTo?.url;
+      const hasWords = ({ content }) =>
+        sent.includes(bareWords(content)) || sent.includes(wordsOfHtml(content));
+      return findRecent(api, search, {
+        isIt: (other) => sameKind(other) && hasWords(other),
+        mightBeIt: sameKind,
+      });
+    },
+  };
+}
