@@ -1,4 +1,4 @@
 module.exports = {
-  presets: ['babel-preset-expo'],
+  presets: [require.resolve('babel-preset-expo', { paths: [require.resolve('expo/package.json')] })],
   plugins: ['./src/platform/nodeShims/babelPlugin.cjs'],
 };

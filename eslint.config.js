@@ -41,6 +41,7 @@ export default defineConfig([
     files: ['*.js', '{bench,demo,node,plugins,relay,scripts,test}/**', '**/*.cjs'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   {
     files: ['test/phone/**', 'test/support/phone/**'],
     languageOptions: { globals: globals.jest },

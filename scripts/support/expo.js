@@ -1,11 +1,6 @@
 import { mkdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { CACHE_FOLDER, ROOT, run } from './project.js';
-
-const require = createRequire(import.meta.url);
-
-export const packageFolder = (name) => dirname(require.resolve(`${name}/package.json`));
+import { join } from 'node:path';
+import { CACHE_FOLDER, packageFolder, ROOT, run } from './project.js';
 
 /** Runs Expo's command line with no network and no telemetry. */
 export function runExpo(args, { cwd = ROOT, env } = {}) {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { readJson, ROOT, run } from './project.js';
+import { IS_INSTALLED_PACKAGE, readJson, ROOT, run } from './project.js';
 
 function areInstalled(folder, dependencies = {}) {
   const { packages } = readJson(folder, 'package-lock.json');
@@ -14,7 +14,7 @@ function areInstalled(folder, dependencies = {}) {
 /** Installs the app's packages, and with `tools` those of its tests, unless they match the lock file. */
 export function ensurePackages({ tools = false, folder = ROOT } = {}) {
   // Whoever installed this project as a package has installed its dependencies too.
-  if (!existsSync(join(folder, 'package-lock.json'))) return;
+  if (IS_INSTALLED_PACKAGE) return;
   const { dependencies, devDependencies = {} } = readJson(folder, 'package.json');
   if (areInstalled(folder, dependencies) && (!tools || areInstalled(folder, devDependencies))) return;
 

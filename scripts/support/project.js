@@ -1,15 +1,24 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { homedir } from 'node:os';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { UserError } from '../../src/formats/UserError.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+export const IS_INSTALLED_PACKAGE = ROOT.split(sep).includes('node_modules');
+
 export const CACHE_FOLDER = join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'blog-rss-reader');
 
 export const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
+
+export const packageFolder = (name) =>
+  createRequire(import.meta.url)
+    .resolve.paths(`${name}/`)
+    .map((folder) => join(folder, name))
+    .find(existsSync);
 
 /** Runs a program with its output shown, and fails if it does. */
 export function run(program, args, { cwd = ROOT, env } = {}) {

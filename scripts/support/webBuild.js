@@ -1,23 +1,13 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { packageFolder, runExpo } from './expo.js';
-import { ROOT } from './project.js';
+import { BUILD_PROJECT, prepareBuildProject, SOURCES } from './buildProject.js';
+import { runExpo } from './expo.js';
+import { packageFolder, ROOT } from './project.js';
 
-export const BUILD_FOLDER = join(ROOT, 'dist');
+export const BUILD_FOLDER = join(BUILD_PROJECT, 'dist');
 
-const SOURCES = [
-  'App.js',
-  'app.json',
-  'babel.config.cjs',
-  'index.js',
-  'metro.config.cjs',
-  'package.json',
-  'assets',
-  'public',
-  'src',
-];
 const STAMP = join(BUILD_FOLDER, '.sources');
 
 function filesIn(path) {
@@ -48,6 +38,12 @@ function addDatabaseThread() {
   });
 }
 
+/** What public/offline.js keeps, so that the app opens while the launcher is not running. */
+function listFiles(version) {
+  const files = filesIn(BUILD_FOLDER).map((file) => `/${relative(BUILD_FOLDER, file).replaceAll(sep, '/')}`);
+  writeFileSync(join(BUILD_FOLDER, 'offline.json'), JSON.stringify({ version, files }));
+}
+
 function compress() {
   for (const file of filesIn(BUILD_FOLDER).filter((path) => /\.(m?js|css|wasm|ttf)$/.test(path))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
@@ -59,8 +55,10 @@ export function ensureWebBuild() {
   const hash = sourcesHash();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
   console.log('Building the app. The first build takes about a minute.');
-  runExpo(['export', '--platform', 'web', '--output-dir', BUILD_FOLDER]);
+  prepareBuildProject();
+  runExpo(['export', '--platform', 'web'], { cwd: BUILD_PROJECT });
   addDatabaseThread();
+  listFiles(hash);
   compress();
   writeFileSync(STAMP, hash);
 }

@@ -108,7 +108,7 @@ for (const [name, transport] of Object.entries({ 'in Node': direct, 'through the
       await assert.rejects(reading);
       await site.closed;
 
-      for await (const _chunk of (await get(site.url)).body) break;
+      for await (const chunk of (await get(site.url)).body) if (chunk.length) break;
       await site.closed;
       await assert.rejects(get(site.url, { signal: request.signal }), { name: 'AbortError' });
     });
