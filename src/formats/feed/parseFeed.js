@@ -1,0 +1,42 @@
+import { resolveAddress } from '../address.js';
+import { UserError } from '../UserError.js';
+import { findRoot } from '../xml/findRoot.js';
+import { readJsonFeed } from './readJsonFeed.js';
+import { readXmlFeed } from './readXmlFeed.js';
+
+const notFeed = () => new UserError("This isn't an RSS, Atom or JSON feed.", { code: 'not-feed' });
+const cutOff = () => new UserError('This feed is cut off before its end.', { code: 'cut-off' });
+
+// Templates often leave raw line breaks inside JSON strings. Between values a space does as well.
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    try {
+      return JSON.parse(text.replace(/[\0-\x1f]/g, ' '));
+    } catch (cause) {
+      if (!text.includes('jsonfeed.org')) throw notFeed();
+      if (!/\]\s*\}$/.test(text)) throw cutOff();
+      throw new UserError("This feed's JSON is damaged.", { code: 'not-feed', cause });
+    }
+  }
+}
+
+function readFeed(text, url) {
+  if (/^\s*\{/.test(text)) return readJsonFeed(parseJson(text.trim()), url);
+  const root = findRoot(text, ['rss', 'feed', 'rdf']);
+  if (!root) return undefined;
+  return root.source && readXmlFeed(root, url);
+}
+
+/**
+ * Reads RSS, Atom or JSON Feed into one shape, with every entry in document order. Titles, names and
+ * bodies that are missing are ''; anything else missing is null. `rawHtml` is not yet safe to show.
+ * Throws a UserError whose code is 'not-feed', 'cut-off' or 'too-complex'.
+ */
+export function parseFeed(text, { url } = {}) {
+  const feed = readFeed(text, resolveAddress(url) ?? undefined);
+  if (feed === undefined) throw notFeed();
+  if (feed === null) throw cutOff();
+  return feed;
+}

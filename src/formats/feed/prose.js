@@ -1,0 +1,105 @@
+import { decodeHTML } from 'entities/decode';
+import { textToHtml } from '../html/escapeHtml.js';
+import { collapseSpace } from '../text/collapseSpace.js';
+import { percentDecoded } from '../text/percentDecoded.js';
+import { withoutControls } from '../text/withoutControls.js';
+import { decodeEntities } from '../xml/readXml.js';
+
+const TAG = /<[a-z][\w:-]*(?:\s[^<>]*)?\/?>/i;
+const CLEARLY_HTML = /<\/(?:p|a|div|li|em|strong|code|blockquote)>|<(?:br\s*\/?>|img\s)/i;
+const STARTS_ESCAPED = /^\s*&lt;(?:p|div|a|img|h[1-6]|ul|table|figure|blockquote)(?:\s|&gt;)/i;
+const FORMATTING =
+  /<(\/?)(a|abbr|b|big|br|cite|code|del|div|em|font|h[1-6]|i|img|ins|kbd|mark|p|q|s|samp|small|span|strike|strong|sub|sup|tt|u|var)(\s[^<>]*)?\/?>/gi;
+
+function unwrapText(text, isInline) {
+  const isMarkup = isInline || (text.includes('<') && TAG.test(text) && !STARTS_ESCAPED.test(text));
+  return isMarkup ? text : decodeEntities(text);
+}
+
+/** A prose element's content with XML's one layer of escaping removed. Tags written straight into it stay. */
+function unwrap({ source, attributes }) {
+  if (attributes.mode === 'base64' && /^[A-Za-z\d+/\s]{2,}={0,2}\s*$/.test(source)) {
+    const digits = source.replace(/[\s=]/g, '');
+    if (digits.length % 4 !== 1) return percentDecoded(escape(atob(digits)));
+  }
+  const isInline = /xhtml/.test(attributes.type) && attributes.mode !== 'escaped' && /^\s*<\w/.test(source);
+  let content = '';
+  let position = 0;
+  for (let start; (start = source.indexOf('<![CDATA[', position)) >= 0;) {
+    const end = source.indexOf(']]>', start);
+    if (end < 0) break;
+    const section = source.slice(start + 9, end);
+    content += unwrapText(source.slice(position, start), isInline);
+    content += isInline ? section.replace(/&/g, '&amp;').replace(/</g, '&lt;') : section;
+    position = end + 3;
+  }
+  content += unwrapText(source.slice(position), isInline);
+  return (isInline ? content.replace(/<(\/?)[\w.-]+:(?=\w)/g, '<$1') : content).trim();
+}
+
+const isPlainType = ({ type }) => type === 'text' || type === 'plain' || type === 'text/plain';
+
+/** HTML that has no tags is really text, whose line breaks are its only structure. */
+export function asHtml(content) {
+  if (TAG.test(content)) return content;
+  if (STARTS_ESCAPED.test(content) && /&gt;$/.test(content)) return decodeEntities(content);
+  return textToHtml(decodeHTML(content));
+}
+
+/** A body field as HTML. `isTextByDefault` is Atom's rule, which many feeds break by sending HTML anyway. */
+export function bodyOf(element, isTextByDefault = false) {
+  if (!element) return '';
+  const content = unwrap(element);
+  const { attributes } = element;
+  if (isPlainType(attributes)) return textToHtml(content);
+  const isText = isTextByDefault && !attributes.type && !CLEARLY_HTML.test(content);
+  return isText ? textToHtml(decodeEntities(content)) : asHtml(content);
+}
+
+// "<em>Dune</em>" is formatting, but "The <em> element" and "Vec<T>" are what the title says.
+function withoutFormatting(title) {
+  const ended = new Set(
+    [...title.matchAll(FORMATTING)].filter((tag) => tag[1]).map((tag) => tag[2].toLowerCase()),
+  );
+  return title.replace(FORMATTING, (tag, _, written, attributes) => {
+    const name = written.toLowerCase();
+    if (name === 'br') return /\s$/.test(title.split(tag, 1)[0]) && !tag.includes('/') ? tag : ' ';
+    if (!ended.has(name) && !attributes?.includes('=')) return tag;
+    return name === 'p' || name === 'div' ? ' ' : '';
+  });
+}
+
+const LONGEST_LINE = 4000;
+
+/** One line of plain text from a title or name, which feeds escape once, twice or not at all. */
+export function plainLine(text, mayHoldTags = true) {
+  const line = text.slice(0, LONGEST_LINE);
+  return collapseSpace(
+    withoutControls(decodeEntities(mayHoldTags && line.includes('<') ? withoutFormatting(line) : line)),
+  );
+}
+
+export const lineOf = (element) =>
+  element ? plainLine(unwrap(element), !isPlainType(element.attributes)) : '';
+
+const TRAILS_OFF =
+  /(?:…|\.\.\.|&hellip;|&#8230;)[\])\s]{0,4}$|(?:read (?:more|on|the (?:rest|full))|continue reading|weiterlesen|lire la suite|leer más)[^.]{0,120}$/i;
+const LONGEST_TEASER = 600;
+
+/** Whether the site probably holds more of the post than the feed does. */
+export function isTeaser({ rawHtml, title, hasFullField, hasMedia }) {
+  if (hasMedia) return false;
+  if (!rawHtml) return true;
+  if (hasFullField && rawHtml.length > LONGEST_TEASER * 3) return false;
+  if (
+    TRAILS_OFF.test(
+      rawHtml
+        .slice(-600)
+        .replace(/<[^<>]*>/g, '')
+        .trim()
+        .slice(-200),
+    )
+  )
+    return true;
+  return !hasFullField && Boolean(title) && rawHtml.length < LONGEST_TEASER;
+}

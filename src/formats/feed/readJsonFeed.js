@@ -1,0 +1,94 @@
+import { parseDate } from '../dates.js';
+import { youTubeId } from '../html/embeds.js';
+import { textToHtml } from '../html/escapeHtml.js';
+import { address } from './links.js';
+import { enclosure, isImage, isPlayable } from './media.js';
+import { emailIn } from './people.js';
+import { asHtml, isTeaser, plainLine } from './prose.js';
+
+// Any field may hold any JSON value.
+const text = (value) => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '');
+const objects = (value) => [value].flat().filter((each) => each && typeof each === 'object');
+
+function readAuthors({ authors, author }) {
+  const people = objects(authors).length ? objects(authors) : objects(author);
+  const names = people.map(({ name }) => plainLine(text(name))).filter(Boolean);
+  const mailLinks = people.map(({ url }) => text(url)).filter((url) => url.startsWith('mailto:'));
+  return {
+    author: names.join(', ') || plainLine(text(author)),
+    authorEmail: mailLinks.map(emailIn).find(Boolean) ?? null,
+    avatar: people[0]?.avatar,
+  };
+}
+
+function readEnclosures(attachments, base) {
+  return objects(attachments).flatMap((file) => {
+    const url = address(file.url, base);
+    if (!url) return [];
+    return enclosure({
+      url,
+      type: text(file.mime_type),
+      bytes: text(file.size_in_bytes),
+      seconds: text(file.duration_in_seconds),
+    });
+  });
+}
+
+function readEntry(item, feed, base) {
+  const guid = text(item.id) || null;
+  const externalUrl = address(item.external_url, base);
+  const url = address(item.url, base) ?? (/^https?:\/\//i.test(guid) ? address(guid) : externalUrl);
+  const title = plainLine(text(item.title));
+  const full = asHtml(text(item.content_html)) || textToHtml(text(item.content_text));
+  const rawHtml = full || asHtml(text(item.summary));
+  const enclosures = readEnclosures(item.attachments, base);
+  const videoId = youTubeId(url);
+  const own = readAuthors(item);
+  const isFeedAuthor = !own.author || own.author === feed.author;
+  return {
+    guid,
+    url,
+    title,
+    author: own.author || feed.author,
+    authorEmail: own.authorEmail ?? (isFeedAuthor ? feed.authorEmail : null),
+    publishedAt: parseDate(text(item.date_published)) ?? parseDate(text(item.date_modified)),
+    rawHtml,
+    baseUrl: url ?? feed.siteUrl ?? base ?? null,
+    summaryOnly: isTeaser({
+      rawHtml,
+      title,
+      hasFullField: Boolean(full),
+      hasMedia: Boolean(videoId) || enclosures.some(isPlayable),
+    }),
+    imageUrl: address(item.image || item.banner_image, url ?? base) ?? enclosures.find(isImage)?.url ?? null,
+    enclosures,
+    videoId,
+    inReplyTo: [address(item._indieweb?.['in-reply-to'], base)].filter(Boolean),
+    externalUrl,
+    language: text(item.language) || feed.language,
+  };
+}
+
+/** JSON Feed 1 and 1.1. Returns undefined for any other JSON. */
+export function readJsonFeed(json, url) {
+  const isDeclared = text(json.version).includes('jsonfeed.org');
+  const items = Array.isArray(json.items) ? objects(json.items) : null;
+  if (!isDeclared && !items?.some((item) => 'content_html' in item || 'content_text' in item))
+    return undefined;
+
+  const base = url ?? address(json.feed_url) ?? address(json.home_page_url) ?? undefined;
+  const { author, authorEmail, avatar } = readAuthors(json);
+  const feed = {
+    format: 'json',
+    title: plainLine(text(json.title)),
+    siteUrl: address(json.home_page_url, base),
+    description: plainLine(text(json.description)),
+    language: text(json.language) || null,
+    iconUrl: address(json.icon || avatar || json.favicon, base),
+    author,
+    authorEmail,
+    blogrollUrl: null,
+    ttlMinutes: null,
+  };
+  return { ...feed, entries: (items ?? []).map((item) => readEntry(item, feed, base)) };
+}

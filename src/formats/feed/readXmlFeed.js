@@ -1,0 +1,87 @@
+import { child, createXmlReader, textOf } from '../xml/readXml.js';
+import { address, baseOf, linksOf, linkWithRel, pageLink } from './links.js';
+import { positiveNumber } from './media.js';
+import { readAuthors } from './people.js';
+import { lineOf } from './prose.js';
+import { FULL_FIELDS, readXmlEntry, SUMMARY_FIELDS } from './readXmlEntry.js';
+
+const RECORDS = ['item', 'entry'];
+const RECORD_START = /<(?:[\w.-]{1,20}:)?(?:item|entry)[\s/>]/gi;
+const AUTHOR_FIELDS = ['author', 'dc:creator', 'itunes:author', 'managingeditor', 'itunes:owner'];
+const PERIOD_MINUTES = new Map(
+  Object.entries({ hourly: 60, daily: 1440, weekly: 10080, monthly: 43200, yearly: 525600 }),
+);
+
+// RSS 1.0 puts items beside the channel, and some feeds wrap them in an element of their own.
+function findRecords(element, found = []) {
+  for (const each of element.children) {
+    if (RECORDS.includes(each.name)) found.push(each);
+    else findRecords(each, found);
+  }
+  return found;
+}
+
+const readXml = createXmlReader({
+  prose: [
+    ...FULL_FIELDS,
+    ...SUMMARY_FIELDS,
+    'title',
+    'dc:title',
+    'itunes:title',
+    'subtitle',
+    'tagline',
+    'media:description',
+    'encoded',
+  ],
+  records: RECORDS,
+  isWhole: (root, source) => findRecords(root).length === (source.match(RECORD_START)?.length ?? 0),
+});
+
+function readTtlMinutes(channel) {
+  const period = PERIOD_MINUTES.get(textOf(child(channel, 'sy:updateperiod')).toLowerCase());
+  const frequency = positiveNumber(textOf(child(channel, 'sy:updatefrequency'))) ?? 1;
+  return positiveNumber(textOf(child(channel, 'ttl'))) ?? positiveNumber(period / frequency);
+}
+
+function iconOf(channel, root) {
+  return (
+    textOf(child(channel, 'icon') ?? child(channel, 'webfeeds:icon')) ||
+    child(channel, 'itunes:image')?.attributes.href ||
+    textOf(
+      child(child(channel, 'image'), 'url') ?? child(child(root, 'image'), 'url') ?? child(channel, 'logo'),
+    )
+  );
+}
+
+/** Returns the feed; null if the root never ends; undefined if it holds no channel, as other RDF does. */
+export function readXmlFeed({ name, source }, url) {
+  const root = readXml(source);
+  if (!root) return null;
+  const isAtom = name === 'feed';
+  const records = findRecords(root);
+  const channel = child(root, 'channel') ?? root;
+  if (channel === root && !isAtom && records.length === 0) return undefined;
+
+  const declaredBase = channel === root ? baseOf(root, url) : baseOf(channel, baseOf(root, url));
+  const links = linksOf(channel, declaredBase);
+  const base = declaredBase ?? linkWithRel(links, 'self') ?? pageLink(links) ?? undefined;
+  const feed = {
+    format: isAtom ? 'atom' : 'rss',
+    title: lineOf(child(channel, 'title')) || lineOf(child(channel, 'dc:title')),
+    siteUrl: pageLink(linksOf(channel, base)),
+    description: lineOf(
+      child(channel, 'description') ?? child(channel, 'subtitle') ?? child(channel, 'tagline'),
+    ),
+    language:
+      textOf(child(channel, 'language') ?? child(channel, 'dc:language')) ||
+      root.attributes['xml:lang'] ||
+      null,
+    iconUrl: address(iconOf(channel, root), base),
+    ...readAuthors(channel, AUTHOR_FIELDS),
+    blogrollUrl: address(textOf(child(channel, 'source:blogroll')), base) ?? linkWithRel(links, 'blogroll'),
+    ttlMinutes: readTtlMinutes(channel),
+  };
+  const hasBase = 'xml:base' in root.attributes || 'xml:base' in channel.attributes;
+  const inherited = { ...feed, base, hasBase, isAtom };
+  return { ...feed, entries: records.map((item) => readXmlEntry(item, inherited)) };
+}

@@ -1,0 +1,106 @@
+import { decodeHTMLStrict } from 'entities/decode';
+import { XMLParser } from 'fast-xml-parser';
+import { UserError } from '../UserError.js';
+import { createNamer, prefixFor } from './namespaces.js';
+import { repairXml } from './repairXml.js';
+
+const DEEPEST = 100;
+const NO_ATTRIBUTES = Object.freeze({});
+const NO_CHILDREN = Object.freeze([]);
+const END_MARK = 'end-of-document';
+
+/** Feeds use HTML's entities without declaring them. A bare & is left as it is. */
+export const decodeEntities = (text) => (text.includes('&') ? decodeHTMLStrict(text) : text);
+
+function readAttributes(written) {
+  const attributes = {};
+  for (const name in written) attributes[name.toLowerCase()] = decodeEntities(written[name]).trim();
+  return attributes;
+}
+
+function toElement(node) {
+  let name;
+  for (name in node) if (name !== ':@') break;
+  const element = { name, attributes: NO_ATTRIBUTES, children: NO_CHILDREN, source: '' };
+  for (const child of node[name]) {
+    if (child['#text'] !== undefined) element.source += child['#text'];
+    else if (element.children === NO_CHILDREN) element.children = [toElement(child)];
+    else element.children.push(toElement(child));
+  }
+  if (node[':@']) {
+    element.attributes = readAttributes(node[':@']);
+    const { xmlns } = element.attributes;
+    if (xmlns && !name.includes(':')) element.name = (prefixFor(xmlns) ?? '') + name;
+  }
+  return element;
+}
+
+/**
+ * Makes a reader for one kind of document. It gives the root as `{ name, attributes, children, source }`,
+ * with names in lower case under their usual prefixes, or null if the root never ends.
+ *
+ * - `prose`: elements whose content stays unparsed in `source`.
+ * - `records`: elements that never hold their own kind.
+ * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
+ *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
+ */
+export function createXmlReader({ prose = [], records = [], isWhole }) {
+  let nameOf;
+  const parser = new XMLParser({
+    preserveOrder: true,
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    ignorePiTags: true,
+    parseTagValue: false,
+    processEntities: false,
+    jPath: false,
+    maxNestedTags: DEEPEST,
+    stopNodes: prose.map((name) => `..${name}`),
+    transformTagName: (name) => nameOf(name),
+  });
+  const isProse = (name) => prose.includes(name);
+  const isRecord = (name) => records.includes(name);
+
+  function readAsWritten(source) {
+    try {
+      // The mark comes second only if as many elements ended as began.
+      const nodes = parser.parse(`${source}<${END_MARK}/>`);
+      const root = nodes.length === 2 && nodes[1][END_MARK] ? toElement(nodes[0]) : null;
+      return root && isWhole(root, source) ? root : null;
+    } catch {
+      return null;
+    }
+  }
+
+  function readRepaired(source) {
+    const repaired = repairXml(source, { nameOf, isProse, isRecord });
+    try {
+      return repaired && toElement(parser.parse(repaired)[0]);
+    } catch (cause) {
+      throw new UserError('This file is nested too deeply, or too damaged, to read.', {
+        code: 'too-complex',
+        cause,
+      });
+    }
+  }
+
+  return (source) => {
+    nameOf = createNamer(source);
+    try {
+      return readAsWritten(source) ?? readRepaired(source);
+    } finally {
+      nameOf = undefined;
+    }
+  };
+}
+
+export function child(element, name) {
+  const children = element?.children ?? NO_CHILDREN;
+  for (let index = 0; index < children.length; index++)
+    if (children[index].name === name) return children[index];
+  return undefined;
+}
+
+export const childrenNamed = (element, name) => element?.children.filter((each) => each.name === name) ?? [];
+
+export const textOf = (element) => (element ? decodeEntities(element.source).trim() : '');
