@@ -67,7 +67,7 @@ export async function createApp(platform) {
       await db.close();
     },
   };
-  settings.addDefaults({ theme: 'system', textSize: 18, lineWidth: 68, remoteImages: true });
+  settings.addDefaults({ theme: 'system', textSize: 18, lineWidth: 70, remoteImages: true });
   for (const attach of AREAS) await attach(app);
   return app;
 }

@@ -11,7 +11,9 @@ import { LIST, list } from './statements.js';
  *   since       only posts published since then
  *   upTo        only posts that had arrived by this seq; `above` is its opposite
  *   withMuted   include muted posts; `onlyMuted` lists nothing else
+ *   search      only posts that hold these words
  *   oldestFirst
+ *   peopleFirst people's posts before the media's, for a short list that has one page
  *   where       `[sql, params]`, a further condition on the item `i`, written in src/db
  */
 export function scopeCondition(scope) {
@@ -40,6 +42,8 @@ export function scopeCondition(scope) {
   return [conditions.map(([sql]) => sql).join(' AND ') || 'TRUE', conditions.flatMap(([, params]) => params)];
 }
 
+const BY_A_PERSON = `(SELECT kind = 'person' FROM source_details WHERE id = i.sourceId)`;
+
 export const sortColumn = (scope) => (scope.mark ? `${scope.mark}At` : 'publishedAt');
 
 /** Pages by key: `after` is the last post of the page before. */
@@ -47,7 +51,7 @@ export async function selectPage(db, scope, { after, limit = 50 } = {}) {
   const [condition, params] = scopeCondition(scope);
   const column = sortColumn(scope);
   const [direction, beyond] = scope.oldestFirst ? ['ASC', '>'] : ['DESC', '<'];
-  const order = `ORDER BY i.${column} ${direction}, i.seq ${direction}`;
+  const order = `ORDER BY ${scope.peopleFirst ? `${BY_A_PERSON} DESC,` : ''} i.${column} ${direction}, i.seq ${direction}`;
   const start = after ? `AND (i.${column}, i.seq) ${beyond} (?, ?)` : '';
   const rows = await db.all(
     `SELECT ${POST_COLUMNS} FROM items i ${SOURCE_JOINS}

@@ -28,9 +28,9 @@ export async function exchange(transport, address, options) {
   };
 
   const explain = (error) => {
-    throw error.code === 'PRIVATE_ADDRESS'
-      ? failures.privateAddress(address.host)
-      : failures.unreachable(address.host, error);
+    if (error.code === 'PRIVATE_ADDRESS') throw failures.privateAddress(address.host);
+    if (error.code === 'RELAY_UNREACHABLE') throw failures.relayStopped(error);
+    throw failures.unreachable(address.host, error);
   };
 
   async function receive() {

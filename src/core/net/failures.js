@@ -15,6 +15,7 @@ export const failures = {
     /CERT|SSL|TLS|trust/i.test(`${cause.code} ${cause.message}`)
       ? failure('certificate', `${host} has a security certificate that cannot be trusted.`, cause)
       : failure('unreachable', `Couldn't reach ${host}.`, cause),
+  relayStopped: (cause) => failure('offline', cause.message, cause),
   stalled: (host, ms) => failure('timeout', `${host} sent nothing for ${ms / 1000} seconds.`),
   tooSlow: (host, ms) => failure('timeout', `${host} took more than ${ms / 1000} seconds.`),
   tooLarge: (bytes) => failure('too-large', `This is larger than the limit of ${bytes / MEGABYTE} MB.`),

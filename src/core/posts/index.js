@@ -34,6 +34,7 @@ export function attachPosts(app) {
 
   const markStatement = (ids, kind, on = true, at) => markPosts(ids, kind, on, times(at));
 
+  app.settings.addDefaults({ unreadOnly: false, readOnScroll: false });
   app.posts = {
     put,
     /** `step(posts)` sees each post as preparePost made it, and returns statements to store with them. */

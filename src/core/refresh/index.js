@@ -6,6 +6,7 @@ import { refreshSource } from './refreshSource.js';
 const FEED_TYPES = ['rss', 'atom', 'json', 'video', 'podcast'];
 const AUTOMATIC_INTERVAL = 15 * MINUTE;
 const PORTAL_HOSTS = 3;
+const EXCUSED = new Set(['slow-down', 'offline', 'storage-full']);
 const NO_ANSWER = new Set(['unreachable', 'timeout']);
 
 /**
@@ -44,10 +45,9 @@ export function attachRefresh(app) {
     const outcomes = await Promise.all(sources.map(attempt));
     const failures = outcomes.filter(({ error }) => error);
     const outage = outageIn(outcomes, failures, app.connectivity.isOnline());
-    const theirFault = ({ error }) => !outage && error.code !== 'storage-full';
     await db.write([
       ...outcomes.flatMap(({ statements }) => statements ?? []),
-      ...failures.flatMap((failure) => failureStatements(failure, theirFault(failure))),
+      ...failures.flatMap((failure) => failureStatements(failure, !outage)),
     ]);
     const failed = outage ? [] : failures.map(({ source, error }) => ({ source, message: error.message }));
     report({ outage, failed: [...progress.failed, ...failed] });
@@ -82,6 +82,7 @@ export function attachRefresh(app) {
 
   app.settings.addDefaults({ wifiOnly: false });
   app.jobs.add('feeds', async ({ reason }) => {
+    if (reason === 'online') report({ outage: null });
     // By hand, the screen that was pulled asks for its own sources.
     if (reason === 'refresh' || (app.settings.get('wifiOnly') && app.connectivity.isMetered())) return;
     await run();
@@ -98,6 +99,7 @@ export function attachRefresh(app) {
 function outageIn(outcomes, failures, online) {
   if (failures.length < outcomes.length || failures.some(({ error }) => error.code === 'storage-full'))
     return null;
+  if (failures.every(({ error }) => error.code === 'offline')) return 'offline';
   if (!online && failures.every(({ error }) => NO_ANSWER.has(error.code))) return 'offline';
   const hosts = new Set(failures.map(({ source }) => siteOf(source.feedUrl)));
   return hosts.size >= PORTAL_HOSTS ? 'portal' : null;
@@ -108,6 +110,6 @@ function failureStatements({ source, error }, counts) {
   if (error.retryAt || (counts && error.freshUntil)) {
     statements.push(putStatus(source.id, { retryAt: error.retryAt, freshUntil: error.freshUntil }));
   }
-  if (counts && error.code !== 'slow-down') statements.push(countFailure(source.id, error.message));
+  if (counts && !EXCUSED.has(error.code)) statements.push(countFailure(source.id, error.message));
   return statements;
 }

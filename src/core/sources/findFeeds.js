@@ -1,20 +1,22 @@
-import { typedAddress } from '../../formats/address.js';
+import { siteOf, typedAddress } from '../../formats/address.js';
 import { guessFeeds } from '../../formats/discovery/guessFeeds.js';
 import { readPage } from '../../formats/discovery/readPage.js';
 import { UserError } from '../../formats/UserError.js';
 import { videoChannelFeed } from '../../formats/videoChannel.js';
 import { failures, MEGABYTE } from '../net/failures.js';
+import { preparePost } from '../posts/preparePost.js';
 import { parseResponse, refusalOf, requestFeed } from '../refresh/fetchFeed.js';
 import { feedKey } from './sourceId.js';
 
 const PURPOSE = 'Looking for a feed';
 const LARGEST_PAGE = 10 * MEGABYTE;
 const MOST_NAMED_FEEDS = 8;
+const POSTS_IN_PREVIEW = 3;
 const GUESSES_AT_ONCE = 3;
 
 /**
  * Looks for feeds at what the user pasted, or at an address found on the page `from`.
- * Resolves to `{ pageUrl, feeds }`, best first; each is `{ feedUrl, feed, iconUrl }` and can be followed.
+ * Resolves to `{ pageUrl, feeds }`, best first; each is `{ feedUrl, title, iconUrl, latest, feed }` and can be followed.
  * Rejects with a UserError when the site cannot be read at all.
  */
 export async function findFeeds(app, pasted, { from, signal } = {}) {
@@ -77,8 +79,15 @@ async function toCandidate(response, askedUrl, text) {
   // After a temporary redirect the lasting address is the one that was asked for, with the scheme that answered.
   const answeredAsAsked = feedKey(response.url) === feedKey(askedUrl);
   const feedUrl = answeredAsAsked ? response.url : (response.permanentUrl ?? askedUrl);
-  return { feedUrl, feed, response, iconUrl: feed.iconUrl };
+  const title = feed.title || siteOf(feedUrl);
+  return { feedUrl, title, iconUrl: feed.iconUrl, latest: latestPosts(feed), feed, response };
 }
+
+const latestPosts = (feed) =>
+  [...feed.entries]
+    .sort((a, b) => (b.publishedAt ?? 0) - (a.publishedAt ?? 0))
+    .slice(0, POSTS_IN_PREVIEW)
+    .map((entry) => ({ name: entry.title || preparePost(entry, 0).excerpt, publishedAt: entry.publishedAt }));
 
 // The RSS, Atom and JSON forms of one feed are no choice to put to a person. They may differ in length.
 function distinct(candidates) {

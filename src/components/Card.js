@@ -1,0 +1,66 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { GUTTER, makeStyles, RADIUS, SHADOW } from '../theme';
+import { Text } from './Text';
+
+/** A padded card for a form or some prose, with an optional title and line of help. */
+export function Card({ title, help, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.padded, style]}>
+      {title && (
+        <Text type="title" heading={2}>
+          {title}
+        </Text>
+      )}
+      {help && (
+        <Text type="small" color="quiet">
+          {help}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A labelled card of Rows with lines between them, as in Settings. */
+export function Section({ title, footnote, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      {title && (
+        <Text type="small" color="quiet" strong heading={2} style={styles.label}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.card, styles.rows]}>
+        {Children.toArray(children).map((row, index) => (
+          <View key={row.key} style={index > 0 && styles.divided}>
+            {row}
+          </View>
+        ))}
+      </View>
+      {footnote && (
+        <Text type="small" color="quiet" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Buttons or chips side by side, wrapping when the text is large. */
+export function Cluster({ style, children }) {
+  return <View style={[useStyles().cluster, style]}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { ...SHADOW, backgroundColor: colors.surface, borderRadius: RADIUS.card },
+  padded: { padding: GUTTER, gap: 12 },
+  rows: { overflow: 'hidden' },
+  section: { gap: 8 },
+  label: { textTransform: 'uppercase', letterSpacing: 0.5, paddingHorizontal: 4, marginTop: 4 },
+  footnote: { paddingHorizontal: 4 },
+  divided: { borderTopWidth: 1, borderColor: colors.border },
+  cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+}));

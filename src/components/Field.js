@@ -1,0 +1,112 @@
+import { TextInput, View } from 'react-native';
+import { makeStyles, RADIUS, TARGET, useTheme } from '../theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
+const KINDS = {
+  address: { ...VERBATIM, inputMode: 'url' },
+  email: { ...VERBATIM, inputMode: 'email' },
+  secret: { ...VERBATIM, secureTextEntry: true },
+  number: { inputMode: 'numeric' },
+  word: VERBATIM,
+};
+
+/** A labelled input with its `help` or `error` beneath. `kind` picks the keypad: see KINDS. */
+export function Field({ label, help, error, kind, multiline, style, ...input }) {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  return (
+    <View style={styles.field}>
+      <Text type="small" strong aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        multiline={multiline}
+        placeholderTextColor={colors.quiet}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        style={[styles.input, multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+        {...KINDS[kind]}
+        {...input}
+      />
+      <ErrorText>{error}</ErrorText>
+      {Boolean(help) && !error && (
+        <Text type="small" color="quiet">
+          {help}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ErrorText({ children }) {
+  if (!children) return null;
+  return (
+    <Text type="small" color="error" role="alert">
+      {children}
+    </Text>
+  );
+}
+
+export function SearchField({ label, value, onChangeText, style, ...input }) {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  return (
+    <View style={[styles.search, style]}>
+      <Icon name="search" color="quiet" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.quiet}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChangeText}
+        style={styles.searchInput}
+        {...VERBATIM}
+        {...input}
+      />
+      {Boolean(value) && (
+        <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText('')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, type }) => ({
+  field: { gap: 6 },
+  input: {
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.surface,
+    minHeight: TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+  },
+  multiline: { minHeight: 160, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.error },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 12,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.page,
+  },
+  searchInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.card,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+  },
+}));

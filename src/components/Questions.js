@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useQuestion } from '../stores/feedback';
+import { useAction } from '../stores/useAction';
+import { makeStyles, RADIUS, SCRIM } from '../theme';
+import { Button } from './Button';
+import { Field } from './Field';
+import { Icon, IconDisc } from './Icon';
+import { Row } from './Row';
+import { Layer, Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** Draws what ask, askForText and choose put to the user. */
+export function Questions() {
+  const question = useQuestion((state) => state.question);
+  if (!question) return null;
+  const Question = { dialog: ChoiceDialog, text: TextDialog, menu: Menu }[question.kind];
+  return <Question key={question.title} {...question} />;
+}
+
+function Menu({ title, options, answer }) {
+  return (
+    <Sheet title={title} onClose={() => answer(null)}>
+      {options.map(({ label, description, icon, value, selected, danger, depth }, index) => (
+        <Row
+          key={index}
+          title={label}
+          {...{ description, icon, selected, danger, depth }}
+          trailing={selected && <Icon name="checkmark" color="primary" label="Chosen" />}
+          onPress={() => answer(value)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+function ChoiceDialog({ choices, ...dialog }) {
+  return (
+    <Dialog {...dialog}>
+      {choices.map(({ label, value, danger }, index) => (
+        <Button
+          key={label}
+          label={label}
+          danger={danger}
+          look={index === 0 ? 'filled' : 'outlined'}
+          onPress={() => dialog.answer(value)}
+        />
+      ))}
+    </Dialog>
+  );
+}
+
+function TextDialog({ label, value = '', field, action = 'Save', submit, ...dialog }) {
+  const [text, setText] = useState(value);
+  const saving = useAction(async () => dialog.answer((await submit?.(text)) ?? text));
+  return (
+    <Dialog {...dialog}>
+      <Field
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        value={text}
+        error={saving.error}
+        onChangeText={setText}
+        onSubmitEditing={saving.run}
+        {...field}
+      />
+      <Button label={action} busy={saving.busy} onPress={saving.run} />
+    </Dialog>
+  );
+}
+
+function Dialog({ title, message, icon, cancel = 'Cancel', answer, children }) {
+  const styles = useStyles();
+  return (
+    <Layer label={title} onClose={() => answer(null)}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <View style={styles.dialog}>
+            <View style={styles.words}>
+              {icon && <IconDisc name={icon} />}
+              <Text type="title" heading={2} center>
+                {title}
+              </Text>
+              {Boolean(message) && (
+                <Text type="small" color="quiet" center>
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+            <Button label={cancel} look="plain" onPress={() => answer(null)} />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: SCRIM },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: 8,
+    padding: 20,
+    paddingBottom: 12,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colors.surface,
+  },
+  words: { alignItems: 'center', gap: 8, marginBottom: 8 },
+}));

@@ -1,0 +1,95 @@
+import { ScrollView, View } from 'react-native';
+import { makeStyles, RADIUS } from '../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** Tabs within a screen, for a header. `options` are `{ value, label }`. */
+export function Segments({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.scroller}>
+      <View role="tablist" style={styles.segments}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, chosen && styles.chosenSegment]}
+            >
+              <Text type="small" strong color={chosen ? 'primary' : 'quiet'}>
+                {option.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** One of a few values, as chips. `options` are `{ value, label }`. */
+export function Choice({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={useStyles().choice}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          text={option.label}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function Chip({ text, icon, trailingIcon, selected, style, ...props }) {
+  const styles = useStyles();
+  const color = selected ? 'onPrimary' : 'primary';
+  return (
+    <Tappable style={[styles.target, style]} {...props}>
+      <View style={[styles.chip, selected && styles.selectedChip]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text type="small" strong color={color} numberOfLines={1} style={styles.shrink}>
+          {text}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scroller: { flexGrow: 1 },
+  segments: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 8 },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosenSegment: { borderColor: colors.primary },
+  choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  target: { justifyContent: 'center', flexShrink: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.sheet,
+  },
+  selectedChip: { backgroundColor: colors.primary },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,64 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, useTheme } from '../theme';
+import { SheetTitle } from './SheetTitle';
+
+// These are drawn in the app's own view: iOS shows one native modal at a time, and a share sheet is one.
+
+function useBackButton(onClose) {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
+    return () => subscription.remove();
+  }, []);
+}
+
+const backdrop = (props) => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />
+);
+
+/** A sheet that is open for as long as it is rendered. For typing, use a screen or askForText. */
+export function Sheet({ title, onClose, children }) {
+  const sheet = useRef(null);
+  const mounted = useRef(false);
+  const { colors, column } = useTheme();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  useBackButton(onClose);
+  useEffect(() => {
+    mounted.current = true;
+    sheet.current.present();
+    return () => (mounted.current = false);
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      // It also reports the dismissal that follows unmounting, when the next question may already be up.
+      onDismiss={() => mounted.current && onClose()}
+      stackBehavior="push"
+      maxDynamicContentSize={height * 0.75}
+      backdropComponent={backdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+    >
+      <BottomSheetScrollView aria-modal contentContainerStyle={[column, { paddingBottom: bottom + 8 }]}>
+        <SheetTitle title={title} onClose={onClose} />
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Covers the app. Render it from an overlay, so that it covers the tab bar too. */
+export function Layer({ onClose, children }) {
+  useBackButton(onClose);
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      {children}
+    </View>
+  );
+}

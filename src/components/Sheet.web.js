@@ -1,0 +1,42 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { makeStyles, RADIUS, SCRIM } from '../theme';
+import { SheetTitle } from './SheetTitle';
+
+export function Sheet({ title, onClose, children }) {
+  const styles = useStyles();
+  return (
+    <Layer label={title} onClose={onClose}>
+      <View style={styles.sheet}>
+        <SheetTitle title={title} onClose={onClose} />
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </View>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+    </Layer>
+  );
+}
+
+/** The browser's Modal traps focus and closes on Escape. */
+export function Layer({ label, onClose, children }) {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: SCRIM, cursor: 'default' },
+  sheet: {
+    zIndex: 1,
+    marginTop: 'auto',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '75%',
+    paddingTop: 8,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { paddingBottom: 16 },
+}));

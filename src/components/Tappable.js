@@ -1,0 +1,31 @@
+import { Pressable } from 'react-native';
+import { TARGET } from '../theme';
+
+const TOGGLED_BY_SPACE = new Set(['switch', 'checkbox', 'radio', 'tab']);
+
+/** What every control is made of: big enough for a thumb, and dimmed while pressed. */
+export function Tappable({ role = 'button', label, disabled, style, onPress, ...props }) {
+  // The browser build answers Enter on any control, but Space on buttons alone.
+  function onKeyDown(event) {
+    if (event.key !== ' ' || !TOGGLED_BY_SPACE.has(role) || disabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      // A link with no address is not followed on Enter by the browser itself.
+      onKeyDown={role === 'link' ? (event) => event.key === 'Enter' && onPress() : onKeyDown}
+      onPress={onPress && (() => onPress())}
+      style={({ pressed }) => [
+        { minHeight: TARGET, minWidth: TARGET },
+        style,
+        (pressed || disabled) && { opacity: disabled ? 0.45 : 0.6 },
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { makeStyles, SHADOW, TARGET } from '../theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+// Clear of the tab bar and of a toolbar or mini player on top of it.
+const ABOVE_BARS = 132;
+const CONFIG = { pill: (toast) => (toast.isVisible ? <Pill {...toast} /> : null) };
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + ABOVE_BARS} swipeable={false} />;
+}
+
+function Pill({ text1: message, props: { actions }, hide }) {
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View role="status" style={styles.pill}>
+      <Text type="small" color="surface" style={styles.message}>
+        {message}
+      </Text>
+      {actions.map(({ label, onPress }) => (
+        <Tappable key={label} style={styles.action} onPress={() => (hide(), onPress())}>
+          <Text type="small" color="surface" strong style={styles.actionLabel}>
+            {label}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    ...SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TARGET,
+    maxWidth: '92%',
+    paddingHorizontal: 18,
+    borderRadius: TARGET / 2,
+    backgroundColor: colors.text,
+  },
+  message: { flexShrink: 1, paddingVertical: 10 },
+  action: { alignItems: 'center', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

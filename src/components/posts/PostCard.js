@@ -1,0 +1,120 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { hostOf } from '../../formats/address';
+import { ageOf } from '../../formats/wording';
+import { showMenu } from '../../stores/feedback';
+import { saveForLater, setSaved, toggleRead } from '../../stores/posts';
+import { GUTTER, makeStyles, RADIUS, SHADOW } from '../../theme';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Picture } from '../Picture';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { SwipeRow } from './SwipeRow';
+
+/** What to call a post where there is room for one line. */
+export const nameOf = (post) => post.title || post.excerpt || post.url || 'Untitled post';
+
+/**
+ * `badges` are `{ icon, label }`. `menu(post)` gives further actions for the card's menu.
+ * `excerpt` takes the place of the post's own, as a search's snippet does.
+ */
+export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, menu, excerpt }) {
+  const styles = useStyles();
+  const unread = !post.readAt;
+  const summary = excerpt ?? (post.title ? post.excerpt : '');
+  const openMenu = () => showMenu(nameOf(post), [...usualActions(post), ...(menu?.(post) ?? [])]);
+
+  return (
+    <SwipeRow icon="bookmark" label="Read later" onSwipe={() => saveForLater(post)}>
+      <View role="article" style={[styles.card, isOpen && styles.open]}>
+        <Tappable role="link" onPress={() => onOpen(post.id)} onLongPress={openMenu} style={styles.body}>
+          <View style={styles.meta}>
+            {unread && <View accessible role="img" aria-label="Unread" style={styles.dot} />}
+            <Text type="meta" color="primary" strong numberOfLines={1} style={styles.source}>
+              {post.sourceTitle ?? hostOf(post.url ?? '')}
+            </Text>
+            {Boolean(post.paywalled) && <Icon name="lock-closed" size={13} color="quiet" label="Paywalled" />}
+            {Boolean(post.savedAt) && <Icon name="bookmark" filled size={13} color="primary" label="Saved" />}
+            {Boolean(post.likedAt) && <Icon name="heart" filled size={13} color="primary" label="Liked" />}
+            <Text type="meta" color="quiet" style={styles.age}>
+              {ageOf(post.publishedAt)}
+            </Text>
+          </View>
+          <View style={styles.content}>
+            <View style={styles.words}>
+              <Text
+                type="cardTitle"
+                color={unread ? 'text' : 'quiet'}
+                numberOfLines={post.title ? 3 : 4}
+                style={!post.title && styles.untitled}
+              >
+                {nameOf(post)}
+              </Text>
+              {Boolean(summary) && (
+                <Text type="small" color="quiet" numberOfLines={excerpt ? 3 : 2}>
+                  {summary}
+                </Text>
+              )}
+            </View>
+            <Picture uri={post.imageUrl} style={styles.thumbnail} />
+          </View>
+          {badges?.length > 0 && <Badges badges={badges} />}
+        </Tappable>
+        <IconButton icon="ellipsis-horizontal" label="Post actions" onPress={openMenu} style={styles.more} />
+      </View>
+    </SwipeRow>
+  );
+});
+
+const usualActions = (post) => [
+  {
+    label: post.readAt ? 'Mark as unread' : 'Mark as read',
+    icon: post.readAt ? 'ellipse' : 'checkmark-circle',
+    onPress: () => toggleRead(post),
+  },
+  {
+    label: post.savedAt ? 'Remove from Read later' : 'Save for later',
+    icon: 'bookmark',
+    onPress: () => setSaved(post, !post.savedAt),
+  },
+];
+
+function Badges({ badges }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.badges}>
+      {badges.map(({ icon, label }) => (
+        <View key={label} style={styles.badge}>
+          <Icon name={icon} size={14} color="accent" />
+          <Text type="meta" color="accent" strong style={styles.source}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    ...SHADOW,
+    marginHorizontal: GUTTER,
+    marginVertical: 5,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  open: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  body: { paddingHorizontal: GUTTER, paddingVertical: 13, gap: 6, borderRadius: RADIUS.card },
+  meta: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 28 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.primary },
+  source: { flexShrink: 1 },
+  age: { marginLeft: 'auto', flexShrink: 0 },
+  content: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1, gap: 3 },
+  untitled: { fontWeight: '400' },
+  thumbnail: { width: 80, height: 80, marginTop: 2, borderRadius: RADIUS.control },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
+  more: { position: 'absolute', top: 0, right: 2 },
+}));

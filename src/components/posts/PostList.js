@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { counted } from '../../formats/wording';
+import { useRefreshProgress } from '../../stores/app';
+import { usePostList } from '../../stores/postList';
+import { offerQueue } from '../../stores/readingQueue';
+import { GUTTER, makeStyles } from '../../theme';
+import { Chip } from '../Segments';
+import { ErrorState, Loading } from '../States';
+import { Text } from '../Text';
+import { PostCard } from './PostCard';
+import { PullToRefresh } from './PullToRefresh';
+import { useCardBadges } from './useCardBadges';
+import { useReadOnScroll } from './useReadOnScroll';
+
+const NEAR_TOP = 8;
+const keyOf = (post) => post.id;
+
+/**
+ * Every list of posts. `scope` says which (see src/db/postLists.js); `onOpenPost` and `openPostId` come from
+ * SplitView. Optional: `header`, `empty`, `onRefresh`, `menu` (see PostCard), `card` (a component in PostCard's
+ * place), `sectionOf(post)`, `most`, and `holdsNew`, which keeps arriving posts behind a pill.
+ * Its ref has `showNew()` and `heldScope()`, the scope without the posts behind the pill.
+ */
+export function PostList(props) {
+  const { ref, scope, holdsNew, most, onOpenPost, openPostId, onRefresh, header, empty, menu, sectionOf } =
+    props;
+  const Card = props.card ?? PostCard;
+  const styles = useStyles();
+  const { posts, loading, error, newCount, controls } = usePostList(scope, { holdsNew, most });
+  const badges = useCardBadges(posts);
+  const list = useRef(null);
+  const offset = useRef(0);
+  const [pulling, setPulling] = useState(false);
+  const onViewableItemsChanged = useReadOnScroll(holdsNew);
+
+  async function showNew() {
+    await controls.showNew();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showNew, heldScope: controls.heldScope }));
+
+  // Someone at the top who asks for a refresh wants to see it arrive. A touch or a scroll ends that.
+  const refreshingByHand = useRefreshProgress((progress) => progress.running && progress.byHand);
+  useEffect(() => {
+    if (!refreshingByHand || offset.current > NEAR_TOP) return undefined;
+    controls.follow(true);
+    return () => void controls.finishFollowing();
+  }, [refreshingByHand, controls]);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [controls]);
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    const queue = { loadMore: controls.loadMore, openPost: onOpenPost, refresh: onRefresh };
+    offerQueue(controls, posts.map(keyOf), queue, { focused, reading: Boolean(openPostId) });
+  }, [controls, posts, focused, onOpenPost, onRefresh, openPostId]);
+
+  async function pull() {
+    setPulling(true);
+    await onRefresh();
+    setPulling(false);
+  }
+
+  function renderItem({ item: post, index }) {
+    const section = sectionOf?.(post);
+    return (
+      <>
+        {section && (index === 0 || section !== sectionOf(posts[index - 1])) && (
+          <Text type="section" heading={2} style={styles.section}>
+            {section}
+          </Text>
+        )}
+        <Card
+          post={post}
+          badges={badges[post.id]}
+          isOpen={post.id === openPostId}
+          onOpen={onOpenPost}
+          menu={menu}
+          search={scope.search}
+        />
+      </>
+    );
+  }
+
+  return (
+    <View style={styles.fill} onTouchStart={() => controls.follow(false)}>
+      <FlatList
+        ref={list}
+        data={posts}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          error ? <ErrorState error={error} onRetry={showNew} /> : loading ? <Loading /> : empty
+        }
+        refreshControl={onRefresh && <PullToRefresh refreshing={pulling} onRefresh={pull} />}
+        onEndReached={() => controls.loadMore()}
+        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+          if (offset.current > NEAR_TOP) controls.follow(false);
+        }}
+        onViewableItemsChanged={onViewableItemsChanged}
+        windowSize={9}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.column}
+      />
+      {newCount > 0 && (
+        <Chip
+          selected
+          icon="arrow-up"
+          text={counted(newCount, 'new post')}
+          onPress={showNew}
+          style={styles.pill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ column }) => ({
+  fill: { flex: 1 },
+  scroller: { overscrollBehaviorY: 'contain' },
+  column: { ...column, flexGrow: 1, paddingVertical: 8 },
+  section: { paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 6 },
+  pill: { position: 'absolute', top: 4, alignSelf: 'center' },
+}));

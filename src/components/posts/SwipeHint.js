@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export const SWIPE_DISTANCE = 72;
+
+export function SwipeHint({ icon, label }) {
+  return (
+    <View
+      aria-hidden
+      style={{ width: 96, paddingLeft: 16, alignItems: 'center', justifyContent: 'center', gap: 4 }}
+    >
+      <Icon name={icon} filled color="primary" size={24} />
+      <Text type="caption" color="primary">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { isTab, navigationRef } from '../stores/navigation';
+import { useTheme } from '../theme';
+
+const EDGE = 24;
+const SWIPE_DISTANCE = 80;
+
+/** The stack's own edge swipe does nothing in a browser. */
+export function Gestures({ children }) {
+  const start = useRef(null);
+  const { dark, colors } = useTheme();
+
+  // Scroll bars, and whatever shows when the page bounces, are the browser's to draw.
+  useEffect(() => {
+    Object.assign(document.documentElement.style, { colorScheme: dark ? 'dark' : 'light' });
+    Object.assign(document.body.style, { backgroundColor: colors.page });
+  }, [dark, colors]);
+
+  function end({ nativeEvent: { changedTouches } }) {
+    const across = changedTouches[0].clientX - start.current.clientX;
+    const swiped =
+      across > SWIPE_DISTANCE && across > Math.abs(changedTouches[0].clientY - start.current.clientY);
+    if (start.current.clientX > EDGE || !swiped || isTab(navigationRef.getCurrentRoute().name)) return;
+    navigationRef.dispatch(StackActions.pop());
+  }
+
+  return (
+    <View
+      style={{ flex: 1 }}
+      onTouchStart={({ nativeEvent }) => (start.current = nativeEvent.touches[0])}
+      onTouchEnd={end}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Boundary, Slot } from '../components/Boundary';
+import { Questions } from '../components/Questions';
+import { Loading } from '../components/States';
+import { Toasts } from '../components/Toasts';
+import { isTab, navigationRef, openWaiting, stackOf, TABS } from '../stores/navigation';
+import { useTheme } from '../theme';
+import { Gestures } from './Gestures';
+import { linking, ROUTES } from './links';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+const APP_NAME = 'Blog RSS Reader';
+const DOCUMENT_TITLE = { formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · ') };
+const STACK_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  gestureEnabled: true,
+  gestureResponseDistance: 24,
+  animation: Platform.OS === 'web' ? 'none' : 'slide_from_right',
+};
+
+const guarded = ({ children }) => <Boundary fallback={<Loading />}>{children}</Boundary>;
+
+function TabStack({ tab }) {
+  return (
+    <Stack.Navigator initialRouteName={tab} screenOptions={STACK_OPTIONS} screenLayout={guarded}>
+      {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(({ name, component, title }) => (
+        <Stack.Screen key={name} name={name} component={component} options={{ title: title ?? name }} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { dark, colors } = useTheme();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: colors.page, card: colors.surface } };
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={openWaiting}
+    >
+      <Gestures>
+        <StatusBar style={dark ? 'light' : 'dark'} />
+        <SafeAreaView
+          role="main"
+          edges={['left', 'right']}
+          style={{ flex: 1, backgroundColor: colors.surface }}
+        >
+          <Tabs.Navigator
+            backBehavior="history"
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} />}
+          >
+            {TABS.filter((tab) => ROUTES.some(({ name }) => name === tab.name)).map(({ name }) => (
+              <Tabs.Screen key={name} name={stackOf(name)}>
+                {() => <TabStack tab={name} />}
+              </Tabs.Screen>
+            ))}
+          </Tabs.Navigator>
+        </SafeAreaView>
+        <Slot name="overlays" />
+        <Questions />
+        <Toasts />
+      </Gestures>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Slot } from '../components/Boundary';
+import { IconButton } from '../components/Button';
+import { useSetting } from '../stores/app';
+import { stackOf, TABS } from '../stores/navigation';
+import { makeStyles } from '../theme';
+
+export function TabBar({ state, navigation }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View>
+      <Slot name="tabBarParts" />
+      <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+        <View role="tablist" aria-label="Main" style={styles.tabs}>
+          {state.routes.map((route, index) => (
+            <Tab key={route.key} route={route} active={index === state.index} navigation={navigation} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Tab({ route, active, navigation }) {
+  const styles = useStyles();
+  const { name, icon, shownBy } = TABS.find((tab) => stackOf(tab.name) === route.name);
+  const shown = useSetting(shownBy);
+  if (shownBy && !shown && !active) return null;
+
+  function press() {
+    // The tab's stack hears this, and returns to its first screen if it is already in front.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!active) navigation.navigate(route.name);
+  }
+
+  return (
+    <IconButton
+      role="tab"
+      aria-selected={active}
+      icon={icon}
+      caption={name}
+      active={active}
+      onPress={press}
+      style={styles.tab}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: 720, alignSelf: 'center' },
+  tab: { flex: 1, minHeight: 60, paddingHorizontal: 0, gap: 4 },
+}));

@@ -1,0 +1,42 @@
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { contributions } from '../features';
+import { isTab, stackOf } from '../stores/navigation';
+
+const HOME = 'Today';
+
+export const ROUTES = contributions('routes');
+
+// Every tab can show every screen, so an address names the screen alone and a link lands in its usual tab.
+const flatConfig = { screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])) };
+
+function stateOf(path) {
+  const found = getStateFromPath(path, flatConfig)?.routes[0] ?? { name: HOME };
+  const tab = isTab(found.name) ? found.name : (ROUTES.find(({ name }) => name === found.name).tab ?? 'More');
+  const routes = tab === found.name ? [found] : [{ name: tab }, found];
+  return { routes: [{ name: stackOf(tab), state: { index: routes.length - 1, routes } }] };
+}
+
+function pathOf(state) {
+  const { name, params } = findFocusedRoute(state);
+  // Before a tab has been drawn, it is itself the focused route.
+  const screen = params?.screen ? { name: params.screen, params: params.params } : { name, params };
+  return getPathFromState({ routes: [{ ...screen, name: screen.name.replace(/Tab$/, '') }] }, flatConfig);
+}
+
+function actionOf(state) {
+  const [{ name: stack, state: inner }] = state.routes;
+  const { name, params } = inner.routes.at(-1);
+  return {
+    type: 'NAVIGATE',
+    payload: { name: stack, params: { screen: name, params, initial: false, pop: true } },
+  };
+}
+
+export const linking = {
+  prefixes: ['blogrssreader://'],
+  // The iOS share extension wakes the app with a link of its own, which is no screen.
+  filter: (url) => !url.includes('dataUrl='),
+  getStateFromPath: stateOf,
+  getPathFromState: pathOf,
+  getActionFromState: actionOf,
+};

@@ -1,0 +1,58 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { Boundary } from '../components/Boundary';
+import { EmptyState, Loading } from '../components/States';
+import { lazyPart } from '../features/lazyPart';
+import { makeStyles, useLayout } from '../theme';
+
+const Reader = lazyPart(() => import('./reader/Reader'), 'Reader');
+
+/**
+ * Wraps a screen that lists posts: `children({ onOpenPost, openPostId })`. On a phone a post opens over it,
+ * and on a tablet beside it. `sidebar` shows too when there is room.
+ */
+export function SplitView({ sidebar, children }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { split, wide } = useLayout();
+  const openPostId = useRoute().params?.post;
+  const onOpenPost = useCallback(
+    (id) => (split ? navigation.setParams({ post: id }) : navigation.push('Post', { id })),
+    [navigation, split],
+  );
+  const close = () => navigation.setParams({ post: undefined });
+
+  // The reader keeps its place in the tree, so turning a tablet or a phone does not lose the post.
+  return (
+    <View style={styles.panes}>
+      {wide && sidebar && <View style={styles.sidebar}>{sidebar}</View>}
+      <View style={split ? styles.list : [styles.fill, openPostId && styles.covered]}>
+        {children({ onOpenPost, openPostId })}
+      </View>
+      {(split || openPostId) && (
+        <View style={styles.fill}>
+          <Boundary fallback={<Loading />}>
+            {openPostId ? (
+              <Reader
+                itemId={openPostId}
+                onClose={close}
+                onOpenPost={(id) => navigation.setParams({ post: id })}
+              />
+            ) : (
+              <EmptyState icon="book" title="Choose a post" message="It opens here, beside the list." />
+            )}
+          </Boundary>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  fill: { flex: 1 },
+  covered: { display: 'none' },
+  sidebar: { width: 280, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  list: { width: 380 * Math.max(1, scale), maxWidth: '46%', borderRightWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,33 @@
+import { Row } from '../../components/Row';
+import { unreadIn } from '../../core/sources/folderTree';
+import { open } from '../../stores/navigation';
+import { FolderTree } from './FolderTree';
+
+/** Chooses what Feeds lists. `shown` and `onChoose` speak in `{ folder, source }` ids. */
+export function FeedPicker({ tree, counts, shown, onChoose, onLeave }) {
+  const unread = (sourceIds) => unreadIn(sourceIds, counts) || undefined;
+  const rowProps = ({ folder, source }) => ({
+    value: unread(folder?.sourceIds ?? [source.id]),
+    selected: folder ? folder.id === shown.folder : source.id === shown.source,
+    onPress: () => onChoose({ folder: folder?.id, source: source?.id }),
+  });
+
+  return (
+    <>
+      <Row
+        title="Manage sources and folders"
+        icon="create"
+        opens
+        onPress={() => (onLeave?.(), open('Sources'))}
+      />
+      <Row
+        title="All posts"
+        icon="albums"
+        value={unread(tree.sourceIds)}
+        selected={!shown.folder && !shown.source}
+        onPress={() => onChoose({ folder: undefined, source: undefined })}
+      />
+      <FolderTree tree={tree} rowProps={rowProps} />
+    </>
+  );
+}

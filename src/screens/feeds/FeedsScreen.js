@@ -1,0 +1,191 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { SearchField } from '../../components/Field';
+import { HeaderBar, TabHeader } from '../../components/Header';
+import { PostList } from '../../components/posts/PostList';
+import { RefreshStatus } from '../../components/RefreshStatus';
+import { Screen, ScrollColumn } from '../../components/Screen';
+import { Chip } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { EmptyState, Loaded, Loading } from '../../components/States';
+import { findFolder, foldersUnder, unreadIn } from '../../core/sources/folderTree';
+import { changeSettings, useRefreshProgress, useSetting } from '../../stores/app';
+import { open } from '../../stores/navigation';
+import { markAllRead } from '../../stores/posts';
+import { useSearchFocus } from '../../stores/searchFocus';
+import { refreshByHand, useFolderTree, useUnreadCounts } from '../../stores/sources';
+import { GUTTER, makeStyles } from '../../theme';
+import { SplitView } from '../SplitView';
+import { FeedPicker } from './FeedPicker';
+import { FirstSteps } from './FirstSteps';
+import { SourceSummary } from './SourceSummary';
+
+export function FeedsScreen({ route, navigation }) {
+  return (
+    <Loaded query={useFolderTree()}>
+      {(tree) =>
+        tree.sourceIds.length + tree.folders.length > 0 ? (
+          <Feeds tree={tree} params={route.params ?? {}} onChoose={navigation.setParams} />
+        ) : (
+          <Screen header={<TabHeader title="Feeds" />} scrolls={false}>
+            <RefreshStatus />
+            <ScrollColumn>
+              <FirstSteps />
+            </ScrollColumn>
+          </Screen>
+        )
+      }
+    </Loaded>
+  );
+}
+
+function selectionIn(tree, params) {
+  const source = [tree, ...foldersUnder(tree)]
+    .flatMap((node) => node.sources)
+    .find(({ id }) => id === params.source);
+  const folder = !source && params.folder ? findFolder(tree, params.folder) : undefined;
+  return {
+    source,
+    folder,
+    name: source?.title ?? folder?.name ?? 'All posts',
+    sourceIds: source ? [source.id] : folder?.sourceIds,
+  };
+}
+
+function Feeds({ tree, params, onChoose }) {
+  const styles = useStyles();
+  const counts = useUnreadCounts();
+  const unreadOnly = useSetting('unreadOnly');
+  const [picking, setPicking] = useState(false);
+  const [typed, setTyped] = useState('');
+  const list = useRef(null);
+  const searchInput = useSearchFocus();
+
+  const { source, folder, name, sourceIds } = useMemo(() => selectionIn(tree, params), [tree, params]);
+  const search = typed.trim();
+  const scope = search ? { sourceIds, search } : { sourceIds, unread: unreadOnly };
+  const unread = unreadIn(sourceIds ?? tree.sourceIds, counts);
+  const refresh = useCallback(() => refreshByHand(sourceIds), [sourceIds]);
+
+  async function readAll() {
+    await markAllRead(list.current.heldScope());
+    if (unreadOnly) list.current?.showNew();
+  }
+
+  const close = () => setPicking(false);
+  const picker = (
+    <FeedPicker
+      tree={tree}
+      counts={counts}
+      shown={{ folder: folder?.id, source: source?.id }}
+      onChoose={(choice) => (close(), onChoose(choice))}
+      onLeave={close}
+    />
+  );
+
+  const header = (
+    <HeaderBar>
+      <View style={styles.bar}>
+        <Chip
+          text={unread > 0 ? `${name} · ${unread}` : name}
+          label={`${name}, ${unread} unread. Choose a folder or source`}
+          trailingIcon="chevron-down"
+          onPress={() => setPicking(true)}
+        />
+        <View style={styles.actions}>
+          <IconButton
+            role="switch"
+            aria-checked={unreadOnly}
+            icon="funnel"
+            caption="Unread"
+            active={unreadOnly}
+            onPress={() => changeSettings({ unreadOnly: !unreadOnly })}
+          />
+          <IconButton icon="checkmark-done" caption="All read" label="Mark all read" onPress={readAll} />
+          <IconButton icon="refresh" caption="Refresh" onPress={refresh} />
+          <IconButton icon="add" caption="Add" label="Add source" onPress={() => open('Add')} />
+        </View>
+      </View>
+      <SearchField
+        ref={searchInput}
+        label={sourceIds ? `Search ${name}` : 'Search posts'}
+        value={typed}
+        onChangeText={setTyped}
+        style={styles.search}
+      />
+    </HeaderBar>
+  );
+
+  return (
+    <SplitView sidebar={<Sidebar>{picker}</Sidebar>}>
+      {(opening) => (
+        <Screen header={header} scrolls={false}>
+          <RefreshStatus />
+          <PostList
+            ref={list}
+            scope={scope}
+            holdsNew={!search}
+            onRefresh={refresh}
+            header={source && !search ? <SourceSummary source={source} /> : null}
+            empty={
+              <NoPosts search={search} unreadOnly={unreadOnly} followsNothing={tree.sourceIds.length === 0} />
+            }
+            {...opening}
+          />
+          {picking && (
+            <Sheet title="Show posts from" onClose={close}>
+              {picker}
+            </Sheet>
+          )}
+        </Screen>
+      )}
+    </SplitView>
+  );
+}
+
+function Sidebar({ children }) {
+  return (
+    <>
+      <TabHeader title="Feeds" />
+      <ScrollView>{children}</ScrollView>
+    </>
+  );
+}
+
+function NoPosts({ search, unreadOnly, followsNothing }) {
+  const refreshing = useRefreshProgress((progress) => progress.running);
+  if (search)
+    return (
+      <EmptyState icon="search" title="Nothing found" message={`No stored post here holds “${search}”.`} />
+    );
+  if (followsNothing) return <FirstSteps />;
+  if (refreshing) return <Loading label="Fetching posts" />;
+  if (!unreadOnly)
+    return (
+      <EmptyState
+        icon="newspaper"
+        title="No posts yet"
+        message="Pull down or tap Refresh to look for some."
+      />
+    );
+  return (
+    <EmptyState icon="checkmark-done" title="All caught up" message="Nothing here is unread.">
+      <Button look="outlined" label="Show read posts" onPress={() => changeSettings({ unreadOnly: false })} />
+    </EmptyState>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 56,
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+    gap: 4,
+  },
+  actions: { flexDirection: 'row' },
+  search: { marginHorizontal: GUTTER, marginBottom: 10 },
+}));

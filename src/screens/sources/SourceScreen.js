@@ -1,0 +1,112 @@
+import { Card, Section } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Choice } from '../../components/Segments';
+import { EmptyState, Loaded } from '../../components/States';
+import { findFolder } from '../../core/sources/folderTree';
+import { UserError } from '../../formats/UserError';
+import { ageOf } from '../../formats/wording';
+import { getApp } from '../../stores/app';
+import { askForText, attempt } from '../../stores/feedback';
+import { open } from '../../stores/navigation';
+import { chooseFolder, unfollow, useFolderTree, useSource } from '../../stores/sources';
+
+const KINDS = [
+  { value: 'person', label: 'Person' },
+  { value: 'media', label: 'Media' },
+];
+
+export function SourceScreen({ route, navigation }) {
+  return (
+    <Screen title="Source">
+      <Loaded query={useSource(route.params.id)}>
+        {(source) =>
+          source && !source.deleted ? (
+            <SourceForm source={source} onUnfollowed={navigation.goBack} />
+          ) : (
+            <EmptyState
+              icon="newspaper"
+              title="You don't follow this source"
+              message="Add it again from Feeds."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function SourceForm({ source, onUnfollowed }) {
+  const { sources } = getApp();
+  const tree = useFolderTree().data;
+  const update = (changes) => sources.update(source.id, changes);
+
+  const rename = () =>
+    askForText({
+      title: 'Rename source',
+      label: 'Name',
+      value: source.title,
+      field: { help: "Leave it empty to use the feed's own name." },
+      submit: (name) => update({ title: name.trim() || null }),
+    });
+
+  async function move() {
+    const folder = await chooseFolder({ title: 'Move to', currentId: source.folderId });
+    if (folder) await attempt(() => update({ folderId: folder.id }));
+  }
+
+  const readdress = () =>
+    askForText({
+      title: 'Change feed address',
+      message: 'Its posts, and what you have read and saved, stay.',
+      label: 'Feed address',
+      value: source.feedUrl,
+      field: { kind: 'address' },
+      async submit(address) {
+        const [found] = (await sources.findFeeds(address)).feeds;
+        if (!found) throw new UserError('There is no feed at this address.');
+        await sources.readdress(source.id, found);
+      },
+    });
+
+  const checked = source.lastFetched ? `Last refreshed: ${ageOf(source.lastFetched)}.` : 'Not refreshed yet.';
+  const hasFeed = !['newsletter', 'watch', 'topic'].includes(source.type);
+  return (
+    <>
+      <Section footnote={hasFeed && [checked, source.failure].filter(Boolean).join(' ')}>
+        <Row title="Rename" description={source.title} icon="pencil" onPress={rename} />
+        <Row
+          title="Move to folder"
+          description={(tree && findFolder(tree, source.folderId)?.path.join(' / ')) || 'No folder'}
+          icon="folder"
+          onPress={move}
+        />
+        {hasFeed && (
+          <Row title="Change feed address" description={source.feedUrl} icon="link" onPress={readdress} />
+        )}
+        <Row
+          title="Show its posts"
+          icon="newspaper"
+          opens
+          onPress={() => open('Feeds', { source: source.id })}
+        />
+      </Section>
+      <Card title="Who writes it" help="People come first on Today, and have a page under People.">
+        <Choice
+          label="Who writes it"
+          options={KINDS}
+          value={source.kind}
+          onChange={(kind) => attempt(() => update({ kind }))}
+        />
+      </Card>
+      <Section>
+        <Row
+          title="Unfollow"
+          icon="remove-circle"
+          danger
+          onPress={async () => (await unfollow(source)) && onUnfollowed()}
+        />
+      </Section>
+    </>
+  );
+}

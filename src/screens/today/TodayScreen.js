@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Slot } from '../../components/Boundary';
+import { Button, IconButton } from '../../components/Button';
+import { TabHeader } from '../../components/Header';
+import { PostList } from '../../components/posts/PostList';
+import { RefreshStatus } from '../../components/RefreshStatus';
+import { Screen } from '../../components/Screen';
+import { EmptyState, Loaded } from '../../components/States';
+import { MOST_ON_TODAY, todayScope } from '../../core/today/briefing';
+import { open } from '../../stores/navigation';
+import { refreshByHand, useSources } from '../../stores/sources';
+import { useNow } from '../../stores/useNow';
+import { GUTTER } from '../../theme';
+import { FirstSteps } from '../feeds/FirstSteps';
+import { SplitView } from '../SplitView';
+import { Briefing } from './Briefing';
+
+const sectionOf = (post) => (post.sourceKind === 'person' ? 'From people' : 'From media');
+const refresh = () => refreshByHand();
+
+export function TodayScreen() {
+  return (
+    <Loaded query={useSources()}>
+      {(sources) =>
+        sources.length > 0 ? (
+          <Today />
+        ) : (
+          <Screen header={<TabHeader title="Blog RSS Reader" />}>
+            <FirstSteps />
+          </Screen>
+        )
+      }
+    </Loaded>
+  );
+}
+
+function Today() {
+  // The week's window moves on with the date, not under the reader each minute.
+  const now = useNow();
+  const [openedAt, setOpenedAt] = useState(now);
+  if (new Date(now).getDate() !== new Date(openedAt).getDate()) setOpenedAt(now);
+  const scope = todayScope(openedAt);
+  const actions = (
+    <>
+      <IconButton icon="refresh" caption="Refresh" onPress={refresh} />
+      <IconButton icon="add" caption="Add" label="Add source" onPress={() => open('Add')} />
+    </>
+  );
+  const briefing = (
+    <View style={{ paddingHorizontal: GUTTER, paddingTop: 8, gap: 10 }}>
+      <Briefing />
+      <Slot name="todaySections" />
+    </View>
+  );
+  const caughtUp = (
+    <EmptyState icon="cafe" title="Nothing new" message="You have read everything from the last seven days.">
+      <Button look="outlined" label="Show all posts" onPress={() => open('Feeds')} />
+    </EmptyState>
+  );
+
+  return (
+    <SplitView>
+      {(opening) => (
+        <Screen header={<TabHeader title="Today" actions={actions} />} scrolls={false}>
+          <RefreshStatus />
+          <PostList
+            scope={scope}
+            most={MOST_ON_TODAY}
+            holdsNew
+            sectionOf={sectionOf}
+            onRefresh={refresh}
+            header={briefing}
+            empty={caughtUp}
+            {...opening}
+          />
+        </Screen>
+      )}
+    </SplitView>
+  );
+}

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import once from 'lodash/once';
+import { createApp } from './core/createApp';
+import { FEATURES } from './features';
+import { connectivity } from './platform/connectivity';
+import { digest, randomBytes } from './platform/digest';
+import { files } from './platform/files';
+import { secrets } from './platform/secrets';
+import { openSqlite } from './platform/sqlite';
+import { transport } from './platform/transport';
+import { adoptApp } from './stores/app';
+
+/** Joins this device to the core. The screens, a background task and a widget all share the one app. */
+export const startApp = once(async () => {
+  const app = await createApp({
+    sqlite: openSqlite(),
+    storage: AsyncStorage,
+    transport,
+    digest,
+    randomBytes,
+    connectivity,
+    files,
+    secrets,
+    ...Object.assign({}, ...FEATURES.map((feature) => feature.platform)),
+  });
+  adoptApp(app);
+  return app;
+});

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+/**
+ * The list that was last in front, for next and previous post and for the keys:
+ * its `ids` in order, `loadMore()`, `openPost(id)`, and `refresh()` if it can be refreshed.
+ */
+export const useReadingQueue = create(() => ({ owner: null, ids: [] }));
+
+/** While a post is open, the order holds and only grows, or Recent would reshuffle under Next. */
+export function offerQueue(owner, ids, controls, { focused, reading }) {
+  const current = useReadingQueue.getState();
+  if (!focused && current.owner !== owner) return;
+  const order =
+    (reading || !focused) && current.owner === owner ? [...new Set([...current.ids, ...ids])] : ids;
+  useReadingQueue.setState({ owner, ids: order, refresh: undefined, ...controls });
+}

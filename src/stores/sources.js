@@ -1,0 +1,116 @@
+import { foldersUnder } from '../core/sources/folderTree';
+import { counted } from '../formats/wording';
+import { exportDocument, pickDocument } from '../platform/documents';
+import { getApp } from './app';
+import { ask, askForText, attempt, choose, confirm, messageOf, toast } from './feedback';
+import { open } from './navigation';
+import { useQuery } from './useQuery';
+
+export const SOURCE_TABLES = ['sources', 'source_status'];
+
+export const useSources = () => useQuery((app) => app.sources.list(), [], SOURCE_TABLES);
+export const useSource = (id) => useQuery((app) => app.sources.get(id), [id], SOURCE_TABLES);
+export const useFolderTree = () => useQuery((app) => app.folders.tree(), [], ['folders', ...SOURCE_TABLES]);
+export const useUnreadCounts = () => useQuery((app) => app.posts.unreadCounts(), [], ['items']).data ?? [];
+
+/** Pull to refresh. With no `sourceIds` it asks every feed, and checks mail and the rest too. */
+export const refreshByHand = (sourceIds) =>
+  attempt(async () => {
+    const app = getApp();
+    if (!sourceIds) app.jobs.run('refresh');
+    const { failed } = await app.refresh.run({ byHand: true, sourceIds });
+    const mine = failed.filter(({ source }) => sourceIds?.includes(source.id) ?? true);
+    if (mine.length === 0) return;
+    const message =
+      mine.length === 1
+        ? `${mine[0].source.title}: ${mine[0].message}`
+        : `${mine.length} feeds couldn't be refreshed`;
+    toast(message, { actions: [{ label: 'Details', onPress: () => open('Health') }] });
+  });
+
+export async function importSubscriptions() {
+  try {
+    // Phones know no type for .opml, and would grey such files out.
+    const file = await pickDocument({ types: [] });
+    if (!file) return;
+    const { added, alreadyFollowed } = await getApp().sources.importOpml(file);
+    const known = alreadyFollowed > 0 ? `; ${alreadyFollowed} already followed` : '';
+    toast(`Imported ${counted(added.length, 'feed')}${known}`);
+    open('Feeds');
+    await refreshByHand(added);
+  } catch (error) {
+    await ask({
+      icon: 'alert-circle',
+      title: 'Nothing was imported',
+      message: messageOf(error),
+      choices: [],
+      cancel: 'OK',
+    });
+  }
+}
+
+export const exportSubscriptions = () =>
+  attempt(async () => {
+    const content = await getApp().sources.exportOpml();
+    await exportDocument({ name: 'subscriptions.opml', type: 'text/x-opml', content });
+  });
+
+/** Resolves to the new folder's id, or null. */
+export const createFolder = (parentId = null) =>
+  askForText({
+    title: 'New folder',
+    label: 'Folder name',
+    action: 'Create',
+    submit: (name) => getApp().folders.create(name, parentId),
+  });
+
+/** Resolves to `{ id }`, whose id is null for the top level, or to null if the user thinks better of it. */
+export async function chooseFolder({ title, currentId, except }) {
+  const offered = foldersUnder(await getApp().folders.tree()).filter(
+    (folder) => !except?.includes(folder.id),
+  );
+  const chosen = await choose({
+    title,
+    options: [
+      { label: 'No folder', icon: 'albums', value: { id: null }, selected: !currentId },
+      ...offered.map(({ id, name, path }) => ({
+        label: name,
+        icon: 'folder',
+        depth: path.length - 1,
+        value: { id },
+        selected: id === currentId,
+      })),
+      { label: 'New folder', icon: 'add', value: 'new' },
+    ],
+  });
+  if (chosen !== 'new') return chosen;
+  const id = await createFolder();
+  return id && { id };
+}
+
+/** Asks first, and about its saved posts if it has any. Resolves to whether it was done. */
+export const unfollow = (source) =>
+  attempt(async () => {
+    const { posts, sources } = getApp();
+    const saved = await posts.count({ sourceIds: [source.id], mark: 'saved', withMuted: true });
+    const dialog = { icon: 'remove-circle', title: `Unfollow ${source.title}?` };
+    const answer = saved
+      ? await ask({
+          ...dialog,
+          message: `You saved ${counted(saved, 'post')} from it. Also delete saved items?`,
+          choices: [
+            { label: 'Unfollow and keep saved items', value: 'keep' },
+            { label: 'Unfollow and delete saved items', value: 'delete', danger: true },
+          ],
+        })
+      : await confirm({
+          ...dialog,
+          message: 'Its posts leave this device, except those that you liked, highlighted or answered.',
+          action: 'Unfollow',
+          danger: true,
+        });
+    if (!answer) return false;
+    await sources.unfollow(source.id, { deleteSaved: answer === 'delete' });
+    toast(`Unfollowed ${source.title}`);
+    return true;
+  });

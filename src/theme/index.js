@@ -1,0 +1,49 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSetting } from '../stores/app';
+import { GUTTER, PALETTES, SPLIT_WIDTH, TEXT_SIZES, TYPE, WIDE_WIDTH } from './tokens';
+
+export * from './tokens';
+
+const SMALLEST_TEXT = 11;
+const CHARACTER_WIDTH = 0.5;
+
+const themeFor = memoize(
+  (name, textSize, lineWidth) => {
+    const scale = textSize / TEXT_SIZES.usual;
+    const type = mapValues(TYPE, ([size, line, fontWeight, mostScale = Infinity]) => {
+      const fontSize = Math.max(SMALLEST_TEXT, Math.round(size * Math.min(scale, mostScale)));
+      return { fontSize, lineHeight: Math.round((fontSize * line) / size), fontWeight };
+    });
+    const maxWidth = Math.round(lineWidth * textSize * CHARACTER_WIDTH) + 4 * GUTTER;
+    const column = { width: '100%', maxWidth, alignSelf: 'center' };
+    return { name, dark: name === 'dark', colors: PALETTES[name], type, textSize, lineWidth, scale, column };
+  },
+  (...choices) => choices.join(),
+);
+
+/** `{ name, dark, colors, type, textSize, lineWidth, scale, column }`. `column` is a style as wide as a line. */
+export function useTheme() {
+  const chosen = useSetting('theme');
+  const device = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return themeFor(
+    chosen in PALETTES ? chosen : device,
+    useSetting('textSize') ?? 18,
+    useSetting('lineWidth') ?? 70,
+  );
+}
+
+/** `const useStyles = makeStyles(({ colors }) => ({ ... }))`: built once for each theme. */
+export function makeStyles(describe) {
+  const stylesFor = memoize((theme) => StyleSheet.create(describe(theme)));
+  return function useStyles() {
+    return stylesFor(useTheme());
+  };
+}
+
+/** `split`: there is room for the reader beside a list. `wide`: for the folder tree too. */
+export function useLayout() {
+  const { width } = useWindowDimensions();
+  return { split: width >= SPLIT_WIDTH, wide: width >= WIDE_WIDTH };
+}
