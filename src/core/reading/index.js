@@ -1,5 +1,7 @@
 import { selectFullTextChoice, selectPlace } from '../../db/reading.js';
 import { saveRecord, upsert } from '../../db/statements.js';
+import { hostnameOf, isPrivateHost } from '../../formats/address.js';
+import { UserError } from '../../formats/UserError.js';
 import { createAnnotations } from './annotations.js';
 import { createReadingDays } from './days.js';
 import { episodeOf, videoOf } from './media.js';
@@ -10,7 +12,20 @@ export function attachReading(app) {
   app.annotations = createAnnotations(app);
   app.readingDays = createReadingDays(app);
 
+  /** Only a post that the user follows or saved at a private address may load anything from one. */
+  async function isFromPrivateHost(post) {
+    const address = post.sourceId ? (await app.sources.get(post.sourceId))?.feedUrl : post.url;
+    return /^https?:/.test(address) && isPrivateHost(hostnameOf(address));
+  }
+
   app.reading = {
+    isFromPrivateHost,
+    async checkMediaAddress(post, url) {
+      if (isPrivateHost(hostnameOf(url)) && !(await isFromPrivateHost(post))) {
+        throw new UserError('This episode is at a private network address, which a public feed may not use.');
+      }
+    },
+
     /** Only this counts a post as read for Recent, the streak, the paper and the year; Mark read does not. */
     recordOpened: (post) =>
       db.write([

@@ -1,5 +1,5 @@
 import { describeQuote } from '../../../core/reading/quotes';
-import { hostOf, isPrivateHost } from '../../../formats/address';
+import { hostnameOf, isPrivateHost } from '../../../formats/address';
 import { handleTap, watchHeldLinks } from './handleTap';
 import { paintHighlights } from './paintHighlights';
 import { prepareArticle } from './prepareArticle';
@@ -13,7 +13,8 @@ const SELECTION_SETTLE_MS = 150;
  */
 export function mountArticle(root, content, { emit, loadLocalImage, spokenTint }) {
   const { html, localImages, remoteImages, allowPrivate, playsEmbeds } = content;
-  const mayLoad = (address) => /^https?:/i.test(address) && (allowPrivate || !isPrivateHost(hostOf(address)));
+  const mayLoad = (address) =>
+    /^https?:/i.test(address) && (allowPrivate || !isPrivateHost(hostnameOf(address)));
   root.replaceChildren(prepareArticle(html, { localImages, remoteImages, mayLoad, loadLocalImage }));
 
   let map = mapText(root);
@@ -60,6 +61,9 @@ export function mountArticle(root, content, { emit, loadLocalImage, spokenTint }
     clearTimeout(selectionTimer);
     selectionTimer = setTimeout(reportSelection, SELECTION_SETTLE_MS);
   });
+  const reportRequest = ({ target }) =>
+    /^https?:/.test(target.src) && emit({ type: 'request', host: hostnameOf(target.src) });
+  root.addEventListener('load', reportRequest, { capture: true, signal: stop.signal });
   watchHeldLinks(root, emit, stop.signal);
   const resizing = new ResizeObserver(reportLayout);
   resizing.observe(root);

@@ -1,0 +1,122 @@
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { getApp, useSetting } from '../../stores/app';
+import { makeStyles, useTheme } from '../../theme';
+import { Chip } from '../Segments';
+import { ArticleFrame, TEXT_GUTTER } from './ArticleFrame';
+import { PictureViewer } from './PictureViewer';
+import { useArticleScroll } from './useArticleScroll';
+
+const NO_HIGHLIGHTS = [];
+
+/**
+ * Shows HTML that cleanHtml wrote, a post or a book's chapter, between a native `header` and `footer`.
+ * Give it a new `key` for each document. All but `html` is optional.
+ *
+ *   language, allowPrivate   the text's language; whether its images may come from a private address
+ *   localImages              `{ address in the HTML: uri from app.files }`
+ *   initialPlace             where to open, from 0 to 1; `onPlace({ place, atEnd })` follows each scroll
+ *   highlights               `{ id, text, prefix, suffix, note }`; `revealedHighlight` is an id to scroll to
+ *   spokenParagraph          an index into what `onParagraphs([{ text, place }])` gave
+ *   onLink({ href, label }), onLinkHeld({ href, label }), onSelection(quote or null), onHighlightPress(id),
+ *   onMissingHighlights(ids)
+ *
+ * Its ref has `currentPlace()` and `clearSelection()`.
+ */
+export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIGHTS, ...props }) {
+  const { allowPrivate = false, localImages = {}, initialPlace = 0, onPlace } = props;
+  const styles = useStyles();
+  const { scroller, bodyHeight, windowTop, ...scroll } = useArticleScroll({ initialPlace, onPlace });
+  const [picture, setPicture] = useState(null);
+  const closePicture = useCallback(() => setPicture(null), [setPicture]);
+  const [wayBack, setWayBack] = useState(null);
+  const [selectionsCleared, setSelectionsCleared] = useState(0);
+  const remoteImages = useSetting('remoteImages');
+  const { dark } = useTheme();
+
+  useImperativeHandle(ref, () => ({
+    currentPlace: scroll.currentPlace,
+    clearSelection: () => setSelectionsCleared((count) => count + 1),
+  }));
+
+  const localJson = JSON.stringify(localImages);
+  const content = useMemo(
+    () => ({ html, remoteImages, allowPrivate, localImages: JSON.parse(localJson) }),
+    [html, remoteImages, allowPrivate, localJson],
+  );
+
+  const handlers = {
+    layout: (event) => scroll.onArticleLayout(event, html),
+    spoken: scroll.follow,
+    reveal: ({ top }) => scroll.reveal(top),
+    jump({ top }) {
+      setWayBack({ top: scroll.top() });
+      scroll.show(top);
+    },
+    picture: (event) => setPicture({ ...event, uri: localImages[event.address] ?? event.address }),
+    request: ({ host }) => getApp().events.emit('request', { host, purpose: 'Images' }),
+    link: props.onLink,
+    linkHeld: props.onLinkHeld,
+    highlight: ({ id }) => props.onHighlightPress?.(id),
+    painted: ({ missing }) => props.onMissingHighlights?.(missing),
+    selection: ({ quote }) => props.onSelection?.(quote),
+    paragraphs: ({ paragraphs }) => props.onParagraphs?.(paragraphs),
+  };
+  const latestHandlers = useRef(handlers);
+  useEffect(() => {
+    latestHandlers.current = handlers;
+  });
+
+  function goBack() {
+    scroll.show(wayBack.top, { margin: 0 });
+    setWayBack(null);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView
+        ref={scroller}
+        testID="article"
+        tabIndex={0}
+        indicatorStyle={dark ? 'white' : 'black'}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.column}
+        {...scroll.scrollProps}
+      >
+        <View onLayout={scroll.onHeaderLayout} style={styles.beside}>
+          {header}
+        </View>
+        <ArticleFrame
+          {...{ content, highlights, selectionsCleared, windowTop }}
+          height={bodyHeight}
+          language={props.language}
+          revealedHighlight={props.revealedHighlight}
+          spokenParagraph={props.spokenParagraph}
+          handlers={latestHandlers}
+        />
+        {/* Until the text has its height, the footer would flash under the title. */}
+        {bodyHeight !== null && <View style={styles.beside}>{footer}</View>}
+      </ScrollView>
+      {wayBack && (
+        <Chip
+          selected
+          icon="return-up-back"
+          text="Back to your place"
+          onPress={goBack}
+          style={styles.wayBack}
+        />
+      )}
+      {picture && <PictureViewer {...picture} onClose={closePicture} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, column }) => ({
+  fill: { flex: 1, backgroundColor: colors.surface },
+  // The place is held by useArticleScroll, which the browser's own scroll anchoring would double.
+  scroller: { overflowAnchor: 'none', outlineWidth: 0 },
+  column: { ...column, maxWidth: column.maxWidth - 24, paddingBottom: 32 },
+  beside: { paddingHorizontal: TEXT_GUTTER },
+  wayBack: { position: 'absolute', top: 4, alignSelf: 'center' },
+}));

@@ -1,0 +1,1 @@
+export const inlineImage = async (uri) => uri;

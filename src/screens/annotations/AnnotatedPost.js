@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { ageOf } from '../../formats/wording';
+import { editNote } from '../../stores/annotations';
+import { toast } from '../../stores/feedback';
+import { visitLink } from '../../stores/links';
+import { useReader } from '../../stores/reader';
+import { GUTTER, makeStyles, RADIUS, SHADOW } from '../../theme';
+import { showHighlightMenu } from './highlightMenu';
+import { NoteText, Passage } from './Passage';
+
+const MOST_LINES = 8;
+
+export function AnnotatedPost({ post, isOpen, onOpenPost }) {
+  const styles = useStyles();
+
+  function open(wantedHighlight = null) {
+    useReader.setState({ wantedHighlight });
+    if (post.stored) onOpenPost(post.itemId);
+    else if (post.url) visitLink(post.url);
+    else toast('This post isn’t on this device');
+  }
+
+  return (
+    <View role="article" style={[styles.card, isOpen && styles.open]}>
+      <Tappable role="link" onPress={() => open()} style={styles.heading}>
+        <View style={styles.meta}>
+          <Text type="meta" color="primary" strong numberOfLines={1} style={styles.grow}>
+            {post.sourceTitle}
+          </Text>
+          <Text type="meta" color="quiet">
+            {ageOf(post.at)}
+          </Text>
+        </View>
+        <Text type="cardTitle" numberOfLines={3}>
+          {post.title}
+        </Text>
+      </Tappable>
+      {Boolean(post.note) && (
+        <Tappable onPress={() => editNote(post.itemId)} style={styles.inset}>
+          <NoteText lines={MOST_LINES}>{post.note}</NoteText>
+        </Tappable>
+      )}
+      {post.highlights.map((highlight) => (
+        <View key={highlight.id} style={styles.highlight}>
+          <Tappable role="link" onPress={() => open(highlight.id)} style={styles.passage}>
+            <Passage text={highlight.text} note={highlight.note} lines={MOST_LINES} />
+          </Tappable>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Highlight actions"
+            onPress={() => showHighlightMenu(highlight)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    ...SHADOW,
+    paddingLeft: GUTTER,
+    paddingTop: 13,
+    paddingBottom: 6,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  open: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  heading: { gap: 4, paddingRight: GUTTER, paddingBottom: 10 },
+  meta: { flexDirection: 'row', gap: 8 },
+  grow: { flex: 1 },
+  inset: { marginRight: GUTTER, marginBottom: 10 },
+  highlight: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  passage: { flex: 1, paddingVertical: 10 },
+}));

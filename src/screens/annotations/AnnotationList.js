@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Banner, EmptyState, Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { counted } from '../../formats/wording';
+import { exportHighlights, useAnnotatedPosts } from '../../stores/annotations';
+import { offerQueue } from '../../stores/readingQueue';
+import { GUTTER, makeStyles, RADIUS } from '../../theme';
+import { AnnotatedPost } from './AnnotatedPost';
+
+const HIGHLIGHTS = {
+  noun: 'highlight',
+  pick: (post) => ({ ...post, note: null }),
+  empty: {
+    icon: 'color-wand',
+    title: 'No highlights yet',
+    message: 'Select any passage in a post, then tap Highlight.',
+  },
+};
+const NOTES = {
+  noun: 'note',
+  pick: (post) => ({ ...post, highlights: post.highlights.filter(({ note }) => note) }),
+  empty: {
+    icon: 'create',
+    title: 'No notes yet',
+    message: 'Tap Note in a post, or select a passage and tap Add note.',
+  },
+};
+
+const entriesIn = (post) => post.highlights.length + (post.note ? 1 : 0);
+
+export const HighlightsTab = (props) => <AnnotationTab kind={HIGHLIGHTS} {...props} />;
+export const NotesTab = (props) => <AnnotationTab kind={NOTES} {...props} />;
+
+function AnnotationTab({ kind, ...props }) {
+  return (
+    <Loaded query={useAnnotatedPosts()}>
+      {(posts) => <AnnotationList kind={kind} all={posts.map(kind.pick).filter(entriesIn)} {...props} />}
+    </Loaded>
+  );
+}
+
+function AnnotationList({ kind, all, onOpenPost, openPostId }) {
+  const styles = useStyles();
+  const [showsMuted, setShowsMuted] = useState(false);
+  const posts = all.filter(({ muted }) => showsMuted || !muted);
+  const hidden = all.length - posts.length;
+
+  const focused = useIsFocused();
+  const ids = posts.flatMap(({ stored, itemId }) => (stored ? itemId : [])).join(' ');
+  useEffect(() => {
+    offerQueue(
+      kind,
+      ids.split(' ').filter(Boolean),
+      { openPost: onOpenPost, loadMore: undefined },
+      { focused, reading: Boolean(openPostId) },
+    );
+  }, [kind, ids, onOpenPost, focused, openPostId]);
+
+  const header = all.length > 0 && (
+    <>
+      <View style={styles.summary}>
+        <Text type="small" color="quiet">
+          {counted(
+            posts.reduce((sum, post) => sum + entriesIn(post), 0),
+            kind.noun,
+          )}
+        </Text>
+        <Button
+          look="plain"
+          icon="download"
+          label="Export as Markdown"
+          onPress={exportHighlights}
+          style={styles.export}
+        />
+      </View>
+      {hidden > 0 && (
+        <Banner
+          icon="eye-off"
+          message={`${counted(hidden, 'post')} hidden by muted words`}
+          action={{ label: 'Show', onPress: () => setShowsMuted(true) }}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FlatList
+      data={posts}
+      keyExtractor={({ itemId }) => itemId}
+      renderItem={({ item }) => (
+        <AnnotatedPost post={item} isOpen={item.itemId === openPostId} onOpenPost={onOpenPost} />
+      )}
+      ListHeaderComponent={header || null}
+      ListEmptyComponent={hidden > 0 ? null : <EmptyState {...kind.empty} />}
+      contentContainerStyle={styles.column}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ column }) => ({
+  column: {
+    ...column,
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: GUTTER,
+  },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  export: { paddingHorizontal: 0 },
+  banner: { borderRadius: RADIUS.card },
+}));

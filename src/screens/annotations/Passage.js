@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { makeStyles, RADIUS } from '../../theme';
+
+/** A highlighted passage, with its note. */
+export function Passage({ text, note, remark, lines }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.passage}>
+      <Text numberOfLines={lines}>
+        <Text style={styles.marked}>{text}</Text>
+      </Text>
+      {Boolean(remark) && (
+        <Text type="meta" color="quiet">
+          {remark}
+        </Text>
+      )}
+      {Boolean(note) && <NoteText lines={lines}>{note}</NoteText>}
+    </View>
+  );
+}
+
+export function NoteText({ lines, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      <Icon name="create" size={18} color="primary" />
+      <Text type="small" numberOfLines={lines} style={styles.noteWords}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  passage: { gap: 8 },
+  marked: { backgroundColor: colors.highlight },
+  note: {
+    flexDirection: 'row',
+    gap: 8,
+    padding: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.tint,
+  },
+  noteWords: { flex: 1 },
+}));

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { Picture } from '../../components/Picture';
+import { PlayDisc } from '../../components/PlayDisc';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { clockTime } from '../../formats/clockTime';
+import { episodeKey, playEpisode } from '../../stores/episodes';
+import { player, usePlaying } from '../../stores/player';
+import { useQuery } from '../../stores/useQuery';
+import { makeStyles, RADIUS } from '../../theme';
+
+export function EpisodeCard({ post, episode }) {
+  const styles = useStyles();
+  const playing = usePlaying(episodeKey(post), (now) => now.playing);
+  const { data: left } = useQuery((app) => app.reading.placeOf(post.id), [post.id], ['reading_places']);
+  const duration = left?.duration || episode.seconds;
+  const label = playing ? 'Pause episode' : left?.seconds ? 'Resume episode' : 'Play episode';
+  const time =
+    left?.seconds && duration
+      ? `${clockTime(Math.max(0, duration - left.seconds))} left`
+      : duration && clockTime(duration);
+
+  return (
+    <Tappable
+      label={label}
+      onPress={() => (playing === null ? playEpisode(post) : player.toggle())}
+      style={styles.card}
+    >
+      <PlayDisc playing={playing} />
+      <View style={styles.words}>
+        <Text type="label" strong color="primary">
+          {label}
+        </Text>
+        {Boolean(time) && (
+          <Text type="small" color="quiet">
+            {time}
+          </Text>
+        )}
+      </View>
+      <Picture uri={post.imageUrl} style={styles.artwork} />
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tint,
+  },
+  words: { flex: 1 },
+  artwork: { width: 56, height: 56, borderRadius: RADIUS.control },
+}));

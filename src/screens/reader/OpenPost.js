@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ArticleView } from '../../components/article/ArticleView';
+import { Slot } from '../../components/Boundary';
+import { languageOf } from '../../core/player/voices';
+import { withMedia } from '../../core/reading/withMedia';
+import { resolveAddress } from '../../formats/address';
+import { useHighlights } from '../../stores/annotations';
+import { getApp } from '../../stores/app';
+import { attempt } from '../../stores/feedback';
+import { visitLink } from '../../stores/links';
+import { useReader } from '../../stores/reader';
+import { useReadingTimer } from '../../stores/useReadingTimer';
+import { makeStyles } from '../../theme';
+import { showHighlightMenu } from '../annotations/highlightMenu';
+import { LinkSheet } from './LinkSheet';
+import { PostEnd } from './PostEnd';
+import { PostHeading } from './PostHeading';
+import { PostNotes } from './PostNotes';
+import { ReaderHeader } from './ReaderHeader';
+import { SelectionBar } from './SelectionBar';
+import { Toolbar } from './Toolbar';
+import { useListening } from './useListening';
+import { useNeighbours } from './useNeighbours';
+
+const ROOM_FOR_ONE_BAR = 620;
+
+export function OpenPost({ post, article, onClose, onOpenPost, onStep }) {
+  const styles = useStyles();
+  const view = useRef(null);
+  const focused = useIsFocused();
+  const [roomy, setRoomy] = useState(false);
+  const [progress, setProgress] = useState(article.data.place);
+  const [selection, setSelection] = useState(null);
+  const [heldLink, setHeldLink] = useState(null);
+  const [missingIds, setMissingIds] = useState([]);
+  const { data: highlights } = useHighlights(post.id);
+  const wantedHighlight = useReader((state) => state.wantedHighlight);
+  const language = languageOf(`${post.title} ${post.excerpt}`, post.language);
+  const html = useMemo(() => withMedia(post, article.html), [post, article.html]);
+  const neighbours = useNeighbours(post, { focused, onStep, onClose });
+  const listening = useListening(post, { language, full: article.fullText.shown, view });
+  const noteSign = useReadingTimer('articleSeconds', focused);
+  useEffect(noteSign, [noteSign, listening.spokenParagraph]);
+
+  const recordOpened = useEffectEvent(() => attempt(() => getApp().reading.recordOpened(post)));
+  useEffect(() => {
+    recordOpened();
+  }, []);
+
+  function onPlace({ place, atEnd }) {
+    noteSign();
+    setProgress(atEnd ? 1 : place);
+    if (wantedHighlight) useReader.setState({ wantedHighlight: null });
+    // A post that was read to its end opens at the top again.
+    attempt(() => getApp().reading.rememberPlace(post.id, { place: atEnd ? 0 : place }));
+  }
+
+  function clearSelection() {
+    setSelection(null);
+    view.current.clearSelection();
+  }
+
+  const toolbar = (
+    <Toolbar
+      {...{ post, listening }}
+      fullText={article.fullText}
+      passage={selection?.text ?? ''}
+      inHeader={roomy}
+    />
+  );
+  return (
+    <View
+      style={styles.reader}
+      onLayout={({ nativeEvent: { layout } }) => layout.width && setRoomy(layout.width >= ROOM_FOR_ONE_BAR)}
+    >
+      <ReaderHeader {...{ post, progress, neighbours, onClose }} toolbar={roomy && toolbar} />
+      <View style={styles.page}>
+        <ArticleView
+          ref={view}
+          {...{ html, language, highlights, onPlace }}
+          allowPrivate={article.data.allowPrivate}
+          localImages={article.data.localImages}
+          initialPlace={article.data.place}
+          revealedHighlight={highlights?.find(({ id }) => id === wantedHighlight)?.id}
+          spokenParagraph={listening.spokenParagraph}
+          onParagraphs={listening.setParagraphs}
+          onSelection={setSelection}
+          onMissingHighlights={setMissingIds}
+          onHighlightPress={(id) => showHighlightMenu(highlights.find((highlight) => highlight.id === id))}
+          onLink={({ href }) => visitLink(resolveAddress(href, post.url) ?? href)}
+          onLinkHeld={setHeldLink}
+          header={<PostHeading {...{ post, onOpenPost }} fullText={article.fullText} isEmpty={!html} />}
+          footer={
+            <>
+              <PostNotes post={post} highlights={highlights ?? []} missingIds={missingIds} />
+              <Slot name="readerSections" post={post} onOpenPost={onOpenPost} />
+              <PostEnd post={post} nextId={neighbours.nextId} onStep={onStep} />
+            </>
+          }
+        />
+        {selection && <SelectionBar post={post} quote={selection} onDone={clearSelection} />}
+      </View>
+      {!roomy && toolbar}
+      {heldLink && <LinkSheet {...{ post, onOpenPost }} link={heldLink} onClose={() => setHeldLink(null)} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  reader: { flex: 1, backgroundColor: colors.surface },
+  page: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { nameOf } from '../../core/reading/citation';
+import { hostOf } from '../../formats/address';
+import { visitLink } from '../../stores/links';
+import { usePost } from '../../stores/posts';
+import { GUTTER, makeStyles, RADIUS } from '../../theme';
+
+export function PostEnd({ post, nextId, onStep }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.end}>
+      {Boolean(post.url) && (
+        <Button
+          look="plain"
+          icon="open"
+          label={`Read on ${hostOf(post.url)}`}
+          onPress={() => visitLink(post.url)}
+        />
+      )}
+      {nextId && <UpNext id={nextId} onStep={onStep} />}
+    </View>
+  );
+}
+
+function UpNext({ id, onStep }) {
+  const styles = useStyles();
+  const { data: next } = usePost(id);
+  if (!next) return null;
+  return (
+    <Tappable onPress={() => onStep(id)} style={styles.next}>
+      <View style={styles.words}>
+        <Text type="meta" color="primary" strong numberOfLines={1}>
+          {['Up next', next.sourceTitle].filter(Boolean).join(' · ')}
+        </Text>
+        <Text type="label" strong numberOfLines={3}>
+          {nameOf(next)}
+        </Text>
+      </View>
+      <Icon name="arrow-forward" color="primary" />
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  end: { gap: 12, marginTop: 20, paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+  next: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: GUTTER,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tint,
+  },
+  words: { flex: 1, gap: 4 },
+}));

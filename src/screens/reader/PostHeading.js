@@ -1,0 +1,87 @@
+import moment from 'moment';
+import { View } from 'react-native';
+import { Slot } from '../../components/Boundary';
+import { Icon } from '../../components/Icon';
+import { Avatar } from '../../components/Picture';
+import { Banner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { episodeOf, videoOf } from '../../core/reading/media';
+import { hostOf } from '../../formats/address';
+import { visitLink } from '../../stores/links';
+import { makeStyles, RADIUS } from '../../theme';
+import { EpisodeCard } from './EpisodeCard';
+import { FullTextSwitch } from './FullTextSwitch';
+import { VideoPoster } from './VideoPoster';
+
+export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
+  const styles = useStyles();
+  const source = post.sourceTitle ?? hostOf(post.url ?? '');
+  const [episode, video] = [episodeOf(post), videoOf(post)];
+  const facts = [
+    moment(post.publishedAt).format('D MMMM YYYY'),
+    post.minutes && !episode && !video && `${post.minutes} min read`,
+  ];
+  const { externalUrl } = post.extra;
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.masthead}>
+        <Avatar uri={post.avatarUrl} name={source} size={36} />
+        <View style={styles.grow}>
+          <Text
+            type="small"
+            color="primary"
+            strong
+            numberOfLines={2}
+            heading={post.title ? undefined : 1}
+            style={styles.start}
+          >
+            {source}
+          </Text>
+          <Text type="meta" color="quiet">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {Boolean(post.paywalled) && <Icon name="lock-closed" size={16} color="quiet" label="Paywalled" />}
+      </View>
+      <View style={styles.titles}>
+        {Boolean(post.title) && (
+          <Text type="display" heading={1} selectable style={styles.title}>
+            {post.title}
+          </Text>
+        )}
+        {Boolean(post.author) && post.author !== source && (
+          <Text type="small" color="quiet" style={styles.byline}>
+            By {post.author}
+          </Text>
+        )}
+      </View>
+      {Boolean(externalUrl) && (
+        <Banner
+          icon="link"
+          message={`About a page on ${hostOf(externalUrl)}`}
+          action={{ label: 'Open', hint: 'Open the linked page', onPress: () => visitLink(externalUrl) }}
+          style={styles.banner}
+        />
+      )}
+      {episode && <EpisodeCard post={post} episode={episode} />}
+      {video?.pageUrl && <VideoPoster post={post} url={video.pageUrl} />}
+      <FullTextSwitch post={post} fullText={fullText} bannerStyle={styles.banner} />
+      <Slot name="readerBanners" post={post} onOpenPost={onOpenPost} />
+      {isEmpty && Boolean(post.sourceId) && !episode && !video && !fullText.fetching && (
+        <Text color="quiet">The feed gives no text for this post.</Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  heading: { gap: 14, paddingTop: 20, paddingBottom: 20 },
+  masthead: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  grow: { flex: 1 },
+  start: { textAlign: 'left' },
+  titles: { gap: 8 },
+  title: { letterSpacing: -0.4 },
+  byline: { fontStyle: 'italic' },
+  banner: { borderRadius: RADIUS.card, paddingHorizontal: 12 },
+}));

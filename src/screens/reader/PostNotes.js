@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { editNote, usePostNote } from '../../stores/annotations';
+import { showHighlightMenu } from '../annotations/highlightMenu';
+import { NoteText, Passage } from '../annotations/Passage';
+
+/** The user's own words on the post, and any highlight whose passage the text no longer holds. */
+export function PostNotes({ post, highlights, missingIds }) {
+  const { data: note } = usePostNote(post.id);
+  const listed = highlights.filter((highlight) => highlight.note || missingIds.includes(highlight.id));
+  if (!note && listed.length === 0) return null;
+  return (
+    <View style={{ gap: 12, marginTop: 24, marginBottom: 8 }}>
+      <Text type="title" heading={2}>
+        Your notes
+      </Text>
+      {Boolean(note) && (
+        <Tappable onPress={() => editNote(post.id)}>
+          <NoteText>{note}</NoteText>
+        </Tappable>
+      )}
+      {listed.map((highlight) => (
+        <Tappable key={highlight.id} onPress={() => showHighlightMenu(highlight)}>
+          <Passage
+            {...highlight}
+            remark={missingIds.includes(highlight.id) && 'Not in this version of the post'}
+          />
+        </Tappable>
+      ))}
+    </View>
+  );
+}

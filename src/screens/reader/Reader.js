@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { usePost } from '../../stores/posts';
+import { useArticle } from '../../stores/useArticle';
+import { useTheme } from '../../theme';
+import { OpenPost } from './OpenPost';
+
+/*
+ * Areas add to the reader through src/features. Each entry has a `component`, and `post` is kept up to date:
+ *   readerActions      with `place`, 'toolbar' or 'more'; gets `{ post, passage, Action }`
+ *   readerLinkActions  in the sheet for a held link; gets `{ post, url, label, Action }`
+ *   readerBanners      above the text; gets `{ post, onOpenPost }`
+ *   readerSections     below the text; gets `{ post, onOpenPost }`
+ * An action renders `<Action icon label active onPress />`, or nothing. `passage` is the selected text.
+ */
+
+/** `onOpenPost` shows a related post, and `onStep`, if given, the next or previous one. */
+export function Reader({ itemId, onClose, onOpenPost, onStep = onOpenPost }) {
+  const query = usePost(itemId);
+  if (!query.data) return <NotShown query={query} onClose={onClose} />;
+  return <ReaderOfPost key={itemId} post={query.data} {...{ onClose, onOpenPost, onStep }} />;
+}
+
+function ReaderOfPost(props) {
+  const article = useArticle(props.post);
+  return article.data ? (
+    <OpenPost article={article} {...props} />
+  ) : (
+    <NotShown query={article} onClose={props.onClose} />
+  );
+}
+
+function NotShown({ query, onClose }) {
+  const { colors } = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.surface }}>
+      <Header title="Post" onBack={onClose} />
+      {query.error && <ErrorState error={query.error} onRetry={query.reload} />}
+      {query.loading && <Loading />}
+      {!query.error && !query.loading && (
+        <EmptyState
+          icon="document-text"
+          title="This post isn’t on this device"
+          message="It may have been cleared, or its source unfollowed."
+        >
+          <Button label="Go back" onPress={onClose} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+/** The route `/post/:id`. Back skips over the posts stepped through, and returns to the list. */
+export function PostScreen({ route, navigation }) {
+  return (
+    <Reader
+      itemId={route.params.id}
+      onClose={navigation.goBack}
+      onOpenPost={(id) => navigation.push('Post', { id })}
+      onStep={(id) => navigation.setParams({ id })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SwipeRow } from '../../components/posts/SwipeRow';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { VideoThumbnail } from '../../components/VideoThumbnail';
+import { nameOf } from '../../core/reading/citation';
+import { ageOf } from '../../formats/wording';
+import { saveForLater } from '../../stores/posts';
+import { GUTTER, makeStyles, RADIUS, SHADOW } from '../../theme';
+
+export const VideoCard = memo(function VideoCard({ post, isOpen, onOpen }) {
+  const styles = useStyles();
+  return (
+    <SwipeRow icon="bookmark" label="Read later" onSwipe={() => saveForLater(post)}>
+      <View role="article" style={[styles.card, isOpen && styles.open]}>
+        <Tappable role="link" onPress={() => onOpen(post.id)}>
+          <VideoThumbnail uri={post.imageUrl} style={styles.thumbnail} />
+          <View style={styles.words}>
+            <Text type="cardTitle" color={post.readAt ? 'quiet' : 'text'} numberOfLines={3}>
+              {nameOf(post)}
+            </Text>
+            <View style={styles.meta}>
+              {!post.readAt && <View accessible role="img" aria-label="Unread" style={styles.dot} />}
+              <Text type="meta" color="primary" strong numberOfLines={1} style={styles.source}>
+                {post.sourceTitle}
+              </Text>
+              <Text type="meta" color="quiet">
+                {ageOf(post.publishedAt)}
+              </Text>
+            </View>
+          </View>
+        </Tappable>
+      </View>
+    </SwipeRow>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    ...SHADOW,
+    marginHorizontal: GUTTER,
+    marginVertical: 6,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  open: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  thumbnail: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  words: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  meta: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.primary },
+  source: { flex: 1 },
+}));
