@@ -1,5 +1,5 @@
+import { plainLine } from '../text/plainLine.js';
 import { child, textOf } from '../xml/readXml.js';
-import { plainLine } from './prose.js';
 
 const EMAIL = /(?:mailto:)?([^\s@<>()[\]",;:]{1,64}@[a-z\d-]+(?:\.[a-z\d-]+)+)/i;
 // Blog engines fill these in for authors who gave no address.

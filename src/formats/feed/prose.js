@@ -1,15 +1,12 @@
 import { decodeHTML } from 'entities/decode';
 import { textToHtml } from '../html/escapeHtml.js';
-import { collapseSpace } from '../text/collapseSpace.js';
+import { decodeEntities } from '../text/decodeEntities.js';
 import { percentDecoded } from '../text/percentDecoded.js';
-import { withoutControls } from '../text/withoutControls.js';
-import { decodeEntities } from '../xml/readXml.js';
+import { plainLine } from '../text/plainLine.js';
 
 const TAG = /<[a-z][\w:-]*(?:\s[^<>]*)?\/?>/i;
 const CLEARLY_HTML = /<\/(?:p|a|div|li|em|strong|code|blockquote)>|<(?:br\s*\/?>|img\s)/i;
 const STARTS_ESCAPED = /^\s*&lt;(?:p|div|a|img|h[1-6]|ul|table|figure|blockquote)(?:\s|&gt;)/i;
-const FORMATTING =
-  /<(\/?)(a|abbr|b|big|br|cite|code|del|div|em|font|h[1-6]|i|img|ins|kbd|mark|p|q|s|samp|small|span|strike|strong|sub|sup|tt|u|var)(\s[^<>]*)?\/?>/gi;
 
 function unwrapText(text, isInline) {
   const isMarkup = isInline || (text.includes('<') && TAG.test(text) && !STARTS_ESCAPED.test(text));
@@ -54,29 +51,6 @@ export function bodyOf(element, isTextByDefault = false) {
   if (isPlainType(attributes)) return textToHtml(content);
   const isText = isTextByDefault && !attributes.type && !CLEARLY_HTML.test(content);
   return isText ? textToHtml(decodeEntities(content)) : asHtml(content);
-}
-
-// "<em>Dune</em>" is formatting, but "The <em> element" and "Vec<T>" are what the title says.
-function withoutFormatting(title) {
-  const ended = new Set(
-    [...title.matchAll(FORMATTING)].filter((tag) => tag[1]).map((tag) => tag[2].toLowerCase()),
-  );
-  return title.replace(FORMATTING, (tag, _, written, attributes) => {
-    const name = written.toLowerCase();
-    if (name === 'br') return /\s$/.test(title.split(tag, 1)[0]) && !tag.includes('/') ? tag : ' ';
-    if (!ended.has(name) && !attributes?.includes('=')) return tag;
-    return name === 'p' || name === 'div' ? ' ' : '';
-  });
-}
-
-const LONGEST_LINE = 4000;
-
-/** One line of plain text from a title or name, which feeds escape once, twice or not at all. */
-export function plainLine(text, mayHoldTags = true) {
-  const line = text.slice(0, LONGEST_LINE);
-  return collapseSpace(
-    withoutControls(decodeEntities(mayHoldTags && line.includes('<') ? withoutFormatting(line) : line)),
-  );
 }
 
 export const lineOf = (element) =>

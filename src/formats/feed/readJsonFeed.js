@@ -1,10 +1,11 @@
 import { parseDate } from '../dates.js';
 import { youTubeId } from '../html/embeds.js';
 import { textToHtml } from '../html/escapeHtml.js';
+import { plainLine } from '../text/plainLine.js';
 import { address } from './links.js';
 import { enclosure, isImage, isPlayable } from './media.js';
 import { emailIn } from './people.js';
-import { asHtml, isTeaser, plainLine } from './prose.js';
+import { asHtml, isTeaser } from './prose.js';
 
 // Any field may hold any JSON value.
 const text = (value) => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '');

@@ -3,7 +3,6 @@ import { percentDecoded } from '../text/percentDecoded.js';
 import { attribute, safeId } from './attributes.js';
 
 const CONTACT = /^(?:mailto|tel):[^\0-\x1f]+$/i;
-const EMAIL = /^mailto:([^\s@?,<>"]+@[^\s@?,<>"]+)/i;
 
 /** Decides where one post's links and media may point, and remembers what it linked to. */
 export class Addresses {
@@ -11,7 +10,6 @@ export class Addresses {
     this.base = resolveAddress(baseUrl) ?? undefined;
     this.ids = new Set();
     this.links = new Set();
-    this.mailto = null;
   }
 
   /** Media loads without a tap, so a public post may not aim it at the user's own network. */
@@ -44,8 +42,7 @@ export class Addresses {
   /** The href attribute for a link, or ''. Call it once every id of the post is known. */
   href({ url, contact, targetId }) {
     if (targetId && this.ids.has(targetId)) return attribute('href', `#${targetId}`);
-    if (contact) this.mailto ??= EMAIL.exec(percentDecoded(contact))?.[1] ?? null;
-    else if (url && !targetId) this.links.add(url);
+    if (url && !targetId) this.links.add(url);
     return contact || url ? attribute('href', contact ?? url) : '';
   }
 }

@@ -11,6 +11,7 @@ import {
 } from './attributes.js';
 import { Citations } from './Citations.js';
 import { OpenElements } from './OpenElements.js';
+import { replyLink } from './replyLink.js';
 import { NO_ATTRIBUTES } from './scanHtml.js';
 
 // Deeper elements lose their tags and keep their words. Browsers stop nesting at 512.
@@ -29,6 +30,7 @@ export class Writer {
     this.pieces = [];
     this.words = '';
     this.anchors = [];
+    this.mailLinks = [];
     this.depth = 0;
     this.shownCount = 0;
     this.dropping = null;
@@ -92,6 +94,7 @@ export class Writer {
         endAt: 0,
       };
       this.anchors.push(element.anchor);
+      if (link?.contact) this.mailLinks.push({ href: link.contact, attributes, anchor: element.anchor });
     }
     this.pieces.push(`<${element.tag}${written}>`);
     if (partsWords) this.words += ' ';
@@ -142,6 +145,12 @@ export class Writer {
     this.citations.close(element);
   }
 
+  /** Adds a link's words, and the few that lead up to it. */
+  withWording({ href, attributes, anchor }) {
+    const before = this.pieces[anchor.at - 1]?.slice(-40) ?? '';
+    return { href, attributes, text: before + this.pieces.slice(anchor.at + 1, anchor.endAt).join('') };
+  }
+
   // Links are written last: only now is it known which have content, and which "#name" has a target.
   finish() {
     this.elements.closeFrom(1);
@@ -156,7 +165,7 @@ export class Writer {
       links: [...this.addresses.links],
       likeOf: [...this.citations.likeOf],
       inReplyTo: [...this.citations.inReplyTo],
-      mailto: this.addresses.mailto,
+      mailto: this.mailLinks.length ? replyLink(this.mailLinks.map((link) => this.withWording(link))) : null,
     };
   }
 }

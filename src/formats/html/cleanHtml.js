@@ -103,7 +103,7 @@ const isSecondCopy = (attributes) => attributes.class === 'katex-html';
 /**
  * Makes a stranger's HTML safe to put in the app's own page. Cleaning the result again changes nothing.
  * Returns `{ html, text, links, imageUrl, likeOf, inReplyTo, mailto }`: `text` is one line, as from
- * visibleText, and `mailto` is the bare address of the first mail link. Every id, and each link to one,
+ * visibleText, and `mailto` is the href of a mail link that invites a reply. Every id, and each link to one,
  * gains the prefix `user-content-`.
  */
 export function cleanHtml(rawHtml, { baseUrl } = {}) {

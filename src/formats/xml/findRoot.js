@@ -35,6 +35,7 @@ function expandEntities(prolog, body) {
  */
 export function findRoot(text, rootNames) {
   const start = text.slice(0, LONGEST_PROLOG);
+  let isInPage = false;
   COMMENT_OR_TAG.lastIndex = 0;
   for (let match; (match = COMMENT_OR_TAG.exec(start));) {
     const localName = match[2]?.toLowerCase();
@@ -42,8 +43,11 @@ export function findRoot(text, rootNames) {
       const commentEnd = start.indexOf('-->', match.index);
       if (commentEnd < 0) return null;
       COMMENT_OR_TAG.lastIndex = commentEnd;
-    } else if (localName === 'html' || localName === 'body' || localName === 'head') return null;
-    else if (rootNames.includes(localName)) {
+    } else if (localName === 'html' || localName === 'body') isInPage = true;
+    else if (!rootNames.includes(localName)) {
+      // A bare <html><body> can be a proxy's wrapping; with anything else in it, this is a web page.
+      if (isInPage || localName === 'head') return null;
+    } else {
       const endTag = text.lastIndexOf(`</${match[1]}`);
       const end = endTag > match.index ? text.indexOf('>', endTag) : -1;
       const source = end < 0 ? null : text.slice(match.index, end + 1);

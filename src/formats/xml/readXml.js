@@ -1,5 +1,5 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import { XMLParser } from 'fast-xml-parser';
+import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 import { createNamer, prefixFor } from './namespaces.js';
 import { repairXml } from './repairXml.js';
@@ -8,9 +8,6 @@ const DEEPEST = 100;
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
 const END_MARK = 'end-of-document';
-
-/** Feeds use HTML's entities without declaring them. A bare & is left as it is. */
-export const decodeEntities = (text) => (text.includes('&') ? decodeHTMLStrict(text) : text);
 
 function readAttributes(written) {
   const attributes = {};
@@ -41,10 +38,11 @@ function toElement(node) {
  *
  * - `prose`: elements whose content stays unparsed in `source`.
  * - `records`: elements that never hold their own kind.
+ * - `isAlwaysEmpty(name, attributeSource)`: elements to close at once if nothing else does.
  * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
-export function createXmlReader({ prose = [], records = [], isWhole }) {
+export function createXmlReader({ prose = [], records = [], isAlwaysEmpty, isWhole }) {
   let nameOf;
   const parser = new XMLParser({
     preserveOrder: true,
@@ -73,7 +71,7 @@ export function createXmlReader({ prose = [], records = [], isWhole }) {
   }
 
   function readRepaired(source) {
-    const repaired = repairXml(source, { nameOf, isProse, isRecord });
+    const repaired = repairXml(source, { nameOf, isProse, isRecord, isAlwaysEmpty });
     try {
       return repaired && toElement(parser.parse(repaired)[0]);
     } catch (cause) {

@@ -48,6 +48,8 @@ function readTag(source, at) {
   return { name: start[2], isEnd: start[1] === '/', isEmpty, attributes, end: part.index + 1 };
 }
 
+const isEndTagAt = (source, at) => /^ *<\//.test(source.slice(at, at + 20));
+
 /** Where the CDATA section, comment or instruction at `at` ends; 0 if there is none, or it never does. */
 function sectionEnd(source, at, endless) {
   for (const [opening, closing] of SECTION_ENDS) {
@@ -63,7 +65,7 @@ function sectionEnd(source, at, endless) {
  * Rewrites ill-formed XML so that it parses: a stray < becomes text, attributes are requoted, and
  * tags are balanced. Returns null if the root never ends.
  */
-export function repairXml(source, { nameOf, isProse, isRecord }) {
+export function repairXml(source, { nameOf, isProse, isRecord, isAlwaysEmpty }) {
   const open = [];
   const openCounts = new Map();
   const endless = new Set();
@@ -96,8 +98,9 @@ export function repairXml(source, { nameOf, isProse, isRecord }) {
     } else if (endsOpenElement) closeThrough(name);
     else if (!tag.isEnd) {
       if (isRecord(name) && openCounts.get(name) > 0) closeThrough(name);
-      repaired += `<${tag.name}${repairAttributes(tag.attributes)}${tag.isEmpty ? '/' : ''}>`;
-      if (!tag.isEmpty) {
+      const isEmpty = tag.isEmpty || (isAlwaysEmpty?.(name, tag.attributes) && !isEndTagAt(source, position));
+      repaired += `<${tag.name}${repairAttributes(tag.attributes)}${isEmpty ? '/' : ''}>`;
+      if (!isEmpty) {
         open.push({ name, written: tag.name });
         openCounts.set(name, (openCounts.get(name) ?? 0) + 1);
       }

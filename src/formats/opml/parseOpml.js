@@ -1,0 +1,92 @@
+import { hostOf, resolveAddress, typedAddress } from '../address.js';
+import { plainLine } from '../text/plainLine.js';
+import { UserError } from '../UserError.js';
+import { findRoot } from '../xml/findRoot.js';
+import { createXmlReader } from '../xml/readXml.js';
+
+const DEEPEST_FOLDER = 32;
+const OUTLINE_START = /<outline[\s/>]/gi;
+const FEED_ATTRIBUTE = /\sxmlurl\s*=/gi;
+
+const unreadable = (reason, code, cause) =>
+  new UserError(`Couldn't read this file: ${reason}.`, { code, cause });
+const tooDeep = (cause) =>
+  unreadable(`its folders are nested more than ${DEEPEST_FOLDER} deep`, 'too-complex', cause);
+
+function outlinesIn(element, found = []) {
+  for (const each of element.children) {
+    if (each.name === 'outline') found.push(each);
+    outlinesIn(each, found);
+  }
+  return found;
+}
+
+// An unescaped quote in a title shows as a lost attribute, or as a name with a quote in it.
+const STRAY_QUOTE = /="[^"]*"(?![\s/>?])|="[^"]*"\s+[^\s=/>"]+(?:\s+[^\s=]|["/>])/;
+
+const readXml = createXmlReader({
+  prose: ['title'],
+  // Hand-written lists often leave a feed's outline open.
+  isAlwaysEmpty: (name, attributes) => name === 'outline' && /\sxmlurl\s*=\s*["']?[^\s"']/i.test(attributes),
+  isWhole(root, source) {
+    const outlines = outlinesIn(root);
+    return (
+      outlines.length === (source.match(OUTLINE_START)?.length ?? 0) &&
+      outlines.filter(({ attributes }) => 'xmlurl' in attributes).length ===
+        (source.match(FEED_ATTRIBUTE)?.length ?? 0) &&
+      !STRAY_QUOTE.test(source)
+    );
+  },
+});
+
+function readRoot(text) {
+  const found = findRoot(text, ['opml']);
+  if (!found) throw unreadable("it isn't an OPML list of feeds", 'not-opml');
+  let root;
+  try {
+    root = found.source && readXml(found.source);
+  } catch (cause) {
+    throw tooDeep(cause);
+  }
+  if (!root) throw unreadable('it is cut off before its end', 'cut-off');
+  return root;
+}
+
+const addressIn = (written) => (written ? (resolveAddress(written) ?? typedAddress(written)) : null);
+
+function writtenFeedAddress({ xmlurl, url, type }) {
+  return xmlurl || (/^(?:rss|atom|feed)$/i.test(type) ? url : undefined);
+}
+
+/**
+ * Returns `{ feeds, folders, skipped }` in document order. A feed listed twice keeps its first place.
+ * `skipped` names the outlines whose address is not on the web, such as another reader's own scripts.
+ */
+export function parseOpml(text) {
+  const feeds = new Map();
+  const folders = new Map();
+  const skipped = [];
+
+  function visit(element, folder) {
+    for (const each of element.children) {
+      const { attributes } = each;
+      const name =
+        each.name === 'outline' && (plainLine(attributes.text ?? '') || plainLine(attributes.title ?? ''));
+      const written = writtenFeedAddress(attributes);
+      const feedUrl = addressIn(written);
+      if (feedUrl && !feeds.has(feedUrl)) {
+        const siteUrl = addressIn(attributes.htmlurl);
+        feeds.set(feedUrl, { feedUrl, siteUrl, title: name || hostOf(siteUrl ?? feedUrl), folder });
+      } else if (written && !feedUrl) skipped.push(name || written);
+
+      const isBookmark = each.children.length === 0 && (attributes.url || attributes.htmlurl);
+      const path = name && !written && !isBookmark ? [...folder, name] : folder;
+      if (path.length > DEEPEST_FOLDER) throw tooDeep();
+      if (path !== folder) folders.set(JSON.stringify(path), path);
+      visit(each, path);
+    }
+  }
+
+  visit(readRoot(text), []);
+  return { feeds: [...feeds.values()], folders: [...folders.values()], skipped };
+}
