@@ -5,7 +5,6 @@ import { ArticleView } from '../../components/article/ArticleView';
 import { Slot } from '../../components/Boundary';
 import { languageOf } from '../../core/player/voices';
 import { withMedia } from '../../core/reading/withMedia';
-import { resolveAddress } from '../../formats/address';
 import { useHighlights } from '../../stores/annotations';
 import { getApp } from '../../stores/app';
 import { attempt } from '../../stores/feedback';
@@ -89,7 +88,7 @@ export function OpenPost({ post, article, onClose, onOpenPost, onStep }) {
           onSelection={setSelection}
           onMissingHighlights={setMissingIds}
           onHighlightPress={(id) => showHighlightMenu(highlights.find((highlight) => highlight.id === id))}
-          onLink={({ href }) => visitLink(resolveAddress(href, post.url) ?? href)}
+          onLink={({ href }) => visitLink(href)}
           onLinkHeld={setHeldLink}
           header={<PostHeading {...{ post, onOpenPost }} fullText={article.fullText} isEmpty={!html} />}
           footer={

@@ -93,17 +93,18 @@ export const articleStyles = `
 
 .article :is(sup a[href^="#"], a[href^="#"]:has(sup)) { position: relative; padding: 0 0.2em; font-family: var(--sans); font-weight: 600; text-decoration: none; }
 .article :is(sup a[href^="#"], a[href^="#"]:has(sup))::after { content: ""; position: absolute; inset: -14px -16px; }
-.article .footnote {
+.article .footnotes { font-size: 0.86em; color: var(--quiet); }
+.article .open-footnote {
   float: left; display: flex; box-sizing: border-box; width: 100%; margin: 0.5em 0; border-radius: 12px;
   background: var(--tint); color: var(--text); font: calc(var(--size) * 0.88)/1.5 Literata, Georgia, serif; text-align: start;
 }
-.article .footnote > span { flex: 1; min-width: 0; padding: 0.75em 0; padding-inline-start: 1em; }
-.article .footnote > span > :last-child { margin-bottom: 0; }
-.article .footnote > button {
+.article .open-footnote > span { flex: 1; min-width: 0; padding: 0.75em 0; padding-inline-start: 1em; }
+.article .open-footnote > span > :last-child { margin-bottom: 0; }
+.article .open-footnote > button {
   flex: none; width: 44px; height: 44px; border: 0; background: none; color: var(--quiet); font: 22px/1 var(--sans); cursor: pointer;
 }
-.article :is(p, li):has(.footnote) { display: flow-root; }
-.article li:has(.footnote) { display: list-item; }
+.article :is(p, li):has(.open-footnote) { display: flow-root; }
+.article li:has(.open-footnote) { display: list-item; }
 
 .article mark { background: var(--tint); color: inherit; }
 .article mark[data-highlight] { padding: 0.06em 0; background: var(--highlight); cursor: pointer; }

@@ -8,15 +8,16 @@ const openNotes = new WeakMap();
 /** Finds the element that a `#fragment` link names. Ids are kept in `data-anchor`; see prepareArticle. */
 export function targetOf(link, root) {
   const name = link.getAttribute('href').slice(1);
-  return [...root.querySelectorAll('[data-anchor]')].find(
-    ({ dataset: { anchor } }) => anchor === name || encodeURI(anchor) === name,
-  );
+  return [...root.querySelectorAll('[data-anchor]')].find(({ dataset: { anchor } }) => anchor === name);
 }
 
 /** The note that `link` refers to, or null when it is another kind of link, such as a contents entry or a way back. */
 export function footnoteOf(link, target) {
   const comesLater = link.compareDocumentPosition(target) & link.DOCUMENT_POSITION_FOLLOWING;
-  if (!comesLater || !(link.closest('sup') || link.querySelector('sup') || NOTE_LABEL.test(link.textContent)))
+  if (
+    !comesLater ||
+    !(link.closest('sup, .footnote-ref') || link.querySelector('sup') || NOTE_LABEL.test(link.textContent))
+  )
     return null;
   const note = target.closest(HOLDERS);
   const isNote = note && !note.contains(link) && !/^H\d$/.test(note.nodeName);
@@ -42,7 +43,7 @@ export function toggleFootnote(link, note, root) {
   });
   const words = Object.assign(document.createElement('span'), { dir: 'auto' });
   words.append(...copy.childNodes);
-  const panel = Object.assign(document.createElement('span'), { className: 'footnote' });
+  const panel = Object.assign(document.createElement('span'), { className: 'open-footnote' });
   panel.setAttribute(ADDED, '');
   panel.setAttribute('role', 'note');
   panel.append(words, close);

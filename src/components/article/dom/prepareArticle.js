@@ -12,11 +12,10 @@ export function prepareArticle(html, { localImages, remoteImages, mayLoad, loadL
   template.innerHTML = html;
   const all = (selector) => template.content.querySelectorAll(selector);
 
-  // In a browser the article shares the app's page, where an author's ids would clash with the app's.
-  for (const element of all('[id], a[name]')) {
-    element.dataset.anchor = element.id || element.getAttribute('name');
+  // In a browser several articles share the app's page, where their ids would clash.
+  for (const element of all('[id]')) {
+    element.dataset.anchor = element.id;
     element.removeAttribute('id');
-    element.removeAttribute('name');
   }
   for (const link of all('a[href]')) link.rel = 'noreferrer noopener';
   for (const embed of all('a[data-embed]')) embed.setAttribute(ADDED, '');
@@ -26,12 +25,11 @@ export function prepareArticle(html, { localImages, remoteImages, mayLoad, loadL
     scroller.append(table);
   }
   for (const code of all('pre')) Object.assign(code, { tabIndex: 0, dir: 'ltr' });
-  for (const source of all('picture source')) source.remove();
   for (const media of all('video, audio')) {
     Object.assign(media, { controls: true, preload: 'none', autoplay: false });
     if (!remoteImages || !mayLoad(media.getAttribute('poster'))) media.removeAttribute('poster');
   }
-  for (const source of all('video[src], audio[src], source[src], track[src]')) {
+  for (const source of all('video[src], audio[src], source[src]')) {
     if (!mayLoad(source.getAttribute('src'))) source.removeAttribute('src');
   }
   for (const image of all('img')) {
@@ -51,14 +49,12 @@ function prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImag
 
   if (localImages.includes(address)) {
     image.removeAttribute('src');
-    image.removeAttribute('srcset');
     loadLocalImage(address).then(
       (uri) => image.setAttribute('src', uri),
       () => image.replaceWith(missingImage(image)),
     );
   } else if (!address.startsWith('data:')) {
-    const candidates = image.getAttribute('srcset')?.match(/https?:\/\/\S+/g) ?? [];
-    if (![address, ...candidates].every(mayLoad)) image.replaceWith(missingImage(image));
+    if (!mayLoad(address)) image.replaceWith(missingImage(image));
     else if (!remoteImages) image.replaceWith(withheldImage(image));
   }
 }

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+
+export async function followInBrowser(page, address) {
+  await page.goto(`/add?url=${encodeURIComponent(address)}`);
+  await page.getByRole('button', { name: 'Find feed' }).click();
+  await page.getByRole('button', { name: /^Follow/ }).click();
+  await page.waitForURL(/\/feeds/);
+}
+
+export const articleOf = (page) => page.locator('.article:visible');
+export const scrollerOf = (page) => page.getByTestId('article').filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export async function openPost(page, title) {
+  await page.getByRole('article').getByRole('link').filter({ hasText: title }).first().click();
+  await expect(articleOf(page).locator('.words > *').first()).toBeAttached();
+}
+
+/** Selects from the start of `first` to the end of `last`, each of which lies within one text node. */
+export function selectText(page, first, last = first) {
+  return articleOf(page).evaluate(
+    (article, [from, to]) => {
+      const nodes = [];
+      const walker = document.createTreeWalker(article, NodeFilter.SHOW_TEXT);
+      while (walker.nextNode()) nodes.push(walker.currentNode);
+      const [start, end] = [from, to].map((words) => nodes.find((node) => node.data.includes(words)));
+      getSelection().setBaseAndExtent(start, start.data.indexOf(from), end, end.data.indexOf(to) + to.length);
+    },
+    [first, last],
+  );
+}
+
+export async function highlight(page, first, last) {
+  await selectText(page, first, last);
+  await button(page, 'Highlight').click();
+  await expect(articleOf(page).locator('mark', { hasText: first })).not.toHaveCount(0);
+}
+
+/** Headless Chromium has no voices. This engine says nothing, and ends an utterance on `finishUtterance()`. */
+export function installVoices(page, voices) {
+  return page.addInitScript((installed) => {
+    window.spoken = [];
+    window.SpeechSynthesisUtterance = class {};
+    window.finishUtterance = () => window.spoken.at(-1).onend({});
+    const getVoices = () =>
+      installed.map(([name, lang]) => ({ name, lang, voiceURI: name, localService: true }));
+    const value = { getVoices, speak: (utterance) => window.spoken.push(utterance), cancel() {} };
+    Object.defineProperty(window, 'speechSynthesis', { value });
+  }, voices);
+}

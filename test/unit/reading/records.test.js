@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR } from '../../../src/core/clock.js';
+import { follow, testApp, testWeb } from '../../support/testApp.js';
+
+process.env.TZ = 'Pacific/Auckland';
+const QUOTE = { text: 'the wind', prefix: 'about ', suffix: '.', place: 0.5 };
+
+async function readerOf(t, blogFields = {}, platform) {
+  const [app, web] = await Promise.all([testApp(t, platform), testWeb(t)]);
+  const posts = ['Tides', 'Geese'].map((title) => ({ title, html: '<p>All about the wind.</p>' }));
+  const blog = web.addBlog({ name: 'ann', title: 'Ann’s blog', author: 'Ann', posts, ...blogFields });
+  const sourceId = await follow(app, blog.feedUrl);
+  const byTitle = async (title) => (await app.posts.page({})).find((post) => post.title === title);
+  return { app, sourceId, tides: await byTitle('Tides'), geese: await byTitle('Geese') };
+}
+
+test('a day counts the posts opened in the reader, once each, and none that were only marked read', async (t) => {
+  const { app, tides } = await readerOf(t);
+  await app.reading.recordOpened(tides);
+  await app.reading.recordOpened(tides);
+  await app.posts.markAllRead({});
+  await app.readingDays.add({ articleSeconds: 90 });
+  await app.readingDays.add({ bookSeconds: 30, pages: 2 });
+  assert.deepEqual(await app.readingDays.list(), [
+    {
+      date: app.readingDays.today(),
+      articles: 1,
+      minutes: 2,
+      articleMinutes: 1.5,
+      bookMinutes: 0.5,
+      pages: 2,
+    },
+  ]);
+  assert.equal(await app.posts.count({ mark: 'opened' }), 1);
+});
+
+test('days turn at local midnight', async (t) => {
+  let now = Date.parse('2031-03-01T23:30:00+13:00');
+  const { app, tides, geese } = await readerOf(t, {}, { now: () => now });
+  await app.reading.recordOpened(tides);
+  now += HOUR;
+  await app.reading.recordOpened(geese);
+  const opened = async (range) =>
+    (await app.readingDays.openedPosts(range)).map(({ date, title }) => [date, title]);
+  assert.deepEqual(await opened(), [
+    ['2031-03-01', 'Tides'],
+    ['2031-03-02', 'Geese'],
+  ]);
+  assert.deepEqual(await opened({ from: '2031-03-02' }), [['2031-03-02', 'Geese']]);
+});
+
+test('what was read stays on record after its post is gone', async (t) => {
+  const { app, sourceId, tides } = await readerOf(t);
+  await app.reading.recordOpened(tides);
+  app.travel(DAY);
+  await app.sources.unfollow(sourceId);
+  const [{ title, url, sourceTitle, excerpt, stored }] = await app.readingDays.openedPosts();
+  assert.deepEqual(
+    [title, url, sourceTitle, excerpt, stored],
+    ['Tides', tides.url, 'Ann’s blog', 'All about the wind.', 0],
+  );
+});
+
+test('unfollowing keeps highlighted and noted posts, and the export holds both', async (t) => {
+  const { app, sourceId, tides, geese } = await readerOf(t);
+  await app.annotations.highlight(tides, QUOTE);
+  await app.annotations.highlight(tides, QUOTE);
+  app.travel(HOUR);
+  await app.annotations.setNote(geese, ' Ask Ann. ');
+  await app.sources.unfollow(sourceId, { deleteSaved: true });
+  assert.ok((await app.posts.get(tides.id)) && (await app.posts.get(geese.id)));
+  assert.equal(
+    await app.annotations.exportMarkdown(),
+    `# Highlights\n\n## [Geese](${geese.url})\n\nFrom Ann’s blog\n\n**Note:** Ask Ann.\n\n` +
+      `## [Tides](${tides.url})\n\nFrom Ann’s blog\n\n> the wind\n`,
+  );
+});
+
+test('a removed highlight comes back with its note, and an emptied note is gone', async (t) => {
+  const { app, tides } = await readerOf(t);
+  const { id } = await app.annotations.highlight(tides, QUOTE);
+  await app.annotations.setHighlightNote(id, 'True.');
+  await app.annotations.removeHighlight(id);
+  await app.annotations.setNote(tides, 'Draft');
+  await app.annotations.setNote(tides, '  ');
+  assert.deepEqual(await app.annotations.byPost(), []);
+  await app.annotations.restoreHighlight(id);
+  assert.equal((await app.annotations.highlightsOf(tides.id))[0].note, 'True.');
+});
+
+test('a summary asks for the full article until the user chooses the feed’s text for its source', async (t) => {
+  const posts = ['Tides', 'Geese'].map((title) => ({
+    title,
+    summary: 'It began on a Tuesday, when the wind […]',
+  }));
+  const { app, sourceId, tides, geese } = await readerOf(t, { posts, summaryOnly: true });
+  const wants = async (post) => app.reading.wantsFullText(post, await app.posts.body(post.id));
+  assert.equal(await wants(tides), true);
+  await app.reading.chooseFullText(sourceId, false);
+  assert.equal(await wants(geese), false);
+});
+
+test('an episode from a public feed may not point into the user’s network', async (t) => {
+  const app = await testApp(t);
+  const post = { sourceId: await app.sources.add({ feedUrl: 'https://cast.example/feed' }) };
+  await assert.rejects(app.reading.checkMediaAddress(post, 'http://192.168.1.9/a.mp3'), /private network/);
+  await app.reading.checkMediaAddress(post, 'https://cdn.example/a.mp3');
+});
