@@ -1,4 +1,5 @@
 import { POST_COLUMNS, POST_TABLES, toPost } from './posts.js';
+import { LIST, list } from './statements.js';
 
 const ON_SITE = 'NOT l.removed AND NOT l.deleted';
 
@@ -44,3 +45,13 @@ export async function isKnownEntry(db, url) {
   );
   return Boolean(row);
 }
+
+/** For those of the posts whose like is on the blog or has a job: `{ itemId, state }`, state being 'sent' once there. */
+export const selectLikeStates = (db, itemIds) =>
+  db.all(
+    `SELECT json_extract(payload, '$.itemId') AS itemId, state FROM outbox
+     WHERE state IN ('waiting', 'sending', 'paused', 'unknown', 'failed') AND kind = 'like' AND itemId IN ${LIST}
+     UNION ALL SELECT itemId, 'sent' FROM site_likes l WHERE itemId IN ${LIST} AND ${ON_SITE}
+     AND site = (SELECT json_extract(details, '$.url') FROM accounts WHERE id = 'blog')`,
+    [list(itemIds), list(itemIds)],
+  );

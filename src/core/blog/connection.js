@@ -24,7 +24,7 @@ export function createBlogConnection(app) {
 
     discover: async (typed) => (await loadBlogServices()).discoverBlog(context, typed),
 
-    /** Starts an approval in the browser: `{ url, returns, whyUnfinished, finish(callbackUrl) -> secret }`. */
+    /** Starts an approval in the browser: `{ url, whyUnfinished, finish(callbackUrl) -> secret }`. */
     beginSignIn: async (site, redirectUri) => (await signIn(site)).begin(redirectUri),
 
     /** The secret is `{ username, password }` for WordPress, or `{ accessToken }` for Micropub. */

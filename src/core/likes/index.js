@@ -1,5 +1,11 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { selectHandledIds, selectLiked, selectSiteLike, selectUnliked } from '../../db/siteLikes.js';
+import {
+  selectHandledIds,
+  selectLiked,
+  selectLikeStates,
+  selectSiteLike,
+  selectUnliked,
+} from '../../db/siteLikes.js';
 import { ACCOUNT_TABLES } from '../accounts/index.js';
 import { loadBlogServices, whyPostIsPrivate } from '../blog/connection.js';
 import { OUTBOX_TABLES } from '../outbox/index.js';
@@ -80,6 +86,9 @@ export function createLikes(app) {
       if (job && !['sent', 'discarded'].includes(job.state)) return { liked, job };
       return { liked, whyPrivate: liked ? whyPostIsPrivate(post, like.site) : null };
     },
+
+    /** The same in brief, for a whole list. */
+    statesOf: (itemIds) => selectLikeStates(db, itemIds),
 
     countEarlier: async () => (await earlier()).length,
 

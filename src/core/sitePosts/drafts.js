@@ -1,7 +1,6 @@
 import { selectDraft, selectDrafts } from '../../db/sitePosts.js';
 import { patchRecord, saveRecord } from '../../db/statements.js';
-
-const isBlank = ({ text, links, photos }) => !text.trim() && !links.join('').trim() && photos.length === 0;
+import { isBlank } from './rules.js';
 
 /** Unfinished notes and replies: `{ id, kind, itemId, text, quote, links, photos: [{ path, alt }], networks }`. */
 export function createDrafts(app) {

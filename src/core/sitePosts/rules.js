@@ -10,6 +10,14 @@ export const NETWORKS = { mastodon: 'Mastodon', atproto: 'Bluesky' };
 /** An emoji counts once. */
 export const countCharacters = (text) => [...text].length;
 
+export const isBlank = ({ text, links, photos }) =>
+  !text.trim() && !links.join('').trim() && photos.length === 0;
+
+export function lengthFault(text) {
+  const over = countCharacters(text.trim()) - MOST_CHARACTERS;
+  return over > 0 ? `This is ${over} over the limit of 5,000 characters.` : null;
+}
+
 /** What goes out of a draft: its text trimmed, and its links as whole addresses. */
 export const toContent = ({ text, quote, links, photos, networks }) => ({
   text: text.trim(),
@@ -28,12 +36,8 @@ function addressFault(urls, siteUrl) {
 }
 
 function textFault(draft, siteUrl) {
-  const { text, quote, links, photos } = toContent(draft);
-  const over = countCharacters(text) - MOST_CHARACTERS;
-  if (over > 0) return `This is ${over} over the limit of 5,000 characters.`;
-  if (!text && (draft.kind === 'reply' || links.length + photos.length === 0))
-    return 'Write something first.';
-  return addressFault(addressesIn(`${text} ${quote ?? ''}`), siteUrl);
+  if (isBlank(draft)) return 'Write something first.';
+  return lengthFault(draft.text) ?? addressFault(addressesIn(`${draft.text} ${draft.quote ?? ''}`), siteUrl);
 }
 
 function linksFault({ links }, siteUrl) {

@@ -54,7 +54,6 @@ export async function beginIndieAuth(context, site, redirectUri) {
       scope: 'create delete media',
       me: site.url,
     }),
-    returns: true,
     whyUnfinished:
       'The sign-in did not finish. Some sites only answer apps that have a web page of their own, and this app has none. Paste an access token instead.',
 

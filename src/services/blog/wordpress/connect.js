@@ -33,7 +33,6 @@ export function wordPressSignIn(context, site) {
       if (returns) query.success_url = `${redirectUri}?state=${state}`;
       return {
         url: withQuery(site.approvalUrl, query),
-        returns,
         finish(callbackUrl) {
           const { user_login: username, password } = readCallback(callbackUrl, state);
           if (!password) throw new UserError('The connection was not approved.');

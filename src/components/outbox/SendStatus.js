@@ -1,0 +1,108 @@
+import { View } from 'react-native';
+import { useOnline } from '../../stores/app';
+import { open } from '../../stores/navigation';
+import { answerJob, retryJob, useJob } from '../../stores/outbox';
+import { makeStyles } from '../../theme';
+import { Button } from '../Button';
+import { Cluster } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+function describe(job, online) {
+  const retry = (label = 'Retry') => ({ label, onPress: () => retryJob(job) });
+  const signIn = { label: 'Sign in', onPress: () => open('Accounts', { need: job.account }) };
+  const answer = (label, arrived) => ({ label, onPress: () => answerJob(job, arrived) });
+
+  switch (job.state) {
+    case 'sent':
+      return { icon: 'checkmark-circle', words: 'Sent' };
+    case 'failed':
+      return { icon: 'alert-circle', words: 'Failed', bad: true, actions: [retry()] };
+    case 'paused':
+      return {
+        icon: 'key',
+        words: 'Waiting for you to sign in',
+        bad: true,
+        actions: [signIn, ...(job.message ? [retry()] : [])],
+      };
+    case 'unknown':
+      return {
+        icon: 'help-circle',
+        words: 'This may have been sent',
+        detail: 'The connection was cut at the last moment, and the server cannot say. Please check.',
+        bad: true,
+        actions: [answer('It arrived', true), answer('Send again', false)],
+      };
+    case 'held':
+      return { icon: 'pause-circle', words: 'From a backup, and not sent', actions: [retry('Send')] };
+    case 'discarded':
+      return { icon: 'close-circle', words: 'Not sent', actions: [retry('Send')] };
+    default:
+      if (job.state === 'waiting' && !online)
+        return { icon: 'cloud-offline', words: 'Waiting for a connection' };
+      if (job.state === 'sending' || (job.attempts === 0 && !job.message))
+        return { icon: 'time', words: 'Sending…' };
+      if (job.inDoubt) return { icon: 'time', words: 'Checking whether it arrived…' };
+      return {
+        icon: 'alert-circle',
+        words: 'Not sent yet, and will be tried again',
+        bad: true,
+        actions: [retry()],
+      };
+  }
+}
+
+/**
+ * Where an outbox job stands, with the server's own words and what the user can do. `prefix` names where it is
+ * going, and `children` are further buttons.
+ */
+export function JobStatus({ job, prefix, children }) {
+  const styles = useStyles();
+  const {
+    icon,
+    words,
+    detail = job.state !== 'sending' && job.message,
+    bad,
+    actions = [],
+  } = describe(job, useOnline());
+  const color = bad ? 'error' : 'quiet';
+  return (
+    <View style={styles.status}>
+      <View role="status" style={styles.line}>
+        <Icon name={icon} size={18} color={color} />
+        <View style={styles.words}>
+          <Text type="small" strong color={color}>
+            {prefix ? `${prefix}: ${words}` : words}
+          </Text>
+          {Boolean(detail) && <Text type="small">{detail}</Text>}
+        </View>
+      </View>
+      {(actions.length > 0 || children) && (
+        <Cluster>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              look="outlined"
+              hint={prefix && `${action.label}: ${prefix}`}
+              {...action}
+            />
+          ))}
+          {children}
+        </Cluster>
+      )}
+    </View>
+  );
+}
+
+/** The same for a job given by its id. Shows `fallback` where this device has no such job. */
+export function SendStatus({ jobId, fallback = null, ...props }) {
+  const { data: job } = useJob(jobId);
+  if (job === undefined) return null;
+  return job ? <JobStatus job={job} {...props} /> : fallback;
+}
+
+const useStyles = makeStyles(() => ({
+  status: { gap: 8 },
+  line: { flexDirection: 'row', gap: 8 },
+  words: { flex: 1, gap: 2 },
+}));

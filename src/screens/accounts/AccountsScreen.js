@@ -1,0 +1,52 @@
+import { findFocusedRoute } from '@react-navigation/native';
+import { Boundary } from '../../components/Boundary';
+import { Section } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { contributions } from '../../features';
+import { linking } from '../../navigation/links';
+import { isTab, open } from '../../stores/navigation';
+import { useUnsent } from '../../stores/outbox';
+
+/** `need` shows only the section with that key, and `then` is where to go once it is connected: a path, or 'back'. */
+export function AccountsScreen({ route, navigation }) {
+  const { need, then } = route.params ?? {};
+  const sections = contributions('accountSections');
+  const needed = sections.filter(({ key }) => need && key === need);
+  const unsent = useUnsent().data?.length;
+
+  function onConnected() {
+    if (!then || !navigation.isFocused()) return undefined;
+    if (then === 'back') return navigation.goBack();
+    const { name, params } = findFocusedRoute(linking.getStateFromPath(then));
+    return isTab(name) ? open(name, params) : navigation.popTo(name, params);
+  }
+
+  return (
+    <Screen title="Accounts">
+      {needed.length === 0 && (
+        <Text color="quiet">
+          Reading needs no account. Connect your own to publish likes and notes, or to answer writers by
+          email.
+        </Text>
+      )}
+      {(needed.length > 0 ? needed : sections).map(({ key, component: Part }, index) => (
+        <Boundary key={key ?? index}>
+          <Part onConnected={onConnected} needed={needed.length > 0} />
+        </Boundary>
+      ))}
+      {needed.length === 0 && (
+        <Section>
+          <Row
+            title="Outbox"
+            icon="paper-plane"
+            value={unsent ? `${unsent} not sent` : 'Empty'}
+            opens
+            onPress={() => open('Outbox')}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { useLike } from '../../stores/likes';
+
+export function LikeAction({ post, Action }) {
+  const { liked, toggle } = useLike(post);
+  return <Action icon="heart-outline" label={liked ? 'Unlike' : 'Like'} active={liked} onPress={toggle} />;
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { JobStatus } from '../../components/outbox/SendStatus';
+import { SiteLink } from '../../components/outbox/SiteLink';
+import { Text } from '../../components/Text';
+import { keptBecause, useLikeStatus } from '../../stores/likes';
+import { useSitePostsAbout } from '../../stores/sitePosts';
+import { makeStyles, RADIUS } from '../../theme';
+import { SitePost } from '../notes/SitePost';
+
+/** Under a post: the user's like of it, and what they wrote about it on their blog. */
+export function YourPart({ post }) {
+  const styles = useStyles();
+  const { liked, job, siteUrl, whyPrivate } = useLikeStatus(post.id).data ?? {};
+  const written = useSitePostsAbout(post.id).data ?? [];
+  return (
+    <>
+      {Boolean(job || siteUrl || whyPrivate) && (
+        <View style={styles.box}>
+          <Text type="cardTitle" heading={2}>
+            {liked ? 'You liked this' : 'Taking your like off your site'}
+          </Text>
+          {job && <JobStatus job={job} />}
+          {siteUrl && <SiteLink url={siteUrl} label="On your site" />}
+          {whyPrivate && (
+            <Text type="small" color="quiet">
+              {keptBecause(whyPrivate)}
+            </Text>
+          )}
+        </View>
+      )}
+      {written.map((sitePost) => (
+        <View key={sitePost.id} style={styles.box}>
+          <SitePost sitePost={sitePost} />
+        </View>
+      ))}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  box: {
+    marginTop: 16,
+    padding: 12,
+    gap: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,57 @@
+import { LIKE_TABLES } from '../core/likes';
+import { openLink } from '../platform/links';
+import { getApp } from './app';
+import { attempt, toast } from './feedback';
+import { open } from './navigation';
+import { needsUser } from './outbox';
+import { useQuery } from './useQuery';
+
+const NEWS_WAIT_MS = 20_000;
+
+export const useLikeStatus = (itemId) => useQuery((app) => app.likes.status(itemId), [itemId], LIKE_TABLES);
+
+export const keptBecause = (why) => `Not put on your site, because ${why}.`;
+
+/** Says how a like fared on the blog, if that is known soon after the tap. */
+function reportOutcome(itemId) {
+  const { db, likes, events } = getApp();
+  const stopListening = db.subscribe(LIKE_TABLES, check);
+  const timer = setTimeout(stop, NEWS_WAIT_MS);
+  let stopped = false;
+  events.on('close', stop);
+
+  function stop() {
+    stopped = true;
+    stopListening();
+    clearTimeout(timer);
+    events.off('close', stop);
+  }
+
+  async function check() {
+    const { job, siteUrl, whyPrivate } = await likes.status(itemId).catch(() => ({}));
+    if (stopped || (job && !job.message && !needsUser(job))) return;
+    stop();
+    if (siteUrl)
+      toast('On your site', {
+        actions: [{ label: 'View', onPress: () => attempt(() => openLink(siteUrl)) }],
+      });
+    else if (whyPrivate) toast(`Liked. ${keptBecause(whyPrivate)}`);
+    else if (job)
+      toast('Liked, but not on your site yet', {
+        actions: [{ label: 'See why', onPress: () => open('Outbox') }],
+      });
+  }
+  check();
+}
+
+export const setLiked = (post, liked) =>
+  attempt(async () => {
+    await getApp().likes.set(post.id, liked);
+    if (liked) reportOutcome(post.id);
+  });
+
+/** For any Like button. `post` must be live, as the reader's and every list's are. */
+export const useLike = (post) => ({
+  liked: Boolean(post.likedAt),
+  toggle: () => setLiked(post, !post.likedAt),
+});

@@ -1,0 +1,17 @@
+import { ACCOUNT_TABLES } from '../core/accounts';
+import { OUTBOX_TABLES } from '../core/outbox';
+import { getApp } from './app';
+import { attempt } from './feedback';
+import { useQuery } from './useQuery';
+
+export const useAccount = (kind) => useQuery((app) => app.accounts.get(kind), [kind], ACCOUNT_TABLES);
+
+export const useJob = (id) => useQuery((app) => app.outbox.get(id), [id], OUTBOX_TABLES);
+export const useUnsent = () => useQuery((app) => app.outbox.unsent(), [], OUTBOX_TABLES);
+
+export const retryJob = ({ id }) => attempt(() => getApp().outbox.retry(id));
+export const discardJob = ({ id }) => attempt(() => getApp().outbox.discard(id));
+export const answerJob = ({ id }, arrived) => attempt(() => getApp().outbox.answer(id, arrived));
+
+/** True of a job that will not go on without the user. */
+export const needsUser = ({ state }) => ['failed', 'paused', 'unknown', 'held'].includes(state);
