@@ -46,7 +46,7 @@ function LikesPageRow({ url, canChange }) {
     askForText({
       title: 'Where does your site list likes?',
       label: 'Likes page address',
-      kind: 'address',
+      field: { kind: 'address' },
       value: url ?? '',
       action: 'Save',
       submit: (text) => getApp().blog.setLikesAddress(text),
