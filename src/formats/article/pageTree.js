@@ -1,0 +1,56 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+import { collapseSpace } from '../text/collapseSpace.js';
+import { UserError } from '../UserError.js';
+
+const MAX_DEPTH = 400;
+const MAX_ELEMENTS = 100_000;
+
+const INLINE_TAGS = new Set(
+  `a abbr acronym b bdi bdo big br cite code data del dfn em font i img input ins kbd label mark nobr picture q
+   rp rt ruby s samp small source span strike strong sub sup time tt u var wbr`.split(/\s+/),
+);
+// The only scripts that outlast removeClutter stand for a formula or a code listing.
+const MEDIA_TAGS = new Set(['img', 'iframe', 'lite-youtube', 'video', 'audio', 'math', 'script']);
+
+export const isInline = (element) => INLINE_TAGS.has(element.name);
+export const isMedia = (node) => MEDIA_TAGS.has(node.name);
+export const childElements = (node) => node.children.filter((child) => child.attribs);
+export const elementsIn = (node, test) => DomUtils.findAll(test, node.children);
+export const textOf = (node) => collapseSpace(DomUtils.textContent(node));
+
+/** The node itself or its nearest ancestor that passes `test`, or null. */
+export function closest(node, test) {
+  while (node && !(node.attribs && test(node))) node = node.parent;
+  return node;
+}
+
+/** An element's class and id as lower-case words: `shareButtons post_meta` gives `share buttons post meta`. */
+export function namesOf({ attribs }) {
+  if (!attribs.class && !attribs.id) return '';
+  return `${attribs.class ?? ''} ${attribs.id ?? ''}`
+    .replace(/(^|\s)(tag|category|has|with|no)-\S+|\S*[:[]\S*/g, ' ')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[-_]+/g, ' ')
+    .toLowerCase();
+}
+
+/** Takes out, in one pass, every node under `parent` that `isUnwanted` names. */
+export function removeWhere(parent, isUnwanted) {
+  parent.children = parent.children.filter((child) => !isUnwanted(child));
+  for (const child of parent.children) if (child.children) removeWhere(child, isUnwanted);
+}
+
+/** Parses a page into plain nodes. The limits keep the recursive passes that follow quick and safe. */
+export function parsePage(html) {
+  const page = parseDocument(html);
+  let count = 0;
+  let level = [page];
+  for (let depth = 0; level.length > 0; depth++) {
+    count += level.length;
+    if (depth > MAX_DEPTH || count > MAX_ELEMENTS) {
+      throw new UserError('This page is too complex to read.', { code: 'TOO_LARGE' });
+    }
+    level = level.flatMap(childElements);
+  }
+  return page;
+}

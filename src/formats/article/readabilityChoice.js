@@ -1,0 +1,55 @@
+import { Readability } from '@mozilla/readability';
+import { parseHTML } from 'linkedom';
+import { isMedia } from './pageTree.js';
+
+const WRAPPERS = new Set(['html', 'head', 'body']);
+const STRUCTURE = ['href', 'src', 'role', 'aria-hidden', 'rel', 'itemprop'];
+const SHORT_ARTICLE_LENGTH = 500;
+
+function buildDocument(page, attributes, originals) {
+  const { document } = parseHTML('<html><head></head><body></body></html>');
+  const copyChildren = (from, to) => {
+    for (const node of from.children) {
+      if (WRAPPERS.has(node.name)) {
+        copyChildren(node, to);
+        continue;
+      }
+      const copy = node.attribs ? document.createElement(node.name) : document.createTextNode(node.data);
+      if (node.attribs) {
+        for (const name of attributes) if (name in node.attribs) copy.setAttribute(name, node.attribs[name]);
+        // Readability drops an image with no address, but cleaning can still find one in a `source`.
+        if (node.name === 'img') copy.setAttribute('src', '#');
+        copyChildren(node, copy);
+      }
+      if (!node.attribs || isMedia(node)) originals.set(copy, node);
+      to.appendChild(copy);
+    }
+  };
+  copyChildren(page, document.body);
+  return document;
+}
+
+function attempt(page, attributes) {
+  const originals = new Map();
+  // Readability's own retry reparses the page, which would lose the link to our nodes.
+  const options = { charThreshold: 1, keepClasses: true, serializer: (element) => element };
+  const article = new Readability(buildDocument(page, attributes, originals), options).parse();
+  const nodes = new Set();
+  let length = 0;
+  const collect = (copy) => {
+    const original = originals.get(copy);
+    if (original) nodes.add(original);
+    length += original?.data?.trim().length ?? 0;
+    for (let child = copy.firstChild; child; child = child.nextSibling) collect(child);
+  };
+  if (article) collect(article.content);
+  return { nodes, length, byline: article?.byline };
+}
+
+/** The page's own text and media nodes that Readability takes for the article, and the byline that it saw. */
+export function readabilityChoice(page) {
+  const named = attempt(page, [...STRUCTURE, 'class', 'id']);
+  if (named.length >= SHORT_ARTICLE_LENGTH) return named;
+  const unnamed = attempt(page, STRUCTURE);
+  return unnamed.length > Math.max(named.length * 2, named.length && SHORT_ARTICLE_LENGTH) ? unnamed : named;
+}

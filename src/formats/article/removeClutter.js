@@ -1,0 +1,108 @@
+import { childElements, closest, elementsIn, isMedia, namesOf, removeWhere } from './pageTree.js';
+
+const NEVER_TEXT = new Set(
+  'title noscript style template svg canvas link meta button select textarea dialog nav'.split(' '),
+);
+const FURNITURE_ROLES = /^(navigation|menu|menubar|dialog|alertdialog|search|contentinfo|toolbar)$/;
+const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+const SIGN_UP_BOX_LENGTH = 350;
+
+const anyOf = (list) => new RegExp(`\\b(${list.trim().replace(/,\s+/g, '|')})\\b`);
+const DISCUSSION = anyOf('comments?, commentlist, disqus, respond, webmentions, pingbacks');
+const FURNITURE = anyOf(`
+  share, sharing, sharedaddy, social(?! (media )?embed), related\\w*, recommended, recirc\\w*, newsletter,
+  subscribe, subscription, sign ?up, optin, promo, cta, advert\\w*, ads?, sponsor, cookie (notice|banner|bar),
+  consent, popup, modal, breadcrumbs?, pagination, pager, navigation, about author, byline, dateline,
+  author (bio|box|info|card|profile), (post|entry|article) (meta|tags|footer|date|categories|info), tags,
+  toc, table of contents, hovercard, tooltip ?(text|content), screen reader text, sr only, visually ?hidden, skip link, no ?print, nocontent`);
+
+function isNeverShown(node) {
+  if (!node.attribs) return node.type !== 'text';
+  const { hidden, style, role, type, src } = node.attribs;
+  if (node.name === 'script')
+    return !type?.startsWith('math/tex') && !src?.startsWith('https://gist.github.com/');
+  if (node.name === 'html' || node.name === 'body') return false;
+  return (
+    NEVER_TEXT.has(node.name) ||
+    hidden === '' ||
+    hidden === 'hidden' ||
+    HIDING_STYLE.test(style) ||
+    FURNITURE_ROLES.test(role)
+  );
+}
+
+function measureText(node, lengths) {
+  if (node.type === 'text') return node.data.trim().length;
+  const length = node.children.reduce((sum, child) => sum + measureText(child, lengths), 0);
+  lengths.set(node, length);
+  return length;
+}
+
+const elementBefore = ({ prev }) => (prev?.data?.trim() === '' ? prev.prev : prev?.attribs && prev);
+const isCode = ({ name }) => name === 'pre' || name === 'code';
+const holdsHeadline = (node) => node.name === 'h1' || childElements(node).some(holdsHeadline);
+
+// Names such as "sharing-enabled" also land on wrappers of the whole article, so large elements are spared.
+function removeNamed(page, names, largestShare) {
+  const lengths = new Map();
+  const limit = measureText(page, lengths) * largestShare;
+  removeWhere(page, (node) => {
+    if (!node.attribs || /^(h[1-6]|html|body|main)$/.test(node.name)) return false;
+    if (!names.test(namesOf(node)) || closest(node, isCode)) return false;
+    return lengths.get(node) < limit && !holdsHeadline(node) && !isWordInSentence(node);
+  });
+}
+
+const isWordInSentence = (node) =>
+  node.name === 'a' && node.parent.name === 'p' && node.parent.children.some((child) => child.data?.trim());
+
+/** The small box around each email field: its heading and plea go with it. */
+function signUpBoxes(page) {
+  const lengths = new Map();
+  const limit = Math.min(SIGN_UP_BOX_LENGTH, measureText(page, lengths) / 4);
+  const fields = elementsIn(page, ({ name, attribs }) => name === 'input' && attribs.type === 'email');
+  return fields.map((field) => closest(field, ({ parent }) => lengths.get(parent) > limit));
+}
+
+/** A list of three or more links that only jump down the page, and the title above it. */
+function tablesOfContents(page) {
+  function isJump(node) {
+    if (node.type === 'text') return !/\p{L}/u.test(node.data);
+    if (node.name === 'a' && !node.attribs.href?.startsWith('#')) return false;
+    return node.name === 'a' ? !soleImage(node) : !isMedia(node) && node.children.every(isJump);
+  }
+  const isContents = (list) =>
+    /^[ou]l$/.test(list.name) && isJump(list) && elementsIn(list, ({ name }) => name === 'a').length > 2;
+  return elementsIn(page, isContents).flatMap((list) => {
+    const above = elementBefore(list);
+    return /^h[2-6]$/.test(above?.name) ? [above, list] : [list];
+  });
+}
+
+function soleImage(node) {
+  if (!node?.attribs) return null;
+  if (node.name === 'img') return node;
+  const children = childElements(node).filter(({ name }) => name !== 'source');
+  return children.length === 1 ? soleImage(children[0]) : null;
+}
+
+/** Lazy loaders leave a blank image for their script to fill, with the real one in a `noscript` beside it. */
+function revealLazyImages(page) {
+  for (const fallback of elementsIn(page, ({ name }) => name === 'noscript')) {
+    const image = soleImage(fallback);
+    if (!image) continue;
+    const blank = soleImage(elementBefore(fallback));
+    if (blank) blank.attribs = image.attribs;
+    else fallback.name = 'span';
+  }
+}
+
+/** Removes what the page's own markup shows to be furniture rather than writing. */
+export function removeClutter(page) {
+  revealLazyImages(page);
+  removeWhere(page, isNeverShown);
+  const boxes = new Set([...signUpBoxes(page), ...tablesOfContents(page)]);
+  removeWhere(page, (node) => boxes.has(node));
+  removeNamed(page, DISCUSSION, 0.95);
+  removeNamed(page, FURNITURE, 0.3);
+}

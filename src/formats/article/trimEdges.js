@@ -1,0 +1,69 @@
+import { hostOf, resolveAddress } from '../address.js';
+import { isFootnote, isHeading, isMostlyLinks, isProse, isWithin, textLength } from './pageBlocks.js';
+
+const LABEL_LENGTH = 70;
+const lettersOf = (text) => text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '');
+const isStructure = (block) =>
+  isWithin(block, /^(pre|blockquote|figure|li|dl)$/) || /^t[dh]$/.test(block.element.name);
+const isTagLine = (block) =>
+  isMostlyLinks(block) && block.links.some(({ attribs }) => /\btag\b/.test(attribs.rel));
+
+function isHeadline(block, title) {
+  const [letters, wanted] = [lettersOf(block.text), lettersOf(title)];
+  if (!letters || !wanted) return false;
+  if (letters === wanted) return true;
+  const overlaps = wanted.includes(letters) || letters.includes(wanted);
+  return (
+    isHeading(block) && overlaps && letters.length > wanted.length / 2 && letters.length < wanted.length * 2
+  );
+}
+
+/** The headline, which the reader shows itself, and the section, date and counter lines around it. */
+function opening(blocks, title) {
+  const headline = blocks.slice(0, 6).findIndex((block) => isHeadline(block, title));
+  const start = textLength(blocks.slice(0, headline)) < 200 ? headline + 1 : 0;
+  const dropped = blocks.slice(0, start);
+  for (const block of blocks.slice(start, start + 5)) {
+    if (isHeading(block)) continue;
+    const isShort = block.text.length < LABEL_LENGTH;
+    if (isProse(block) || isStructure(block)) break;
+    const isDateLine =
+      (isShort || block.links.length > 1) && /\b(19|20)\d\d\b/.test(block.text) && !block.text.endsWith(':');
+    if (!isDateLine && !(isShort && block.element.name === 'div' && /\d/.test(block.text))) break;
+    dropped.push(block);
+  }
+  return dropped;
+}
+
+/** What trails the last of the writing: links to the site's other pages, their headings, stray labels. */
+function ending(blocks, url) {
+  const leadsToOwnSite = ({ attribs }) => hostOf(resolveAddress(attribs.href, url) ?? url) === hostOf(url);
+  const dropped = [];
+  let allowance = textLength(blocks) * 0.4;
+  for (let index = blocks.length - 1; index > 0; index--) {
+    const block = blocks[index];
+    const isLabel = block.text.length < LABEL_LENGTH && !isStructure(block) && !isProse(block);
+    const isTrailing =
+      isHeading(block) ||
+      (isMostlyLinks(block) && block.links.every(leadsToOwnSite)) ||
+      (isLabel && (block.element.name === 'div' || /[:：]$/.test(block.text)));
+    allowance -= block.text.length;
+    if (!isTrailing || block.media.length > 0 || isFootnote(block) || allowance < 0) break;
+    dropped.push(block);
+  }
+  return dropped;
+}
+
+/** The article without the page furniture that clings to its start and end. */
+export function trimEdges(blocks, { title, url }) {
+  const written = blocks.filter((block) => block.text && !isTagLine(block));
+  // A post may end on a heading or a colon and then its pictures, so only what follows them can trail.
+  const lastPicture = blocks.findLast((block) => block.media.length > 0 && !block.links.length);
+  const afterPicture = new Set(blocks.slice(blocks.indexOf(lastPicture) + 1));
+  const trailing = ending(written, url).filter((block) => afterPicture.has(block));
+  const dropped = new Set([...opening(written, title), ...trailing, ...blocks.filter(isTagLine)]);
+  // A note with no title is named by its own text, which must stay.
+  return written.every((block) => dropped.has(block))
+    ? blocks
+    : blocks.filter((block) => !dropped.has(block));
+}

@@ -1,0 +1,56 @@
+import { resolveAddress, typedAddress } from '../address.js';
+import { parseDate } from '../dates.js';
+import { pageAddress, pageKey } from '../sharing/readShare.js';
+import { collapseSpace } from '../text/collapseSpace.js';
+import { UserError } from '../UserError.js';
+import { readBookmarkRows } from './readBookmarkRows.js';
+import { readCsvRows } from './readCsvRows.js';
+
+const MOST_ROWS = 100_000;
+const ARCHIVED = /^(read )?archived?$/i;
+const DAY_OR_MONTH_FIRST = /^\d\d?[./-]\d\d?[./-]\d{2,4}\b/;
+
+/** Unix time in seconds, milliseconds or microseconds, however a spreadsheet grouped it, or a clear date. */
+function readTime(text) {
+  if (DAY_OR_MONTH_FIRST.test(text)) return null;
+  const digits = text.replace(/[.,]0{1,2}$/, '').replace(/[\s,.'’]/g, '');
+  if (/^(\d{9,10}|\d{13}|\d{16})$/.test(digits)) return Number(digits.slice(0, 10)) * 1000;
+  return /^[\d.,]+(e\+?\d+)?$/i.test(text) ? null : parseDate(text);
+}
+
+/**
+ * Reads a Pocket or Instapaper CSV, or bookmarks HTML. Gives `pages` as `{ url, title, savedAt, archived,
+ * passage }` without repeats, and the numbers of the rows that had no web address (`skipped`) or a date that
+ * could not be read for certain (`undated`).
+ */
+export function parseReadingList(text) {
+  if (text.startsWith('PK\x03\x04')) {
+    throw new UserError(
+      'This is a ZIP archive or a workbook. Unzip it or save it as CSV, then choose that file.',
+    );
+  }
+  const rows = text.trimStart().startsWith('<') ? readBookmarkRows(text) : readCsvRows(text);
+  if (rows.length > MOST_ROWS)
+    throw new UserError('This list has over 100,000 pages. Split it into smaller files.');
+
+  const pages = new Map();
+  const skipped = [];
+  const undated = [];
+  for (const { row, url: written, title, added, status, passage } of rows) {
+    const address =
+      resolveAddress(written) ?? (/^[\w.-]+(\/\S*)?$/.test(written) ? typedAddress(written) : null);
+    if (!address) {
+      skipped.push(row);
+      continue;
+    }
+    const url = pageAddress(address);
+    const savedAt = added ? readTime(added) : null;
+    if (!savedAt && added && added !== '0') undated.push(row);
+    const name = title === written ? '' : collapseSpace(title);
+    const key = pageKey(url);
+    if (!pages.has(key))
+      pages.set(key, { url, title: name, savedAt, archived: ARCHIVED.test(status.trim()), passage });
+  }
+  if (pages.size === 0) throw new UserError('There are no web addresses in this file.');
+  return { pages: [...pages.values()], skipped, undated };
+}

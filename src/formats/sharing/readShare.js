@@ -1,0 +1,111 @@
+import { addressesIn, addressKey, resolveAddress, typedAddress, withoutTracking } from '../address.js';
+import { collapseSpace } from '../text/collapseSpace.js';
+import { UserError } from '../UserError.js';
+import { unwrapRedirect } from './unwrapRedirect.js';
+
+const LONGEST_SHARE = 100_000;
+const MOST_ADDRESSES = 100;
+const LONGEST_TITLE = 200;
+// How browsers share a selection: the words in quotation marks, then the page's address.
+const QUOTED = /^["“«„「]([^]+)["”»“」][\s—–-]{0,6}(https?:\/\/\S+)?$/;
+const TEXT_FRAGMENT = /#?:~:text=.*$/;
+const JOINERS = ' \t\n\r-–—|:,;';
+
+function withoutJoiners(text) {
+  let [start, end] = [0, text.length];
+  while (start < end && JOINERS.includes(text[start])) start++;
+  while (end > start && JOINERS.includes(text[end - 1])) end--;
+  return text.slice(start, end);
+}
+
+/** The words around an address, without the brackets and punctuation that set it off. */
+function wordsAround(text, address) {
+  const at = address ? text.indexOf(address) : -1;
+  if (at < 0) return withoutJoiners(text);
+  const before = text.slice(0, at).replace(/[(<["“]$/, '');
+  const after = text.slice(at + address.length).replace(/^\S+/, '');
+  const words = withoutJoiners(`${withoutJoiners(before)} ${withoutJoiners(after)}`).replace(
+    /^\[(.*)\]$/,
+    '$1',
+  );
+  return /[\p{L}\p{N}]/u.test(words) ? words : '';
+}
+
+/** An address as it is stored: out of any redirect wrapper, with no tracking and no text selector. */
+export const pageAddress = (address) => withoutTracking(unwrapRedirect(address)).replace(TEXT_FRAGMENT, '');
+
+/** Equal for two addresses of one page. Apps that route by fragment have a page for each. */
+export const pageKey = (address) => addressKey(address) + (/#[!/].+/.exec(address)?.[0] ?? '');
+
+function onePage({ address, title, words, isSelection }) {
+  const repeatsTitle =
+    Boolean(title) && collapseSpace(words).startsWith(title) && words.length < title.length + 60;
+  const passage = repeatsTitle ? '' : words;
+  const isQuote =
+    Boolean(passage) && (isSelection || TEXT_FRAGMENT.test(address) || words.length > LONGEST_TITLE);
+  return {
+    url: pageAddress(address),
+    title: title || (isQuote ? '' : collapseSpace(words)),
+    passage,
+    isQuote,
+  };
+}
+
+function severalPages(text, addresses) {
+  const lines = text.split('\n');
+  const pages = new Map();
+  for (const written of addresses) {
+    const line = lines.find((candidate) => addressesIn(candidate).join(' ') === written);
+    const url = pageAddress(resolveAddress(written));
+    const title = line ? collapseSpace(wordsAround(line, written)).replace(/^(\d+[.)]|[*•]) ?/, '') : '';
+    if (!pages.has(pageKey(url))) {
+      pages.set(pageKey(url), { url, title: title.slice(0, LONGEST_TITLE), passage: '', isQuote: false });
+    }
+  }
+  return [...pages.values()];
+}
+
+/**
+ * The pages in what a share sheet, link or paste handed over, each `{ url, title, passage, isQuote }`.
+ * `title` is a hint. `passage` is text that came along: a selection for certain when `isQuote`, and otherwise
+ * only if the page turns out to contain it.
+ */
+export function readShare(share) {
+  const [url, title, text] = [share.url, share.title, share.text].map((field) => String(field ?? '').trim());
+  if (url.length + title.length + text.length > LONGEST_SHARE) {
+    throw new UserError('That is too much text to save. Share the address by itself.');
+  }
+  const hint = addressesIn(title).length ? '' : collapseSpace(title).slice(0, LONGEST_TITLE);
+  const quoted = QUOTED.exec(text);
+  const given =
+    addressesIn(url).length > 1 || /\s/.test(url) ? null : (resolveAddress(url) ?? typedAddress(url));
+
+  const source = given ?? resolveAddress(addressesIn(quoted?.[2])[0]);
+  if (quoted && source)
+    return [onePage({ address: source, title: hint, words: quoted[1].trim(), isSelection: true })];
+  if (given) {
+    const repeated = addressesIn(text).find((address) => addressKey(address) === addressKey(given));
+    const words = wordsAround(text, repeated);
+    return [onePage({ address: given, title: hint, words, isSelection: Boolean(hint) && !repeated })];
+  }
+
+  const all = [url, text].filter(Boolean).join('\n') || title;
+  const addresses = [...new Set(addressesIn(all))];
+  if (addresses.length > MOST_ADDRESSES) {
+    throw new UserError(
+      `That holds over ${MOST_ADDRESSES} addresses. Import them as a reading list instead.`,
+    );
+  }
+  if (addresses.length > 1) return severalPages(all, addresses);
+  if (addresses.length === 1) {
+    return [
+      onePage({ address: resolveAddress(addresses[0]), title: hint, words: wordsAround(all, addresses[0]) }),
+    ];
+  }
+  // Inside a sentence, "file.name" is prose unless it has a path or starts with www.
+  const word = /\s/.test(all)
+    ? all.split(/\s+/).find((part) => /^www\.|^[\w.-]+\.[a-z]{2,}\//i.test(part))
+    : all;
+  const bare = typedAddress(word);
+  return bare ? [onePage({ address: bare, title: hint, words: wordsAround(all, word) })] : [];
+}
