@@ -1,1 +1,115 @@
-export function attachSaving() {}
+import { countFetches } from '../../db/copyQueue.js';
+import {
+  ARCHIVED,
+  AVAILABLE_OFFLINE,
+  selectCopy,
+  selectCopyStates,
+  selectOrigin,
+} from '../../db/savedPages.js';
+import { readShare } from '../../formats/sharing/readShare.js';
+import { UserError } from '../../formats/UserError.js';
+import { attachWatching } from '../watching/index.js';
+import { addFile } from './addFile.js';
+import { addPages } from './addPages.js';
+import { followSite, followsSite } from './followSite.js';
+import { fetchFullText } from './fullText.js';
+import { offlineImages, thumbnailOf } from './localImages.js';
+import { addHighlight } from './passages.js';
+import { exportReadingList, importReadingList } from './readingList.js';
+import { createWorker } from './worker.js';
+
+const NOTHING_TO_SAVE = 'There is no web address, PDF or image in that, so nothing was saved.';
+
+export function attachSaving(app) {
+  const { db, posts } = app;
+  const worker = createWorker(app);
+  const copyOf = (id) => selectCopy(db, id);
+
+  /** The item that stands for `id` in lists, which is another if it turned out to be a duplicate. */
+  async function listedItem(id) {
+    const post = await posts.get(id);
+    return post?.twinOf ? posts.get(post.twinOf) : post;
+  }
+
+  async function savePages(pages) {
+    const added = await addPages(
+      app,
+      pages.map((page) => (page.isQuote ? { ...page, passage: '' } : page)),
+    );
+    for (const [index, { id }] of added.entries()) {
+      if (pages[index].isQuote) added[index].highlightId = await addHighlight(app, id, pages[index].passage);
+    }
+    return added;
+  }
+
+  /**
+   * The one way in for a share, a link, a paste or a long press: `{ url, title, text, files }`, all optional,
+   * and `foundIn`, an item's id, when the address is a link in that item.
+   * Resolves once the addresses are stored, before any request, to `{ at, items, refusals, fetched }`. An item
+   * is `{ id, title, wasSaved }`, a refusal says why a file was left out, and `fetched` settles with the copies.
+   */
+  async function save({ files = [], foundIn, ...share }) {
+    const at = app.clock.now();
+    const foundAt = foundIn && (await selectOrigin(db, foundIn));
+    const items = await savePages(readShare(share).map((page) => ({ ...page, foundAt })));
+    const refusals = [];
+    for (const file of files) {
+      await addFile(app, file).then(
+        (item) => items.push(item),
+        (error) => refusals.push(error.message),
+      );
+    }
+    if (items.length === 0) throw new UserError(refusals[0] ?? NOTHING_TO_SAVE, { code: 'nothing' });
+    await posts.mark(
+      items.map((item) => item.id),
+      'archived',
+      false,
+    );
+    const copies = app.connectivity.isOnline() ? items.map(({ id }) => worker.copy(id)) : [];
+    return { at, items, refusals, fetched: Promise.allSettled(copies) };
+  }
+
+  /** Takes back a `save`, but not an earlier save of the same page. */
+  async function undo({ at, items }) {
+    const listed = await Promise.all(items.map(({ id, wasSaved }) => !wasSaved && listedItem(id)));
+    for (const { highlightId } of items) if (highlightId) await app.annotations.removeHighlight(highlightId);
+    await posts.mark(
+      listed.filter((post) => post?.savedAt >= at).map((post) => post.id),
+      'saved',
+      false,
+    );
+  }
+
+  app.settings.addDefaults({ savedOldestFirst: false });
+  app.articles = {
+    async fetchFullText(id, options) {
+      await fetchFullText(app, id, options);
+      if ((await copyOf(id))?.state === 'link') worker.copy(id);
+    },
+  };
+  app.saving = {
+    save,
+    undo,
+    listedItem,
+    copyOf,
+    offlineImages: (id) => offlineImages(app, id),
+    thumbnailOf: (post) => thumbnailOf(app, post),
+    followsSite: (pageUrl, feedUrl) => followsSite(app, pageUrl, feedUrl),
+    followSite: (id) => followSite(app, id),
+    copyStates: (ids) => selectCopyStates(db, ids),
+    /** Values for a scope's `where`. */
+    availableOffline: AVAILABLE_OFFLINE,
+    archived: ARCHIVED,
+    /** Fetches a saved item again. It throws if that fails, and a good copy then stays as it was. */
+    async retry(id) {
+      const error = await worker.copy(id, { again: true });
+      if (error) throw error;
+    },
+    countWaiting: () => countFetches(db),
+    mayFetchInBulk: worker.mayFetchInBulk,
+    settled: worker.settled,
+    importList: (file, onProgress) => importReadingList(app, file, onProgress),
+    exportList: () => exportReadingList(app),
+  };
+  attachWatching(app);
+}

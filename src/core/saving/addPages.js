@@ -1,0 +1,51 @@
+import { putCopy } from '../../db/savedPages.js';
+import { saveRecord } from '../../db/statements.js';
+import { hostOf } from '../../formats/address.js';
+import { pageKey } from '../../formats/sharing/readShare.js';
+import { findItems, pageId } from './findItems.js';
+
+/** An address as a person would read it out, to stand in for a title. */
+export const addressAsTitle = (url) => url.replace(/^https?:\/\/(?:[^/@]*@)?(www\.)?|\/$/g, '').slice(0, 200);
+
+/** An item that holds only an address, until the page has been fetched. */
+export const linkDraft = ({ id, url, title, savedAt }) => ({
+  id,
+  url,
+  urlKey: pageKey(url),
+  title: title || addressAsTitle(url),
+  siteName: hostOf(url),
+  firstSeenAt: savedAt,
+});
+
+/**
+ * Puts pages (`{ url, title, savedAt, archived, passage, foundAt }`) in Read later in one transaction, with no request.
+ * Resolves to `{ id, title, wasSaved }` for each.
+ */
+export async function addPages(app, pages) {
+  const { posts, clock } = app;
+  const found = await findItems(
+    app,
+    pages.map((page) => page.url),
+  );
+  const drafts = [];
+  const statements = [];
+
+  const added = pages.map(({ url, title, archived, passage, foundAt, savedAt: given }, index) => {
+    const savedAt = Math.min(given ?? Infinity, clock.now());
+    const item = found[index] ?? linkDraft({ id: pageId(url), url, title, savedAt });
+    const { id } = item;
+    if (!found[index]) {
+      drafts.push(item);
+      statements.push(saveRecord('saved_links', { id, url, title: item.title, foundAt }, clock.stamp()));
+      if (passage) statements.push(putCopy(id, { passage }));
+    }
+    if (!item.savedAt) {
+      statements.push(posts.markStatement([id], 'saved', true, savedAt));
+      if (archived) statements.push(posts.markStatement([id], 'archived', true, savedAt));
+    }
+    return { id, title: item.title || addressAsTitle(url), wasSaved: Boolean(item.savedAt) };
+  });
+
+  await posts.put(drafts, { alongside: statements, cause: 'saving' });
+  return added;
+}

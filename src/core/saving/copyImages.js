@@ -1,0 +1,75 @@
+import pLimit from 'p-limit';
+import { hostOf } from '../../formats/address.js';
+import { idFrom } from '../ids.js';
+import { isPassing } from './fetchPage.js';
+import { LARGEST_FILE, MOST_IMAGE_BYTES, MOST_IMAGES } from './limits.js';
+import { folderOf, keepableType, pathOf } from './storedFiles.js';
+
+const AT_ONCE = 3;
+const ACCEPT = 'image/webp, image/png, image/jpeg, image/*;q=0.8';
+
+async function addressesOf(app, post) {
+  const { picturesIn } = await import('../../formats/article/index.js');
+  const body = await app.posts.body(post.id);
+  const shown = picturesIn(`${body?.articleHtml ?? ''}${body?.html ?? ''}`);
+  return [...new Set([post.imageUrl, ...shown].filter((address) => /^https?:/.test(address)))];
+}
+
+function describeMissing({ total, kept, withheld, isFull }) {
+  if (kept === total) return null;
+  if (total > MOST_IMAGES) return `Only the first ${MOST_IMAGES} of its ${total} images are kept.`;
+  if (isFull) return `Only ${kept} of its ${total} images fit in the limit of 250 MB.`;
+  if (withheld) return 'Images from other sites are not kept, because remote images are off in Settings.';
+  return total === 1
+    ? 'Its image could not be fetched.'
+    : `${total - kept} of its ${total} images could not be fetched.`;
+}
+
+/**
+ * Downloads the images of a post that `known` lacks. Resolves to `{ images, reason, mayRetry }`, where `reason`
+ * says which are missing, if any.
+ */
+export async function copyImages(app, post, { known, from, signal }) {
+  const addresses = await addressesOf(app, post);
+  const sizes = new Map((await app.files.list(folderOf(post.id))).map(({ path, size }) => [path, size]));
+  const images = {};
+  const outcome = { bytes: 0, withheld: false, mayRetry: false };
+
+  async function copy(address) {
+    if (sizes.has(known[address]?.path)) {
+      outcome.bytes += sizes.get(known[address].path);
+      images[address] = known[address];
+      return;
+    }
+    if (!app.settings.get('remoteImages') && hostOf(address) !== hostOf(post.url)) outcome.withheld = true;
+    else if (outcome.bytes < MOST_IMAGE_BYTES) await download(address);
+  }
+
+  async function download(address) {
+    const request = {
+      from,
+      signal,
+      purpose: 'Image of a saved page',
+      maxBytes: LARGEST_FILE,
+      headers: { accept: ACCEPT },
+    };
+    const response = await app.http.request(address, request).catch((error) => {
+      outcome.mayRetry ||= isPassing(error);
+    });
+    outcome.mayRetry ||= response?.status >= 500 || response?.status === 429;
+    const type = response?.ok && keepableType(response.headers['content-type'], address);
+    if (!type || !type.startsWith('image/')) return;
+    const path = pathOf(post.id, idFrom(address), type);
+    outcome.bytes += response.bytes.length;
+    await app.files.write(path, response.bytes);
+    images[address] = { path, type };
+  }
+
+  const limit = pLimit(AT_ONCE);
+  await Promise.all(addresses.slice(0, MOST_IMAGES).map((address) => limit(copy, address)));
+  for (const [address, { path }] of Object.entries(known)) if (!images[address]) await app.files.remove(path);
+
+  const counts = { total: addresses.length, kept: Object.keys(images).length };
+  const reason = describeMissing({ ...counts, ...outcome, isFull: outcome.bytes >= MOST_IMAGE_BYTES });
+  return { images, reason, mayRetry: outcome.mayRetry };
+}

@@ -1,0 +1,75 @@
+import { patchPost } from '../../db/posts.js';
+import { putCopy, selectOrigin } from '../../db/savedPages.js';
+import { hostOf } from '../../formats/address.js';
+import { visibleText } from '../../formats/html/visibleText.js';
+import { pageKey } from '../../formats/sharing/readShare.js';
+import { percentDecoded } from '../../formats/text/percentDecoded.js';
+import { UserError } from '../../formats/UserError.js';
+import { addressAsTitle } from './addPages.js';
+import { rewritePost } from './fullText.js';
+import { isSameStory } from './isSameStory.js';
+import { identifyPage, mergeInto } from './mergePages.js';
+import { highlightIfPresent } from './passages.js';
+import { readAddress } from './readAddress.js';
+import { pathOf } from './storedFiles.js';
+
+const KEEPS_IDENTITY = new Set([undefined, 'paywall', 'video']);
+
+const fileName = (url) => percentDecoded(new URL(url).pathname.split('/').pop());
+
+async function assertNoWorse(app, post, copy, page) {
+  const text = visibleText((await app.posts.body(post.id))?.html ?? '');
+  const isGood = copy?.state === 'ready' || text.length > (page.article?.text.length ?? 0);
+  if (!isGood) return;
+  if (page.shortcoming) throw new UserError(page.shortcoming.message, { code: page.shortcoming.code });
+  if (copy?.file ? page.file : page.article && isSameStory(page.article, { title: post.title, text })) return;
+  throw new UserError('The page now holds something else, so the saved copy is kept.', {
+    code: 'wrong-article',
+  });
+}
+
+async function fileChanges(app, post, { url, file: { bytes, type } }) {
+  const file = { path: pathOf(post.id, 'file', type), type, size: bytes.length };
+  await app.files.write(file.path, bytes);
+  const isUnnamed = post.title === addressAsTitle(post.url);
+  return { item: { title: (isUnnamed && fileName(url)) || post.title }, copy: { file } };
+}
+
+async function articleChanges(post, { url, source, article, shortcoming }) {
+  if (shortcoming?.code === 'gone') return { item: {}, copy: {} };
+  const { readPage } = await import('../../formats/discovery/readPage.js');
+  const { author, publishedAt, imageUrl, language, paywalled } = article;
+  const hasText = !shortcoming || shortcoming.code === 'paywall';
+  const item = { author, publishedAt, imageUrl, language, paywalled, rawHtml: hasText ? article.html : '' };
+  return {
+    item: { ...item, title: article.title || post.title, siteName: article.siteName || hostOf(url) },
+    copy: { feedUrl: readPage(source, { url }).feeds.find((feed) => !feed.comments)?.url },
+    excerpt: hasText && article.text ? null : article.description.slice(0, 280),
+  };
+}
+
+/**
+ * Fetches a saved page that no feed lists, and stores its article, its file, or what a link card can show.
+ * Resolves to `{ shortcoming, from }`, or to `{ merged: true }` when it was already here as another item.
+ */
+export async function copyPage(app, { id, url: askedUrl }, copy, { signal }) {
+  const from = await selectOrigin(app.db, id);
+  const page = await readAddress(app, askedUrl, { from, signal, purpose: 'Saved page' });
+  const post = await app.posts.get(id);
+  if (!post?.savedAt || post.sourceId) return { overtaken: true };
+  await assertNoWorse(app, post, copy, page);
+
+  const {
+    url = post.url,
+    canonicalKey,
+    first,
+  } = KEEPS_IDENTITY.has(page.shortcoming?.code) ? await identifyPage(app, post, page) : {};
+  const changes = await (page.file ? fileChanges(app, post, page) : articleChanges(post, page));
+  if (copy?.passage && page.article) await highlightIfPresent(app, id, copy.passage, page.article);
+  await rewritePost(app, id, { ...changes.item, url, urlKey: pageKey(url) }, [
+    putCopy(id, { ...changes.copy, canonicalKey, passage: null }),
+    ...(changes.excerpt ? [patchPost(id, { excerpt: changes.excerpt })] : []),
+    ...(first ? mergeInto(app, first, post) : []),
+  ]);
+  return { shortcoming: page.shortcoming, from: page.url, merged: Boolean(first) };
+}

@@ -1,0 +1,47 @@
+import { patchPost } from '../../db/posts.js';
+import { selectOrigin } from '../../db/savedPages.js';
+import { visibleText } from '../../formats/html/visibleText.js';
+import { UserError } from '../../formats/UserError.js';
+import { isSameStory } from './isSameStory.js';
+import { readAddress } from './readAddress.js';
+
+/** Stores a post again with changes, through the one intake, so that search and muting see its new text. */
+export async function rewritePost(app, id, changes, alongside = []) {
+  const [post, body] = await Promise.all([app.posts.get(id), app.posts.body(id)]);
+  if (!post) return;
+  const draft = {
+    ...post,
+    rawHtml: body?.html,
+    articleHtml: body?.articleHtml,
+    keepDate: !changes.publishedAt,
+  };
+  await app.posts.put([{ ...draft, ...changes }], { alongside, cause: 'saving' });
+}
+
+/** Fetches a post's own page and stores its article. On any failure it throws, and what was there stays. */
+export async function fetchFullText(app, id, { signal } = {}) {
+  const post = await app.posts.get(id);
+  if (!post?.url) throw new UserError('This post has no page of its own.', { code: 'no-page' });
+  const from = await selectOrigin(app.db, id);
+  const { article, shortcoming } = await readAddress(app, post.url, {
+    from,
+    signal,
+    purpose: 'Full article',
+  });
+  if (!article) throw new UserError('This post’s address is a file, not an article.', { code: 'not-page' });
+  if (article.paywalled) await app.db.write([patchPost(id, { paywalled: true })]);
+
+  const body = await app.posts.body(id);
+  const text = visibleText(body?.articleHtml ?? body?.html ?? '');
+  const isBetter = isSameStory(article, { title: post.title, text });
+  // What a paywall leaves open is still worth having when it is more than the feed gave.
+  const addsFreePart = shortcoming?.code === 'paywall' && isBetter && article.text.length > text.length;
+  if (shortcoming && !addsFreePart) throw new UserError(shortcoming.message, { code: shortcoming.code });
+  if (!isBetter) {
+    throw new UserError('The page did not hold this article, so the feed’s text is kept.', {
+      code: 'wrong-article',
+    });
+  }
+  await rewritePost(app, id, { articleHtml: article.html, paywalled: article.paywalled });
+  return { shortcoming };
+}

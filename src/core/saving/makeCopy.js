@@ -1,0 +1,74 @@
+import { finishTask, postponeTask } from '../../db/copyQueue.js';
+import { putCopy, selectCopy, selectOrigin } from '../../db/savedPages.js';
+import { UserError } from '../../formats/UserError.js';
+import { DAY, HOUR, MINUTE } from '../clock.js';
+import { copyImages } from './copyImages.js';
+import { copyPage } from './copyPage.js';
+import { isPassing } from './fetchPage.js';
+import { fetchFullText } from './fullText.js';
+
+const RETRY_DELAYS = [MINUTE / 4, 2 * MINUTE, 30 * MINUTE, 4 * HOUR, DAY];
+const WHOLE_IN_FEED = new Set(['newsletter', 'watch', 'podcast', 'video']);
+
+async function fetchText(app, post, copy, options) {
+  if (!post.url || WHOLE_IN_FEED.has(post.sourceType)) return {};
+  try {
+    return await (post.sourceId ? fetchFullText(app, post.id, options) : copyPage(app, post, copy, options));
+  } catch (error) {
+    if (error instanceof UserError) return { error };
+    app.events.emit('fault', error);
+    return { error: new UserError('This page could not be read.', { cause: error }) };
+  }
+}
+
+/** Whether the item can be read as it stands, whatever became of the fetch. */
+async function hasWholeText(app, post, copy) {
+  if (copy?.state === 'ready') return true;
+  const body = await app.posts.body(post.id);
+  if (post.paywalled) return false;
+  return Boolean(body?.articleHtml || (body?.html && !post.summaryOnly));
+}
+
+/**
+ * Brings one saved item's offline copy up to date and settles its `task` in the queue, if it has one.
+ * Resolves to the error that kept the page from being fetched, or null.
+ */
+export async function makeCopy(app, id, { task, signal, again = false }) {
+  const [before, copy] = await Promise.all([app.posts.get(id), selectCopy(app.db, id)]);
+  const done = task ? [finishTask(task)] : [];
+  if (!before?.savedAt || before.twinOf) return app.db.write(done).then(() => null);
+
+  const needsText = again || copy?.state !== 'ready';
+  const { error, shortcoming, from, merged, overtaken } = needsText
+    ? await fetchText(app, before, copy, { signal })
+    : {};
+  if (signal.aborted) return null;
+  if (overtaken) return makeCopy(app, id, { task, signal });
+  const post = await app.posts.get(id);
+  if (merged || !post?.savedAt) return app.db.write(done).then(() => null);
+
+  const isReady = error ? await hasWholeText(app, post, copy) : !shortcoming;
+  const pictures = await copyImages(app, post, {
+    known: copy?.images ?? {},
+    from: from ?? (await selectOrigin(app.db, id)),
+    signal,
+  });
+  if (signal.aborted) return null;
+
+  // Losing the connection is no fault of the page, so it uses up none of its tries.
+  const delay = task && RETRY_DELAYS[app.connectivity.isOnline() ? task.attempts : 0];
+  const willRetry = Boolean(delay) && ((!isReady && isPassing(error ?? {})) || pictures.mayRetry);
+  const isWaiting = willRetry && isPassing(error ?? {});
+  const state = isReady ? 'ready' : isWaiting ? 'waiting' : 'link';
+  const reason = isReady ? pictures.reason : (error ?? shortcoming).message;
+  await app.db.write([
+    putCopy(id, {
+      state,
+      reason,
+      images: pictures.images,
+      ...(error?.feedUrl && { feedUrl: error.feedUrl }),
+    }),
+    ...(willRetry ? [postponeTask(task, app.clock.now() + delay)] : done),
+  ]);
+  return error ?? null;
+}

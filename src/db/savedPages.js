@@ -1,0 +1,65 @@
+import { LIST, list, upsert } from './statements.js';
+
+const toCopy = (row) => row && { ...row, images: JSON.parse(row.images) ?? {}, file: JSON.parse(row.file) };
+
+export const selectCopy = async (db, id) =>
+  toCopy(await db.get('SELECT * FROM offline_copies WHERE id = ?', [id]));
+
+export const selectCopyStates = (db, ids) =>
+  db.all(`SELECT id, state, file ->> 'type' AS fileType FROM offline_copies WHERE id IN ${LIST}`, [
+    list(ids),
+  ]);
+
+export const putCopy = (id, changes) => upsert('offline_copies', { id, ...changes });
+
+export const deleteCopy = (id) => ['DELETE FROM offline_copies WHERE id = ?', [id]];
+
+/** Where an item's address was found, which decides if it may be a private one. */
+export const selectOrigin = async (db, id) =>
+  (
+    await db.get(
+      `SELECT COALESCE(s.feedUrl, l.foundAt, i.url) AS origin FROM items i
+       LEFT JOIN sources s ON s.id = i.sourceId LEFT JOIN saved_links l ON l.id = i.id WHERE i.id = ?`,
+      [id],
+    )
+  )?.origin;
+
+const CANDIDATE = `SELECT i.id, i.url, i.urlKey, i.title, i.sourceId, i.twinOf, s.feedUrl, s.url AS siteUrl, s.type,
+    COALESCE(first.savedAt, i.savedAt) AS savedAt
+  FROM items i LEFT JOIN source_details s ON s.id = i.sourceId LEFT JOIN items first ON first.id = i.twinOf`;
+
+/** The items that have one of these ids or address keys, oldest first, with their source's addresses. */
+export const selectCandidates = (db, { ids, keys }) =>
+  db.all(
+    `${CANDIDATE} WHERE i.seq IN (
+       SELECT seq FROM items WHERE id IN ${LIST} UNION SELECT seq FROM items WHERE urlKey IN ${LIST})
+     ORDER BY i.seq`,
+    [list(ids), list(keys)],
+  );
+
+export const selectByCanonical = (db, key) =>
+  db.all(`${CANDIDATE} WHERE i.id IN (SELECT id FROM offline_copies WHERE canonicalKey = ?) ORDER BY i.seq`, [
+    key,
+  ]);
+
+/** Makes one saved page stand behind another item: lists show the other, and marks reach both. */
+export const makeTwin = (id, firstId) => [
+  'UPDATE items SET twinOf = ? WHERE id = ? OR twinOf = ?',
+  [firstId, id, id],
+];
+
+export const moveHighlights = (fromId, toId, changedAt) => [
+  'UPDATE highlights SET itemId = ?, changedAt = MAX(?, changedAt + 1) WHERE itemId = ?',
+  [toId, changedAt, fromId],
+];
+
+/** Everything in Read later that has an address, archived and muted items too, latest first. */
+export const selectReadingList = (db) =>
+  db.all(
+    `SELECT title, url, savedAt, archivedAt IS NOT NULL AS archived FROM items
+     WHERE savedAt IS NOT NULL AND +twinOf IS NULL AND url IS NOT NULL ORDER BY savedAt DESC, seq DESC`,
+  );
+
+export const AVAILABLE_OFFLINE = [`(SELECT state FROM offline_copies WHERE id = i.id) = 'ready'`, []];
+
+export const ARCHIVED = ['i.archivedAt IS NOT NULL', []];

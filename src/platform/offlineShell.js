@@ -1,0 +1,2 @@
+/** An installed app needs nothing kept for it to open offline. */
+export async function keepAppOffline() {}

@@ -1,0 +1,2 @@
+/** A browser's share target opens `/save`, so no share arrives any other way. */
+export const listenForShares = () => () => {};

@@ -1,0 +1,123 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Cluster } from '../../components/Card';
+import { ErrorText } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
+import { Banner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { sizeOf } from '../../formats/wording';
+import { openStoredFile } from '../../platform/documents';
+import { openLink } from '../../platform/links';
+import { getApp, useOnline } from '../../stores/app';
+import { attempt } from '../../stores/feedback';
+import { useOfflineCopy } from '../../stores/readLater';
+import { useAction } from '../../stores/useAction';
+import { useQuery } from '../../stores/useQuery';
+import { GUTTER, makeStyles, RADIUS } from '../../theme';
+import { FollowOffer } from './FollowOffer';
+
+/** Above a saved page's text: its file, why there is no text yet, what the copy lacks, and its site's feed. */
+export function SavedPageBanner({ post }) {
+  const styles = useStyles();
+  const copy = useOfflineCopy(post.id).data;
+  const isPage = !post.sourceId;
+  if (copy === undefined || (!isPage && !(copy?.state === 'ready' && copy.reason))) return null;
+  return (
+    <>
+      {copy?.file && <StoredFile post={post} file={copy.file} />}
+      {isPage && copy?.state !== 'ready' && <LinkCard key={post.id} post={post} copy={copy} />}
+      {copy?.state === 'ready' && copy.reason && (
+        <Banner icon="image" message={copy.reason} style={styles.note} />
+      )}
+      {isPage && copy?.feedUrl && (
+        <FollowOffer key={copy.feedUrl} post={post} feedUrl={copy.feedUrl} style={styles.note} />
+      )}
+    </>
+  );
+}
+
+function Panel({ icon, title, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <View style={styles.heading}>
+        <Icon name={icon} color="primary" />
+        <Text type="label" strong heading={2} style={styles.grow}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function wordsFor(post, copy, online) {
+  if (!post.savedAt) return ['bookmark', 'No longer in Read later', 'Nothing of it is kept on this device.'];
+  if (copy?.state === 'link') return ['link', 'Kept as a link', copy.reason];
+  if (!online)
+    return ['cloud-offline', 'Waiting for a connection', 'The page will download when you are back online.'];
+  if (copy?.reason) return ['time', 'Not downloaded yet', `${copy.reason} The app will try again.`];
+  return ['cloud-download', 'Downloading', 'The page will appear here in a moment.'];
+}
+
+function LinkCard({ post, copy }) {
+  const styles = useStyles();
+  const [icon, title, reason] = wordsFor(post, copy, useOnline());
+  const retrying = useAction(() => getApp().saving.retry(post.id));
+  const thumbnail = useQuery((app) => app.saving.thumbnailOf(post), [post.id, copy?.images]).data;
+  const hasText = post.minutes > 0;
+  if (hasText && !copy?.reason) return null;
+  return (
+    <Panel icon={icon} title={title}>
+      <Text role="status">{retrying.busy ? 'Trying again…' : reason}</Text>
+      {!hasText && <Picture uri={thumbnail} style={styles.preview} />}
+      {!hasText && Boolean(post.excerpt) && <Text type="small">{post.excerpt}</Text>}
+      {Boolean(post.url) && (
+        <>
+          <Text type="small" color="quiet" numberOfLines={3} selectable>
+            {post.url}
+          </Text>
+          <Cluster>
+            <Button label="Open page" icon="open" onPress={() => attempt(() => openLink(post.url))} />
+            {Boolean(post.savedAt) && (
+              <Button label="Retry" look="outlined" busy={retrying.busy} onPress={retrying.run} />
+            )}
+          </Cluster>
+        </>
+      )}
+      <ErrorText>{retrying.error && !reason.includes(retrying.error) && retrying.error}</ErrorText>
+    </Panel>
+  );
+}
+
+function StoredFile({ post, file: { path, type, size } }) {
+  const styles = useStyles();
+  const isPdf = type === 'application/pdf';
+  const uri = useQuery((app) => (isPdf ? null : app.files.uri(path, type)), [path, size]).data;
+  return (
+    <Panel icon={isPdf ? 'document' : 'image'} title={`${isPdf ? 'PDF' : 'Image'}, ${sizeOf(size)}`}>
+      <Picture uri={uri} alt={post.title} contentFit="contain" style={styles.whole} />
+      <Button
+        label={isPdf ? 'Open PDF' : 'Open image'}
+        icon="open"
+        onPress={() => attempt(() => openStoredFile(path, type))}
+      />
+    </Panel>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panel: {
+    gap: 10,
+    marginVertical: 8,
+    padding: GUTTER,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.tint,
+  },
+  note: { marginVertical: 8, borderRadius: RADIUS.card },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  grow: { flex: 1 },
+  preview: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADIUS.control },
+  whole: { width: '100%', aspectRatio: 1 },
+}));

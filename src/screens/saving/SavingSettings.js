@@ -1,0 +1,23 @@
+import { Section } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { exportReadingList, importReadingList } from '../../stores/readLater';
+import { ImportProgress } from './DownloadStatus';
+import { WayToSave } from './WayToSave';
+
+export function SavingSettings() {
+  return (
+    <>
+      <Section title="Read later">
+        <WayToSave />
+        <Row
+          title="Import a reading list"
+          description="A Pocket or Instapaper CSV, or browser bookmarks."
+          icon="download"
+          onPress={importReadingList}
+        />
+        <Row title="Export the reading list" icon="share" onPress={exportReadingList} />
+      </Section>
+      <ImportProgress />
+    </>
+  );
+}

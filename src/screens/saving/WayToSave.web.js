@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Cluster } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { copyText } from '../../platform/links';
+import { attempt, toast } from '../../stores/feedback';
+import { GUTTER, RADIUS, TARGET, useTheme } from '../../theme';
+
+const bookmarklet = () =>
+  `javascript:void window.open('${location.origin}/save?'+new URLSearchParams(` +
+  `{url:location.href,title:document.title,text:String(getSelection())}),'_blank','noopener')`;
+
+function explain(event) {
+  event.preventDefault();
+  toast('Drag this to your bookmarks bar, then click it on any page');
+}
+
+const copy = () =>
+  attempt(() => copyText(bookmarklet()).then(() => toast('Copied. Paste it as a bookmark’s address')));
+
+export function WayToSave() {
+  const { colors, type } = useTheme();
+  const look = {
+    display: 'flex',
+    alignItems: 'center',
+    minHeight: TARGET,
+    padding: `0 ${GUTTER}px`,
+    border: `1px dashed ${colors.primary}`,
+    borderRadius: RADIUS.control,
+    color: colors.primary,
+    font: `600 ${type.cardTitle.fontSize}px system-ui, sans-serif`,
+    textDecoration: 'none',
+    cursor: 'grab',
+  };
+  return (
+    <View>
+      <Row
+        title="Bookmarklet"
+        description="Drag it to your bookmarks bar. It saves the page that you are on, and any text that you have selected."
+        icon="share-social"
+      />
+      <Cluster style={{ paddingHorizontal: GUTTER, paddingBottom: 12 }}>
+        {/* React refuses a javascript: address as a prop. */}
+        <a ref={(link) => link?.setAttribute('href', bookmarklet())} onClick={explain} style={look}>
+          Save to Reader
+        </a>
+        <Button label="Copy" hint="Copy the bookmarklet" look="plain" onPress={copy} />
+      </Cluster>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { attempt } from '../../stores/feedback';
+import { savedActions } from '../../stores/readLater';
+import { saveShare } from '../../stores/saving';
+
+export function SavedPostActions({ post, Action }) {
+  return savedActions(post).map(({ icon, ...action }) => (
+    <Action key={icon} icon={`${icon}-outline`} {...action} />
+  ));
+}
+
+export function SaveLinkAction({ post, url, Action }) {
+  if (!/^https?:/i.test(url)) return null;
+  const save = () => attempt(() => saveShare({ url, foundIn: post.id }));
+  return <Action icon="bookmark-outline" label="Save for later" onPress={save} />;
+}
