@@ -14,6 +14,8 @@ export function nodePlatform(folder, overrides = {}) {
     storage: memoryStorage(),
     secrets: createMemorySecrets(),
     connectivity: switchableConnectivity(),
+    pushGateway: recordingPushGateway(),
+    locate: async () => null,
     digest,
     randomBytes,
     ...overrides,
@@ -24,8 +26,14 @@ function memoryStorage() {
   const values = new Map();
   return {
     getItem: async (key) => values.get(key) ?? null,
+    clear: async () => values.clear(),
     setItem: async (key, value) => void values.set(key, value),
   };
+}
+
+function recordingPushGateway() {
+  const raised = [];
+  return { raised, schedule: async (alert) => void raised.push(alert) };
 }
 
 function switchableConnectivity() {

@@ -50,6 +50,11 @@ export function FeedPreview({ candidate, onFollowed }) {
           {feed.description}
         </Text>
       )}
+      {feed.garbled && (
+        <ErrorText>
+          Some letters can&apos;t be shown, because this feed does not say which encoding it uses.
+        </ErrorText>
+      )}
       <View style={styles.posts}>
         {latest.length === 0 && <Text color="quiet">This feed has no posts yet.</Text>}
         {latest.map(({ name, publishedAt }, index) => (

@@ -16,16 +16,20 @@ import { attachReading } from './reading/index.js';
 import { attachRefresh } from './refresh/index.js';
 import { attachRules } from './rules/index.js';
 import { attachSaving } from './saving/index.js';
+import { attachSearch } from './search/index.js';
 import { loadSettings } from './settings.js';
 import { attachSocial } from './social/index.js';
 import { attachSources } from './sources/index.js';
+import { attachWeather } from './today/weather.js';
 
 // In the order in which they may use each other while attaching. Attaching makes no request.
 const AREAS = [
   attachPosts,
   attachSources,
   attachRefresh,
+  attachSearch,
   attachRules,
+  attachWeather,
   attachReading,
   attachSaving,
   attachBlog,

@@ -11,7 +11,7 @@ import { LIST, list } from './statements.js';
  *   since       only posts published since then
  *   upTo        only posts that had arrived by this seq; `above` is its opposite
  *   withMuted   include muted posts; `onlyMuted` lists nothing else
- *   search      only posts that hold these words
+ *   search      only posts that hold these words (app.posts turns it into `matches`)
  *   oldestFirst
  *   peopleFirst people's posts before the media's, for a short list that has one page
  *   where       `[sql, params]`, a further condition on the item `i`, written in src/db
@@ -37,10 +37,15 @@ export function scopeCondition(scope) {
   if (scope.above !== undefined) add('i.seq > ?', scope.above);
   if (scope.onlyMuted) add('i.muted');
   else if (!scope.withMuted) add('NOT i.muted');
-  if (scope.where) add(`(${scope.where[0]})`, ...scope.where[1]);
+  for (const [sql, params] of [scope.where, scope.matches?.condition].filter(Boolean))
+    add(`(${sql})`, ...params);
 
   return [conditions.map(([sql]) => sql).join(' AND ') || 'TRUE', conditions.flatMap(([, params]) => params)];
 }
+
+// When a scope names a few rows by seq, no other index may be preferred to the table's own.
+const itemsFor = (scope) =>
+  scope.above !== undefined || scope.matches?.areFew ? 'items i NOT INDEXED' : 'items i';
 
 const BY_A_PERSON = `(SELECT kind = 'person' FROM source_details WHERE id = i.sourceId)`;
 
@@ -55,7 +60,7 @@ export async function selectPage(db, scope, { after, limit = 50 } = {}) {
   const start = after ? `AND (i.${column}, i.seq) ${beyond} (?, ?)` : '';
   const rows = await db.all(
     `SELECT ${POST_COLUMNS} FROM items i ${SOURCE_JOINS}
-     WHERE i.seq IN (SELECT i.seq FROM items i WHERE ${condition} ${start} ${order} LIMIT ?) ${order}`,
+     WHERE i.seq IN (SELECT i.seq FROM ${itemsFor(scope)} WHERE ${condition} ${start} ${order} LIMIT ?) ${order}`,
     [...params, ...(after ? [after[column], after.seq] : []), limit],
   );
   return rows.map(toPost);
@@ -63,9 +68,7 @@ export async function selectPage(db, scope, { after, limit = 50 } = {}) {
 
 export async function countPosts(db, scope) {
   const [condition, params] = scopeCondition(scope);
-  // Few posts are ever above a seq, so no other index may be preferred to the table's own.
-  const items = scope.above === undefined ? 'items i' : 'items i NOT INDEXED';
-  return (await db.get(`SELECT COUNT(*) AS posts FROM ${items} WHERE ${condition}`, params)).posts;
+  return (await db.get(`SELECT COUNT(*) AS posts FROM ${itemsFor(scope)} WHERE ${condition}`, params)).posts;
 }
 
 export const selectLatestSeq = async (db) => (await db.get('SELECT MAX(seq) AS seq FROM items')).seq ?? 0;

@@ -8,6 +8,8 @@ const AddScreen = lazyPart(() => import('../screens/sources/AddScreen'), 'AddScr
 const SourcesScreen = lazyPart(() => import('../screens/sources/SourcesScreen'), 'SourcesScreen');
 const SourceScreen = lazyPart(() => import('../screens/sources/SourceScreen'), 'SourceScreen');
 const SettingsScreen = lazyPart(() => import('../screens/settings/SettingsScreen'), 'SettingsScreen');
+const HealthScreen = lazyPart(() => import('../screens/sources/HealthScreen'), 'HealthScreen');
+const WeatherScreen = lazyPart(() => import('../screens/settings/WeatherScreen'), 'WeatherScreen');
 
 export const feeds = {
   routes: [
@@ -25,8 +27,12 @@ export const feeds = {
     },
     { name: 'Source', path: 'source/:id', tab: 'Feeds', component: SourceScreen },
     { name: 'Settings', path: 'settings', tab: 'More', component: SettingsScreen },
+    { name: 'Weather', path: 'weather', component: WeatherScreen },
+    { name: 'Health', path: 'health', title: 'Feed Health', component: HealthScreen },
   ],
+  platform: { locate: async () => (await import('../platform/location')).locate() },
   moreLinks: [
+    { route: 'Health', label: 'Feed Health', icon: 'pulse', order: 64 },
     { route: 'Sources', label: 'Sources and folders', icon: 'folder', order: 60 },
     { route: 'Settings', label: 'Settings', icon: 'settings', order: 99 },
   ],

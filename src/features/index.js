@@ -15,6 +15,7 @@ import { social } from './social';
  *
  *   routes             { name, path, title, component, tab }. Every tab can open every route; `tab` is where a
  *                      link to it lands. Today, Feeds, People, Saved, Videos and More are the tabs' first routes.
+ *                      Optional: `initialParams`, and `hidesTabs` for a screen with a toolbar of its own.
  *   moreLinks          { route, label, icon }
  *   settingsSections   { component }
  *   ruleSections       { component }

@@ -1,1 +1,16 @@
-export const rules = {};
+import { pushGateway } from '../platform/notifications';
+import { open } from '../stores/navigation';
+import { lazyPart } from './lazyPart';
+
+const RulesScreen = lazyPart(() => import('../screens/rules/RulesScreen'), 'RulesScreen');
+const AlertsScreen = lazyPart(() => import('../screens/rules/AlertsScreen'), 'AlertsScreen');
+
+export const rules = {
+  routes: [
+    { name: 'Rules', path: 'rules', component: RulesScreen },
+    { name: 'Alerts', path: 'alerts', component: AlertsScreen },
+  ],
+  moreLinks: [{ route: 'Rules', label: 'Rules', icon: 'funnel', order: 62 }],
+  platform: { pushGateway },
+  start: () => pushGateway.onOpen(({ name, params }) => open(name, params)),
+};

@@ -32,9 +32,17 @@ const guarded = ({ children }) => <Boundary fallback={<Loading />}>{children}</B
 function TabStack({ tab }) {
   return (
     <Stack.Navigator initialRouteName={tab} screenOptions={STACK_OPTIONS} screenLayout={guarded}>
-      {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(({ name, component, title }) => (
-        <Stack.Screen key={name} name={name} component={component} options={{ title: title ?? name }} />
-      ))}
+      {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(
+        ({ name, component, title, initialParams }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            initialParams={initialParams}
+            options={{ title: title ?? name }}
+          />
+        ),
+      )}
     </Stack.Navigator>
   );
 }

@@ -5,10 +5,20 @@ import { IconButton } from '../components/Button';
 import { useSetting } from '../stores/app';
 import { stackOf, TABS } from '../stores/navigation';
 import { makeStyles } from '../theme';
+import { routeNamed } from './links';
 
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const stack = state.routes[state.index];
+  const inFront = stack.state ? stack.state.routes.at(-1).name : stack.params?.screen;
+  if (routeNamed(inFront)?.hidesTabs) {
+    return (
+      <View style={[styles.surface, { paddingBottom: bottom }]}>
+        <Slot name="tabBarParts" />
+      </View>
+    );
+  }
   return (
     <View>
       <Slot name="tabBarParts" />
@@ -49,6 +59,7 @@ function Tab({ route, active, navigation }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  surface: { backgroundColor: colors.surface },
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: 720, alignSelf: 'center' },
   tab: { flex: 1, minHeight: 60, paddingHorizontal: 0, gap: 4 },

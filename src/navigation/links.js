@@ -5,13 +5,14 @@ import { isTab, stackOf } from '../stores/navigation';
 const HOME = 'Today';
 
 export const ROUTES = contributions('routes');
+export const routeNamed = (name) => ROUTES.find((route) => route.name === name);
 
 // Every tab can show every screen, so an address names the screen alone and a link lands in its usual tab.
 const flatConfig = { screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])) };
 
 function stateOf(path) {
   const found = getStateFromPath(path, flatConfig)?.routes[0] ?? { name: HOME };
-  const tab = isTab(found.name) ? found.name : (ROUTES.find(({ name }) => name === found.name).tab ?? 'More');
+  const tab = isTab(found.name) ? found.name : (routeNamed(found.name).tab ?? 'More');
   const routes = tab === found.name ? [found] : [{ name: tab }, found];
   return { routes: [{ name: stackOf(tab), state: { index: routes.length - 1, routes } }] };
 }
@@ -20,7 +21,9 @@ function pathOf(state) {
   const { name, params } = findFocusedRoute(state);
   // Before a tab has been drawn, it is itself the focused route.
   const screen = params?.screen ? { name: params.screen, params: params.params } : { name, params };
-  return getPathFromState({ routes: [{ ...screen, name: screen.name.replace(/Tab$/, '') }] }, flatConfig);
+  const route = routeNamed(screen.name.replace(/Tab$/, ''));
+  const shown = { name: route.name, params: { ...route.initialParams, ...screen.params } };
+  return getPathFromState({ routes: [shown] }, flatConfig);
 }
 
 function actionOf(state) {

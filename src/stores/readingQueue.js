@@ -4,7 +4,7 @@ import { create } from 'zustand';
  * The list that was last in front, for next and previous post and for the keys:
  * its `ids` in order, `loadMore()`, `openPost(id)`, and `refresh()` if it can be refreshed.
  */
-export const useReadingQueue = create(() => ({ owner: null, ids: [] }));
+export const useReadingQueue = create(() => ({ owner: null, ids: [], focused: false }));
 
 /** While a post is open, the order holds and only grows, or Recent would reshuffle under Next. */
 export function offerQueue(owner, ids, controls, { focused, reading }) {
@@ -12,5 +12,9 @@ export function offerQueue(owner, ids, controls, { focused, reading }) {
   if (!focused && current.owner !== owner) return;
   const order =
     (reading || !focused) && current.owner === owner ? [...new Set([...current.ids, ...ids])] : ids;
-  useReadingQueue.setState({ owner, ids: order, refresh: undefined, ...controls });
+  useReadingQueue.setState({ owner, ids: order, focused, refresh: undefined, ...controls });
+}
+
+export function withdrawQueue(owner) {
+  if (useReadingQueue.getState().owner === owner) useReadingQueue.setState({ focused: false });
 }

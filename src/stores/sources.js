@@ -33,9 +33,10 @@ export async function importSubscriptions() {
     // Phones know no type for .opml, and would grey such files out.
     const file = await pickDocument({ types: [] });
     if (!file) return;
-    const { added, alreadyFollowed } = await getApp().sources.importOpml(file);
+    const { added, alreadyFollowed, skipped } = await getApp().sources.importOpml(file);
     const known = alreadyFollowed > 0 ? `; ${alreadyFollowed} already followed` : '';
-    toast(`Imported ${counted(added.length, 'feed')}${known}`);
+    const unusable = skipped.length > 0 ? `; ${skipped.length} left out for having no web address` : '';
+    toast(`Imported ${counted(added.length, 'feed')}${known}${unusable}`);
     open('Feeds');
     await refreshByHand(added);
   } catch (error) {

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { nameOf } from '../../core/reading/citation';
 import { hostOf } from '../../formats/address';
 import { ageOf } from '../../formats/wording';
 import { showMenu } from '../../stores/feedback';
@@ -10,19 +11,17 @@ import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { Matches, Snippet } from './Matches';
 import { SwipeRow } from './SwipeRow';
-
-/** What to call a post where there is room for one line. */
-export const nameOf = (post) => post.title || post.excerpt || post.url || 'Untitled post';
 
 /**
  * `badges` are `{ icon, label }`. `menu(post)` gives further actions for the card's menu.
- * `excerpt` takes the place of the post's own, as a search's snippet does.
+ * With a `search`, the part that matched takes the excerpt's place.
  */
-export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, menu, excerpt }) {
+export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, menu, search }) {
   const styles = useStyles();
   const unread = !post.readAt;
-  const summary = excerpt ?? (post.title ? post.excerpt : '');
+  const summary = search ? <Snippet post={post} search={search} /> : post.excerpt;
   const openMenu = () => showMenu(nameOf(post), [...usualActions(post), ...(menu?.(post) ?? [])]);
 
   return (
@@ -49,10 +48,10 @@ export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, m
                 numberOfLines={post.title ? 3 : 4}
                 style={!post.title && styles.untitled}
               >
-                {nameOf(post)}
+                {post.title ? <Matches text={post.title} search={search} /> : summary || nameOf(post)}
               </Text>
-              {Boolean(summary) && (
-                <Text type="small" color="quiet" numberOfLines={excerpt ? 3 : 2}>
+              {Boolean(post.title && summary) && (
+                <Text type="small" color="quiet" numberOfLines={search ? 3 : 2}>
                   {summary}
                 </Text>
               )}

@@ -4,11 +4,12 @@ import { FlatList, View } from 'react-native';
 import { counted } from '../../formats/wording';
 import { useRefreshProgress } from '../../stores/app';
 import { usePostList } from '../../stores/postList';
-import { offerQueue } from '../../stores/readingQueue';
+import { offerQueue, withdrawQueue } from '../../stores/readingQueue';
 import { GUTTER, makeStyles } from '../../theme';
 import { Chip } from '../Segments';
 import { ErrorState, Loading } from '../States';
 import { Text } from '../Text';
+import { MutedNotice } from './MutedNotice';
 import { PostCard } from './PostCard';
 import { PullToRefresh } from './PullToRefresh';
 import { useCardBadges } from './useCardBadges';
@@ -23,12 +24,31 @@ const keyOf = (post) => post.id;
  * place), `sectionOf(post)`, `most`, and `holdsNew`, which keeps arriving posts behind a pill.
  * Its ref has `showNew()` and `heldScope()`, the scope without the posts behind the pill.
  */
-export function PostList(props) {
-  const { ref, scope, holdsNew, most, onOpenPost, openPostId, onRefresh, header, empty, menu, sectionOf } =
-    props;
+export function PostList({ scope, most, ...props }) {
+  const [withMuted, setWithMuted] = useState(false);
+  const list = usePostList(withMuted ? { ...scope, withMuted } : scope, { holdsNew: props.holdsNew, most });
+  // What the user marked is theirs, so a muted word never hides it without saying so.
+  const header = (
+    <>
+      {props.header}
+      {scope.mark && !scope.withMuted && (
+        <MutedNotice scope={scope} shown={withMuted} onChange={setWithMuted} />
+      )}
+    </>
+  );
+  return <PostListView {...props} list={list} search={scope.search} header={header} />;
+}
+
+/** For a screen that brings its own `list` from usePostList, and perhaps `rows` with more than its posts. */
+export function PostListView({
+  ref,
+  list: { posts, loading, error, newCount, controls },
+  rows = posts,
+  ...props
+}) {
+  const { holdsNew, onOpenPost, openPostId, onRefresh, header, empty, menu, sectionOf, search } = props;
   const Card = props.card ?? PostCard;
   const styles = useStyles();
-  const { posts, loading, error, newCount, controls } = usePostList(scope, { holdsNew, most });
   const badges = useCardBadges(posts);
   const list = useRef(null);
   const offset = useRef(0);
@@ -59,6 +79,8 @@ export function PostList(props) {
     offerQueue(controls, posts.map(keyOf), queue, { focused, reading: Boolean(openPostId) });
   }, [controls, posts, focused, onOpenPost, onRefresh, openPostId]);
 
+  useEffect(() => () => withdrawQueue(controls), [controls]);
+
   async function pull() {
     setPulling(true);
     await onRefresh();
@@ -69,7 +91,7 @@ export function PostList(props) {
     const section = sectionOf?.(post);
     return (
       <>
-        {section && (index === 0 || section !== sectionOf(posts[index - 1])) && (
+        {section && (index === 0 || section !== sectionOf(rows[index - 1])) && (
           <Text type="section" heading={2} style={styles.section}>
             {section}
           </Text>
@@ -80,7 +102,7 @@ export function PostList(props) {
           isOpen={post.id === openPostId}
           onOpen={onOpenPost}
           menu={menu}
-          search={scope.search}
+          search={search}
         />
       </>
     );
@@ -90,7 +112,7 @@ export function PostList(props) {
     <View style={styles.fill} onTouchStart={() => controls.follow(false)}>
       <FlatList
         ref={list}
-        data={posts}
+        data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}
         ListHeaderComponent={header}

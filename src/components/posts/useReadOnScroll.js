@@ -14,7 +14,7 @@ export function useReadOnScroll(isFeed) {
       const first = viewableItems[0];
       const stillShown = new Set(viewableItems.map(({ key }) => key));
       const passed = onScreen.filter(
-        ({ key, index, item }) => index < first?.index && !stillShown.has(key) && !item.readAt,
+        ({ key, index, item }) => index < first?.index && !stillShown.has(key) && item.seq && !item.readAt,
       );
       onScreen = viewableItems;
       if (!isFeed || passed.length === 0 || !app.settings.get('readOnScroll')) return;

@@ -3,11 +3,13 @@ import { countPosts, selectLatestSeq, selectPage, selectUnreadCounts } from '../
 import * as stored from '../../db/posts.js';
 import { addressKey } from '../../formats/address.js';
 import { breathe } from '../breathe.js';
+import { createStorage } from './storage.js';
 
 /** Feed entries, saved pages, newsletters and watched pages all become posts here. */
 export function attachPosts(app) {
   const { db, clock, events } = app;
   const intakeSteps = [];
+  const narrowed = (scope) => (scope.search ? app.search.narrow(scope) : scope);
   const times = (at) => ({ at: at ?? clock.now(), changedAt: clock.stamp() });
 
   /**
@@ -26,7 +28,8 @@ export function attachPosts(app) {
     const statements = posts.flatMap((post) =>
       post.twinOf ? [...stored.putPost(post), copyMarks(post.twinOf, post.id)] : stored.putPost(post),
     );
-    const stepStatements = posts.length > 0 ? await Promise.all(intakeSteps.map((step) => step(posts))) : [];
+    const stepStatements =
+      posts.length > 0 ? await Promise.all(intakeSteps.map((step) => step(posts, cause))) : [];
     await db.write(statements.concat(...stepStatements, alongside));
     if (posts.length > 0) events.emit('posts', { posts, cause });
     return posts;
@@ -35,17 +38,18 @@ export function attachPosts(app) {
   const markStatement = (ids, kind, on = true, at) => markPosts(ids, kind, on, times(at));
 
   app.settings.addDefaults({ unreadOnly: false, readOnScroll: false });
+  app.storage = createStorage(app);
   app.posts = {
     put,
-    /** `step(posts)` sees each post as preparePost made it, and returns statements to store with them. */
+    /** `step(posts, cause)` sees each post as preparePost made it, and returns statements to store with them. */
     addIntakeStep: (step) => intakeSteps.push(step),
 
     get: async (id) => (await stored.selectPosts(db, [id]))[0] ?? null,
     body: (id) => stored.selectBody(db, id),
     findByAddress: (url) => stored.selectPostsAt(db, addressKey(url)),
     /** See src/db/postLists.js for scopes. */
-    page: (scope, paging) => selectPage(db, scope, paging),
-    count: (scope) => countPosts(db, scope),
+    page: async (scope, paging) => selectPage(db, await narrowed(scope), paging),
+    count: async (scope) => countPosts(db, await narrowed(scope)),
     latestSeq: () => selectLatestSeq(db),
     unreadCounts: () => selectUnreadCounts(db),
 
@@ -54,7 +58,9 @@ export function attachPosts(app) {
     markStatement,
     /** Returns the ids that it marked, for Undo. */
     async markAllRead(scope) {
-      const [marked] = await db.write([markScope({ ...scope, unread: true }, 'read', true, times())]);
+      const [marked] = await db.write([
+        markScope({ ...(await narrowed(scope)), unread: true }, 'read', true, times()),
+      ]);
       return marked.map((row) => row.itemId);
     },
 

@@ -32,7 +32,7 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
     if (holdsNew && (afresh || following || state.posts.length === 0)) upTo = await app.posts.latestSeq();
     const [page, newCount] = await Promise.all([
       app.posts.page(held(), { limit: size }),
-      holdsNew ? app.posts.count({ ...scope, above: upTo }) : 0,
+      holdsNew ? app.posts.count({ ...scope, unread: true, above: upTo }) : 0,
     ]);
     const posts = scope.unread && !afresh ? await withLingering(page) : page;
     publish({

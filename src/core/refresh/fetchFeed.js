@@ -1,3 +1,4 @@
+import { retryAfterTime } from '../../formats/retryAfter.js';
 import { UserError } from '../../formats/UserError.js';
 import { DAY, HOUR, MINUTE } from '../clock.js';
 import { describeStatus, MEGABYTE } from '../net/failures.js';
@@ -43,8 +44,8 @@ export async function refusalOf(response, now) {
 }
 
 function retryTime(retryAfter, now) {
-  const time = /^\s*\d+\s*$/.test(retryAfter) ? now + retryAfter * 1000 : Date.parse(retryAfter);
-  return time > now ? Math.min(time, now + LONGEST_RETRY_AFTER) : null;
+  const time = retryAfterTime(retryAfter, now);
+  return time && Math.min(time, now + LONGEST_RETRY_AFTER);
 }
 
 /** Until when the site's cache hints excuse a feed from automatic refresh. */

@@ -16,6 +16,7 @@ const NO_ANSWER = new Set(['unreachable', 'timeout']);
 export function attachRefresh(app) {
   const { db, clock, events } = app;
   const fetchers = new Map(FEED_TYPES.map((type) => [type, (source) => refreshSource(app, source)]));
+  const afterSteps = [];
   const inFlight = new Map();
   let progress = { running: false, byHand: false, done: 0, total: 0, failed: [], outage: null };
 
@@ -77,6 +78,7 @@ export function attachRefresh(app) {
       waitedFor.push(batch);
     }
     await Promise.all(waitedFor);
+    if (due.length > 0) await Promise.all(afterSteps.map((step) => step()));
     return progress;
   }
 
@@ -91,6 +93,7 @@ export function attachRefresh(app) {
   app.refresh = {
     run,
     progress: () => progress,
+    afterEach: (step) => afterSteps.push(step),
     /** Makes another type of source refreshable: `fetcher(source)` stores its posts, or throws a UserError. */
     addFetcher: (type, fetcher) => fetchers.set(type, fetcher),
   };

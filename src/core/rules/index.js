@@ -1,1 +1,101 @@
-export function attachRules() {}
+import chunk from 'lodash/chunk.js';
+import * as stored from '../../db/rules.js';
+import { selectMatchingSeqs, selectTexts } from '../../db/search.js';
+import { deleteRecord, saveRecord } from '../../db/statements.js';
+import { UserError } from '../../formats/UserError.js';
+import { breathe } from '../breathe.js';
+import { coalesce } from '../coalesce.js';
+import { idFrom } from '../ids.js';
+import { textOf } from '../search/index.js';
+import { queryWords } from '../search/searchWords.js';
+import { announceAlerts } from './alerts.js';
+import { comparable, termMatcher } from './matchTerm.js';
+
+const LONGEST_TERM = 100;
+const POSTS_AT_ONCE = 200;
+// A source's first fetch, a restore and a sync bring posts that are not news.
+const NEWS_CAUSES = new Set(['refresh', 'newsletter', 'watch']);
+
+/** Muted words and keyword alerts. */
+export function attachRules(app) {
+  const { db, clock, events } = app;
+  const inBackground = (work) => work().catch((error) => events.emit('fault', error));
+
+  app.posts.addIntakeStep(async (posts, cause) => {
+    const rules = (await stored.selectRules(db)).filter(
+      (rule) => rule.action === 'mute' || NEWS_CAUSES.has(cause),
+    );
+    if (rules.length === 0) return [];
+    const texts = posts.map((post) => comparable(`${post.title}. ${post.text}`));
+    const matching = (rule) => {
+      const { matches } = termMatcher(rule.term);
+      return posts.filter(
+        (post, index) => (rule.action === 'mute' || post.isNew !== false) && matches(texts[index]),
+      );
+    };
+    const idsOf = (some) => some.map((post) => post.id);
+    return [
+      stored.clearMutes(idsOf(posts)),
+      ...rules.map((rule) => stored.addMatches(rule, idsOf(matching(rule)))),
+    ];
+  });
+
+  // The search index names the posts that might match, and only those are read.
+  async function muteStoredPosts(rule) {
+    const { stem, matches } = termMatcher(rule.term);
+    await app.search.catchUp();
+    const words = queryWords(stem).map(({ word }) => ({ word, isPrefix: true }));
+    for (const seqs of chunk(await selectMatchingSeqs(db, words), POSTS_AT_ONCE)) {
+      const itemIds = [];
+      for (const row of await selectTexts(db, seqs)) {
+        await breathe();
+        if (matches(comparable(`${row.title}. ${textOf(row)}`))) itemIds.push(row.id);
+      }
+      await db.write([stored.addMatches(rule, itemIds)]);
+    }
+    await db.write([stored.markApplied(rule.id)]);
+  }
+
+  // Rules also arrive by sync and restore, and a kill can interrupt applying one.
+  const applyRules = coalesce(async () => {
+    await db.write((await stored.selectWithdrawnRules(db)).flatMap(({ id }) => stored.withdrawRule(id)));
+    for (const rule of await stored.selectRules(db)) {
+      if (rule.action === 'mute' && !rule.applied) await muteStoredPosts(rule);
+    }
+  });
+  events.on(
+    'close',
+    db.subscribe(['rules'], () => app.jobs.runOnly('muted words')),
+  );
+  app.jobs.add('muted words', applyRules);
+
+  const announce = coalesce(() => announceAlerts(app));
+  app.jobs.add('alerts', announce, { last: true });
+  app.refresh.afterEach(() => inBackground(announce));
+
+  app.rules = {
+    async list() {
+      const [rules, counts] = await Promise.all([stored.selectRules(db), stored.selectMuteCounts(db)]);
+      const hidden = new Map(counts.map(({ ruleId, posts }) => [ruleId, posts]));
+      return rules.map((rule) => ({ ...rule, hides: hidden.get(rule.id) ?? 0 }));
+    },
+
+    /** `action` is 'mute' or 'alert'. */
+    async add(typed, action) {
+      const term = typed.trim().replace(/\s+/g, ' ');
+      if (!term) throw new UserError('Type a word or phrase.');
+      if (term.length > LONGEST_TERM)
+        throw new UserError(`A phrase can be ${LONGEST_TERM} characters at most.`);
+      const id = idFrom(`${action} ${comparable(term)}`);
+      await db.write([saveRecord('rules', { id, term, action }, clock.stamp())]);
+      await applyRules();
+      return id;
+    },
+
+    async remove(id) {
+      await db.write([deleteRecord('rules', id, clock.stamp()), ...stored.withdrawRule(id)]);
+    },
+
+    alertedScope: { where: stored.ALERTED },
+  };
+}

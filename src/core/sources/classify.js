@@ -14,9 +14,11 @@ const INSTITUTION_DOMAIN = /\.(gov|mil|int)(\.[a-z]{2})?$|^(news|press|newsroom|
 const GROUP_NAME =
   /\b(staff|team|editors?|editorial|newsroom|newsdesk|redaktion|inc|ltd|llc|gmbh|foundation)\b/i;
 
+export const isLargeMedia = (url) => MEDIA_DOMAIN.test(hostOf(url));
+
 function isPersonalDomain(url) {
-  const host = hostOf(url) ?? '';
-  return !SHARED_SITES.has(host) && !MEDIA_DOMAIN.test(host) && !INSTITUTION_DOMAIN.test(host);
+  const host = hostOf(url);
+  return !SHARED_SITES.has(host) && !isLargeMedia(url) && !INSTITUTION_DOMAIN.test(host);
 }
 
 /** The name under which all of a feed is written, or null if it has several or none. */

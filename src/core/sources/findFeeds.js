@@ -19,7 +19,7 @@ const GUESSES_AT_ONCE = 3;
  * Resolves to `{ pageUrl, feeds }`, best first; each is `{ feedUrl, title, iconUrl, latest, feed }` and can be followed.
  * Rejects with a UserError when the site cannot be read at all.
  */
-export async function findFeeds(app, pasted, { from, signal } = {}) {
+export async function findFeeds(app, pasted, { from, signal, guesses: mayGuess = true } = {}) {
   const typed = typedAddress(pasted);
   if (!typed)
     throw new UserError('That is not a web address. Try one like example.com.', { code: 'not-address' });
@@ -58,10 +58,8 @@ export async function findFeeds(app, pasted, { from, signal } = {}) {
 
   let feeds = await tryAll(channelFeed ? [channelFeed] : named(false).slice(0, MOST_NAMED_FEEDS));
   // A site that turns readers away from its pages often leaves its feed open, so it gets one round of guesses.
-  const guesses = guessFeeds(pageUrl).slice(
-    0,
-    response.ok || response.status === 404 ? Infinity : GUESSES_AT_ONCE,
-  );
+  const mostGuesses = response.ok || response.status === 404 ? Infinity : GUESSES_AT_ONCE;
+  const guesses = mayGuess ? guessFeeds(pageUrl).slice(0, mostGuesses) : [];
   while (feeds.length === 0 && guesses.length > 0)
     feeds = (await tryAll(guesses.splice(0, GUESSES_AT_ONCE))).slice(0, 1);
   if (feeds.length === 0) feeds = await tryAll(named(true).slice(0, 1));

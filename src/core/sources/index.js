@@ -31,12 +31,15 @@ export function attachSources(app) {
       statements,
     );
 
-  /** Nothing is moved onto a feed that another source follows. */
-  async function moveStatements(source, feedUrl) {
+  /**
+   * Nothing is moved onto a feed that another source follows. A move that the user did not ask for is stamped
+   * as early as can be, or it would revive a source that was unfollowed on another device.
+   */
+  async function moveStatements(source, feedUrl, changedAt = 0) {
     const holder = await findByFeed(feedUrl);
     if (feedUrl === source.feedUrl || (holder && holder.id !== source.id)) return [];
     const aliases = [...new Set([...source.aliases, source.feedUrl])].filter((alias) => alias !== feedUrl);
-    return [patchRecord('sources', source.id, { feedUrl, aliases }, clock.stamp())];
+    return [patchRecord('sources', source.id, { feedUrl, aliases }, changedAt)];
   }
 
   app.folders = createFolders(app);
@@ -90,7 +93,7 @@ export function attachSources(app) {
       if (holder && holder.id !== id)
         throw new UserError(`You already follow that feed, as ${holder.title}.`);
       const source = await get(id);
-      await store(source, candidate, await moveStatements(source, candidate.feedUrl));
+      await store(source, candidate, await moveStatements(source, candidate.feedUrl, clock.stamp()));
     },
 
     /** Posts that were liked, highlighted, noted or replied to always stay; saved ones unless `deleteSaved`. */

@@ -34,7 +34,7 @@ export async function importOpml(app, file) {
     added.push(id);
   }
   await app.db.write(statements);
-  return { added, alreadyFollowed: opml.feeds.length - added.length };
+  return { added, alreadyFollowed: opml.feeds.length - added.length, skipped: opml.skipped };
 }
 
 // Finds the folder at a path of names, creating what is missing.

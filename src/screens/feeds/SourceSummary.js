@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Row';
@@ -6,21 +5,21 @@ import { open } from '../../stores/navigation';
 
 /** Heads the list of one source's posts. */
 export function SourceSummary({ source }) {
+  const { id, title, kind, avatarUrl, failure, description } = source;
+  const actions = (
+    <>
+      {kind === 'person' && (
+        <IconButton icon="person" caption="Person" onPress={() => open('Person', { id })} />
+      )}
+      <IconButton icon="options" caption="Edit" label="Edit source" onPress={() => open('Source', { id })} />
+    </>
+  );
   return (
-    <View>
-      <Row
-        leading={<Avatar uri={source.avatarUrl} name={source.title} />}
-        title={source.title}
-        description={source.failure ?? source.description}
-        control={
-          <IconButton
-            icon="options"
-            caption="Edit"
-            label="Edit source"
-            onPress={() => open('Source', { id: source.id })}
-          />
-        }
-      />
-    </View>
+    <Row
+      leading={<Avatar uri={avatarUrl} name={title} />}
+      title={title}
+      description={failure ?? description?.slice(0, 160)}
+      control={actions}
+    />
   );
 }

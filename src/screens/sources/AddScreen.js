@@ -68,6 +68,13 @@ function AddForm({ initial, leave }) {
       {!found && (
         <Section title="Other ways in">
           <Row
+            title="Discover blogs"
+            description="Search small sites, or see whom your writers link to."
+            icon="search"
+            opens
+            onPress={() => open('People', { segment: 'discover' })}
+          />
+          <Row
             title="Import OPML"
             description="Bring your feeds and folders from another reader."
             icon="download"

@@ -1,7 +1,58 @@
 import moment from 'moment';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { MINUTE } from '../../core/clock';
+import { useSetting } from '../../stores/app';
 import { useNow } from '../../stores/useNow';
+import { useQuery } from '../../stores/useQuery';
 
+const WEATHER_CHECKED_EVERY = 30 * MINUTE;
+
+const greetingAt = (hour) => (hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening');
+
+/** The clock and the weather. The card is as tall without the weather, so its arrival moves nothing. */
 export function Briefing() {
-  return <Text type="display">{moment(useNow()).format('LT')}</Text>;
+  const now = useNow();
+  const inputs = [useSetting('weather'), Math.floor(now / WEATHER_CHECKED_EVERY)];
+  const { data: weather } = useQuery((app) => app.weather.current(), inputs);
+  return (
+    <Card
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+      }}
+    >
+      <View>
+        <Text type="small" color="primary" strong>
+          {greetingAt(new Date(now).getHours())}
+        </Text>
+        <Text type="display" role="timer">
+          {new Date(now).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}
+        </Text>
+        <Text type="small" color="quiet">
+          {moment(now).format('dddd D MMMM')}
+        </Text>
+      </View>
+      {weather && <Weather {...weather} />}
+    </Card>
+  );
+}
+
+function Weather({ tempC, summary, icon, place }) {
+  const degrees = useSetting('fahrenheit') ? `${Math.round(tempC * 1.8 + 32)}°F` : `${Math.round(tempC)}°C`;
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center', gap: 10, flexShrink: 1 }}>
+      <IconDisc name={icon} size={44} />
+      <View style={{ flexShrink: 1 }}>
+        <Text type="section">{degrees}</Text>
+        <Text type="meta" color="quiet">
+          {[summary, place].filter(Boolean).join('\n')}
+        </Text>
+      </View>
+    </View>
+  );
 }

@@ -1,0 +1,19 @@
+import { countOldRead, deleteOldRead, deleteUnfollowed } from '../../db/posts.js';
+import { releaseSpace, selectStorage } from '../../db/storage.js';
+import { DAY } from '../clock.js';
+
+/** Nothing here runs by itself: posts are kept until the user chooses otherwise. */
+export function createStorage(app) {
+  const before = (days) => app.clock.now() - days * DAY;
+  return {
+    async usage() {
+      const [{ posts, bytes }, files] = await Promise.all([selectStorage(app.db), app.files.list('')]);
+      return { posts, postBytes: bytes, fileBytes: files.reduce((total, file) => total + file.size, 0) };
+    },
+    countOldRead: (days) => countOldRead(app.db, before(days)),
+    async clearOldRead(days) {
+      await app.db.write([deleteOldRead(before(days)), deleteUnfollowed()]);
+      await releaseSpace(app.db);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { DAY } from '../clock.js';
+import { feedKey } from './sourceId.js';
+
+const FAILURES_TO_BREAK = 3;
+const STALE_AFTER = 180 * DAY;
+
+/** 'ok', 'broken' or 'stale'. */
+export function statusOf(source, now) {
+  if (source.failCount >= FAILURES_TO_BREAK) return 'broken';
+  const canGoQuiet = source.type !== 'watch' && source.lastItemAt;
+  return canGoQuiet && now - source.lastItemAt >= STALE_AFTER ? 'stale' : 'ok';
+}
+
+/** Sources by what is wrong with them. `failing` ones have failed, but not yet often enough to be broken. */
+export async function checkHealth(app) {
+  const groups = { broken: [], failing: [], stale: [] };
+  const sources = await app.sources.list();
+  for (const source of sources) {
+    const status = statusOf(source, app.clock.now());
+    if (status !== 'ok') groups[status].push(source);
+    else if (source.failure) groups.failing.push(source);
+  }
+  return { ...groups, total: sources.length };
+}
+
+/** Another feed that a broken source's home page now names, or null. */
+export async function findSuccessor(app, source) {
+  if (!/^https?:/.test(source.feedUrl) || source.type === 'watch') return null;
+  const homePage = source.url ?? new URL(source.feedUrl).origin;
+  const options = { from: source.feedUrl, guesses: false };
+  const { feeds } = await app.sources.findFeeds(homePage, options).catch(() => ({ feeds: [] }));
+  const stillNamed = feeds.some(({ feedUrl }) => feedKey(feedUrl) === feedKey(source.feedUrl));
+  return stillNamed ? null : (feeds[0] ?? null);
+}

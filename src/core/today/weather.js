@@ -1,0 +1,72 @@
+import { typedAddress } from '../../formats/address.js';
+import { UserError } from '../../formats/UserError.js';
+import { openMeteo } from '../../services/weather/openMeteo.js';
+import { MINUTE } from '../clock.js';
+import { fold } from '../search/searchWords.js';
+
+const FRESH_FOR = 30 * MINUTE;
+const CITIES_OFFERED = 8;
+
+// A tenth of a degree is about 11 km: enough for the weather, and no more than the server needs.
+const rounded = (degrees) => Math.round(degrees * 10) / 10;
+
+/** The setting `weather` is null when off, or `{ address, city }`. With no city it uses the device's location. */
+export function attachWeather(app) {
+  let latest = {};
+
+  async function forecast({ address, city }) {
+    const place = city ?? (await app.platform.locate());
+    if (!place)
+      throw new UserError("This device's location isn't available. Type a city instead.", {
+        code: 'no-location',
+      });
+    const weather = await openMeteo(app.http, address).forecast(
+      rounded(place.latitude),
+      rounded(place.longitude),
+    );
+    return { ...weather, place: city?.name };
+  }
+
+  app.settings.addDefaults({ weather: null, fahrenheit: false });
+  app.weather = {
+    /** Tries the choice before keeping it. */
+    async turnOn(typed, city = null) {
+      const address = typedAddress(typed);
+      if (!address) throw new UserError("Type the weather server's address.");
+      const choice = { address, city };
+      latest = { choice, weather: await forecast(choice), at: app.clock.now() };
+      await app.settings.set({ weather: choice });
+    },
+    turnOff: () => app.settings.set({ weather: null }),
+
+    /** Null when it is off, slow or unreachable: Today goes on without it. */
+    async current() {
+      const choice = app.settings.get('weather');
+      if (!choice) return null;
+      if (latest.choice === choice && app.clock.now() - latest.at < FRESH_FOR) return latest.weather;
+      const weather = await forecast(choice).catch(() => null);
+      if (weather) latest = { choice, weather, at: app.clock.now() };
+      return weather;
+    },
+  };
+}
+
+/** The largest of the bundled cities whose names start as typed. "Paris, Texas" narrows by region or country. */
+export function findCities(cities, typed) {
+  const [name, region = ''] = typed.split(',').map((part) => fold(part).trim());
+  if (!name) return [];
+  const starts = (text, start) => fold(String(text ?? '')).startsWith(start);
+  return cities
+    .filter((city) => starts(city.city, name) || starts(city.city_ascii, name))
+    .filter((city) =>
+      [city.province, city.country, city.iso2, city.state_ansi].some((area) => starts(area, region)),
+    )
+    .sort((a, b) => b.pop - a.pop)
+    .slice(0, CITIES_OFFERED)
+    .map(({ city, province, country, lat, lng }) => ({
+      name: city,
+      region: [province, country].filter(Boolean).join(', '),
+      latitude: rounded(lat),
+      longitude: rounded(lng),
+    }));
+}

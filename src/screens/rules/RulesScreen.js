@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Slot } from '../../components/Boundary';
+import { Button, IconButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { counted } from '../../formats/wording';
+import { getApp } from '../../stores/app';
+import { attempt, toast, toastWithUndo } from '../../stores/feedback';
+import { open } from '../../stores/navigation';
+import { useAction } from '../../stores/useAction';
+import { useQuery } from '../../stores/useQuery';
+import { GUTTER } from '../../theme';
+
+export function RulesScreen() {
+  const query = useQuery((app) => app.rules.list(), [], ['rules', 'mutes', 'applied_rules']);
+  return (
+    <Screen title="Rules">
+      <Loaded query={query}>
+        {(rules) => (
+          <>
+            <Section title="Muted words">
+              <RuleForm
+                action="mute"
+                label="Word to mute"
+                button="Mute"
+                help="Posts that hold it leave every list, count and search."
+              />
+              {ruleRows(rules, 'mute', (rule) =>
+                rule.applied ? `Hides ${counted(rule.hides, 'post')}` : 'Looking through posts…',
+              )}
+            </Section>
+            <Section title="Keyword alerts">
+              <RuleForm
+                action="alert"
+                label="Alert keyword"
+                button="Add alert"
+                help="A new post that holds it raises a notification."
+              />
+              {ruleRows(rules, 'alert')}
+              {rules.some((rule) => rule.action === 'alert') && (
+                <Row title="Posts that matched" opens onPress={() => open('Alerts')} />
+              )}
+            </Section>
+          </>
+        )}
+      </Loaded>
+      <Slot name="ruleSections" />
+    </Screen>
+  );
+}
+
+function ruleRows(rules, action, describe) {
+  const remove = (rule) =>
+    attempt(async () => {
+      await getApp().rules.remove(rule.id);
+      toastWithUndo(`Removed “${rule.term}”`, () => getApp().rules.add(rule.term, action));
+    });
+  return rules
+    .filter((rule) => rule.action === action)
+    .map((rule) => (
+      <Row
+        key={rule.id}
+        title={rule.term}
+        description={describe?.(rule)}
+        control={<IconButton icon="trash" label={`Remove ${rule.term}`} onPress={() => remove(rule)} />}
+      />
+    ));
+}
+
+function RuleForm({ action, label, button, help }) {
+  const [term, setTerm] = useState('');
+  const adding = useAction(async () => {
+    const { rules, platform } = getApp();
+    await rules.add(term, action);
+    setTerm((current) => (current === term ? '' : current));
+    if (action === 'alert') attempt(() => askToNotify(platform.pushGateway));
+  });
+  return (
+    <View style={{ padding: GUTTER, gap: 12 }}>
+      <Field
+        label={label}
+        help={help}
+        kind="word"
+        value={term}
+        error={adding.error}
+        onChangeText={setTerm}
+        onSubmitEditing={adding.run}
+      />
+      <Button label={button} look="outlined" busy={adding.busy} onPress={adding.run} />
+    </View>
+  );
+}
+
+async function askToNotify(pushGateway) {
+  if (!(await pushGateway.askPermission()))
+    toast('Notifications are off for this app. Matching posts are still listed here.');
+}
