@@ -1,0 +1,49 @@
+import { UserError } from '../../formats/UserError.js';
+
+const load = () => import('../transfer/work.js');
+
+const FULL = /quota|ENOSPC|no space|enough space|out of storage/i;
+
+function explained(error, outcome) {
+  const cause = FULL.test(`${error.name} ${error.message}`) ? 'this device is out of storage. Free some space first' : error.message.replace(/\.?( Nothing was restored\.)?$/, '');
+  return new UserError(outcome(cause), { cause: error });
+}
+
+/** A `file` is what pickDocument gives: it has a `name`, a `size` and `stream()`. Progress runs from 0 to 1. */
+export function createBackup(app, inTurn) {
+  const { deviceState } = app;
+
+  async function restore(file, onProgress) {
+    try {
+      await deviceState.set('unfinishedRestore', file.name);
+      await (await load()).restoreBackup(app, file, onProgress);
+      await deviceState.set('unfinishedRestore', null);
+    } catch (error) {
+      throw explained(error, (cause) => `The restore stopped: ${cause}. Nothing was lost, and restoring the same file again will finish it.`);
+    }
+  }
+
+  return {
+    /** Hands the backup to `save({ name, type, content })`, its content as a stream of text. */
+    async create(save) {
+      const name = `blog-reader-backup-${new Date(app.clock.now()).toISOString().slice(0, 10)}.jsonl`;
+      try {
+        await save({ name, type: 'application/octet-stream', content: (await load()).writeBackup(app) });
+      } catch (error) {
+        throw explained(error, (cause) => `No backup was made: ${cause}.`);
+      }
+      await deviceState.set('lastBackupAt', app.clock.now());
+    },
+
+    /** Checks the whole file, and resolves to `{ createdAt, counts, restore(onProgress) }`. A bad file is refused here. */
+    async open(file, onProgress) {
+      const summary = await (await load()).inspectBackup(app, file, onProgress);
+      return { ...summary, restore: (onRestoring) => inTurn(() => restore(file, onRestoring)) };
+    },
+
+    status: async () => ({
+      lastBackupAt: await deviceState.get('lastBackupAt'),
+      unfinishedRestore: await deviceState.get('unfinishedRestore'),
+    }),
+  };
+}

@@ -1,0 +1,63 @@
+import { deleteContacts, deleteContactsBefore, putContact, selectContacts } from '../../db/contacts.js';
+import { DAY } from '../clock.js';
+import { requestErase } from './erase.js';
+
+export const CONTACT_DAYS = 7;
+const GATHER_MS = 2000;
+const WEB_HOST = /^https?:\/\/(?:[^/?#@]*@)?([^/?#]+)/i;
+
+/** Keeps the list of hosts contacted lately. It holds no addresses, and never leaves the device. */
+export function createPrivacy(app) {
+  const { db, clock, events } = app;
+  const unsaved = new Map();
+  let timer = null;
+
+  function save() {
+    clearTimeout(timer);
+    timer = null;
+    const contacts = [...unsaved.values()];
+    unsaved.clear();
+    return db.write([...contacts.map(putContact), deleteContactsBefore(clock.now() - CONTACT_DAYS * DAY)]);
+  }
+
+  // Whatever the user was doing reports a full disk itself.
+  const saveQuietly = () => save().catch(() => {});
+
+  function note({ host, purpose = 'Other' }) {
+    unsaved.set(`${host} ${purpose}`, { host, purpose, lastAt: clock.now() });
+    timer ??= setTimeout(saveQuietly, GATHER_MS);
+  }
+
+  events.on('request', note);
+  events.on('close', () => {
+    events.off('request', note);
+    if (timer) saveQuietly();
+  });
+
+  return {
+    /** For what is loaded without `app.http`, such as images and audio. */
+    noteLoads(urls, purpose) {
+      const hosts = urls.map((url) => WEB_HOST.exec(url)?.[1].toLowerCase()).filter(Boolean);
+      for (const host of new Set(hosts)) events.emit('request', { host, purpose });
+    },
+
+    /** `{ host, purposes, lastAt }`, latest first. */
+    async contacts() {
+      if (timer) await saveQuietly();
+      const hosts = new Map();
+      for (const { host, purpose, lastAt } of await selectContacts(db)) {
+        if (lastAt < clock.now() - CONTACT_DAYS * DAY) break;
+        if (!hosts.has(host)) hosts.set(host, { host, purposes: [], lastAt });
+        hosts.get(host).purposes.push(purpose);
+      }
+      return [...hosts.values()];
+    },
+
+    async clearContacts() {
+      unsaved.clear();
+      await db.write([deleteContacts()]);
+    },
+
+    requestErase: () => requestErase(app),
+  };
+}

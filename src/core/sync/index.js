@@ -1,0 +1,121 @@
+import { DATABASE_VERSION } from '../../db/migrations.js';
+import { SYNCED_TABLES } from '../../db/records.js';
+import { closeLedger, hasUnsent, openLedger, selectDevices } from '../../db/syncLedger.js';
+import { UserError } from '../../formats/UserError.js';
+
+const QUIET_MS = 3000;
+
+function describeProblems(problems) {
+  if (problems.includes('newer')) return 'Another device has a newer version of this app. Update this one to get its changes.';
+  if (problems.length === 0) return null;
+  const files = problems.length === 1 ? '1 file in the folder' : `${problems.length} files in the folder`;
+  return `${files} could not be read. Your drive may still be downloading; the next sync will try again.`;
+}
+
+const describeFailure = (error, folderName) =>
+  error instanceof UserError
+    ? error.message
+    : `Couldn’t sync with “${folderName}”. Check that the folder is still there and that the drive has room. Nothing on this device was lost. (${error.message})`;
+
+/**
+ * Sync through a folder of the user's cloud drive. `app.platform.cloudDrive` picks the folder and opens it as a
+ * CloudFolder: `list()` gives `{ id, name }` for each file, beside `read(id)`, `create(name, text)` and `remove(id)`.
+ * Emits 'sync' when its status changes, with the `tables` that a finished round received.
+ */
+export async function createSync(app, inTurn) {
+  const { db, deviceState, events, platform } = app;
+  // `{ deviceId, folder, schema, lastSyncedAt }`. The id outlasts turning sync off, so our old files stay ours.
+  let state = (await deviceState.get('sync')) ?? {};
+  let fault = null;
+  let isRunning = false;
+  let isClosed = false;
+  let stopRequests = 0;
+  let waiting = null;
+  let timer = null;
+
+  async function save(changes, statements = []) {
+    await db.write([...statements, deviceState.statement('sync', { ...state, ...changes })]);
+    state = { ...state, ...changes };
+  }
+
+  async function round() {
+    waiting = null;
+    const isStopped = () => isClosed || stopRequests > 0;
+    if (!state.folder || isStopped()) return;
+    let tables;
+    isRunning = true;
+    events.emit('sync', {});
+    try {
+      const folder = await platform.cloudDrive.open(state.folder.reference);
+      const { syncOnce } = await import('../transfer/work.js');
+      const received = await syncOnce(app, { folder, deviceId: state.deviceId, isStopped });
+      if (!isStopped()) await save({ lastSyncedAt: app.clock.now() });
+      tables = received.tables;
+      fault = describeProblems(received.problems);
+    } catch (error) {
+      fault = describeFailure(error, state.folder.name);
+    }
+    isRunning = false;
+    events.emit('sync', { tables });
+  }
+
+  /** Never rejects: what went wrong is in `status().fault`. */
+  const run = () => (waiting ??= inTurn(round));
+
+  async function switchTo(folder) {
+    stopRequests += 1;
+    await inTurn(async () => {
+      stopRequests -= 1;
+      const deviceId = state.deviceId ?? app.newId().slice(0, 12);
+      await save({ deviceId, folder, schema: DATABASE_VERSION, lastSyncedAt: null }, folder ? openLedger() : closeLedger());
+      fault = null;
+    });
+    await app.secrets.setSharing(Boolean(folder));
+    events.emit('sync', {});
+  }
+
+  async function sendChanges() {
+    timer = null;
+    if (await hasUnsent(db)) await run();
+  }
+
+  db.subscribe([...SYNCED_TABLES, 'bodies'], () => {
+    if (state.folder && !isClosed) timer ??= setTimeout(() => sendChanges().catch((error) => events.emit('fault', error)), QUIET_MS);
+  });
+  events.on('close', () => {
+    isClosed = true;
+    clearTimeout(timer);
+  });
+  app.jobs.add('sync', run);
+
+  // An update may have added tables, and may read files that the last version could not.
+  if (state.folder && state.schema !== DATABASE_VERSION) await save({ schema: DATABASE_VERSION }, openLedger());
+  if (state.folder) app.secrets.setSharing(true).catch((error) => events.emit('fault', error));
+
+  return {
+    run,
+
+    /** Asks for a folder and turns sync on, or moves it there. Resolves to false if the user chose none. */
+    async chooseFolder() {
+      const folder = await platform.cloudDrive.pick();
+      if (folder) await switchTo(folder);
+      return Boolean(folder);
+    },
+
+    /** Leaves the folder, and all that is on this device, as they are. */
+    async turnOff() {
+      if (!state.folder) return;
+      await switchTo(null);
+      await platform.cloudDrive.forget();
+    },
+
+    status: async () => ({
+      isOn: Boolean(state.folder),
+      folderName: state.folder?.name ?? null,
+      lastSyncedAt: state.lastSyncedAt ?? null,
+      isRunning,
+      fault,
+      devices: await selectDevices(db),
+    }),
+  };
+}

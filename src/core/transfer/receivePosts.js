@@ -1,0 +1,69 @@
+import { shareMarks } from '../../db/duplicates.js';
+import * as stored from '../../db/wholePosts.js';
+import { findItems } from '../saving/findItems.js';
+
+const FIELDS = [...stored.POST_TEXT_FIELDS, ...stored.POST_NUMBER_FIELDS];
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+const webAddress = (url) => (/^https?:\/\//i.test(url) ? url : null);
+
+const toDraft = (post) => ({
+  ...Object.fromEntries(FIELDS.map((field) => [field, post[field]])),
+  url: webAddress(post.url),
+  imageUrl: webAddress(post.imageUrl),
+  rawHtml: post.html,
+  extra: JSON.parse(post.extra),
+});
+
+/** A Map from the id of each post that is already here under another id, to that id. */
+async function findUnderOtherIds(app, posts) {
+  const pages = posts.filter((post) => !post.sourceId && webAddress(post.url));
+  const samePages = await findItems(app, pages.map((page) => page.url));
+  const sameEntries = await stored.selectSamePosts(app.db, posts.filter((post) => post.sourceId));
+  const pairs = [...pages.map(({ id }, index) => [id, samePages[index]?.id]), ...sameEntries.map(({ id, firstId }) => [id, firstId])];
+  return new Map(pairs.filter(([, firstId]) => firstId));
+}
+
+/** A post known by two ids is kept under both, one standing behind the other, so marks from either device reach it. */
+async function placeNewPosts(app, posts) {
+  const known = await findUnderOtherIds(app, posts);
+  const firsts = byId(await stored.selectPresence(app.db, posts.map((post) => post.twinOf).filter(Boolean)));
+  const comingFirsts = new Set(posts.filter((post) => !post.twinOf).map((post) => post.id));
+  const firstFor = (id) => known.get(id) ?? firsts.get(id)?.twinOf ?? (firsts.has(id) || comingFirsts.has(id) ? id : null);
+
+  return posts.map((post) => {
+    const twinOf = firstFor(post.twinOf);
+    if (known.has(post.id) && known.get(post.id) !== twinOf) {
+      return { ...post, sourceId: null, guid: null, twinOf: known.get(post.id), twinSourceId: null };
+    }
+    return { ...post, twinOf, twinSourceId: twinOf && post.twinSourceId };
+  });
+}
+
+/** A post that is here already only ever gains the text that it lacks. */
+async function completePosts(app, posts, present) {
+  const addsText = (post) => {
+    const { hasText, hasArticle } = present.get(post.id);
+    return (post.html && !hasText) || (post.articleHtml && !hasArticle);
+  };
+  const fuller = byId(posts.filter(addsText));
+  return (await stored.selectWholePosts(app.db, fuller.keys())).map((ours) => {
+    const theirs = fuller.get(ours.id);
+    const { sourceId, guid, twinOf, twinSourceId } = ours;
+    const articleHtml = ours.articleHtml || theirs.articleHtml;
+    return { ...(ours.html ? ours : theirs), sourceId, guid, twinOf, twinSourceId, articleHtml };
+  });
+}
+
+/** Stores posts from a backup or another device, in one transaction with `alongside`. */
+export async function receivePosts(app, posts, { cause, alongside = [] }) {
+  if (posts.length === 0) return void (await app.db.write(alongside));
+  const present = byId(await stored.selectPresence(app.db, posts.map((post) => post.id)));
+  const added = await placeNewPosts(app, posts.filter((post) => !present.has(post.id)));
+  const completed = await completePosts(app, posts.filter((post) => present.has(post.id)), present);
+  const twinIds = added.filter((post) => post.twinOf).map((post) => post.id);
+  await app.posts.put([...added, ...completed].map(toDraft), {
+    cause,
+    alongside: [stored.keepExcerpts([...added, ...completed]), ...alongside, ...shareMarks(twinIds)],
+  });
+}
