@@ -5,7 +5,7 @@
 export const guidePages = [
   {
     id: 'feeds',
-    icon: 'newspaper-outline',
+    icon: 'newspaper',
     title: 'What a feed is',
     summary: 'How posts come to you with no account',
     sections: [
@@ -23,11 +23,11 @@ export const guidePages = [
         ],
       },
     ],
-    action: { label: 'See suggested writers', screen: 'Writers' },
+    action: { label: 'See suggested writers', screen: 'Guide' },
   },
   {
     id: 'finding',
-    icon: 'search-outline',
+    icon: 'search',
     title: 'Finding feeds',
     summary: 'Paste an address and the app does the rest',
     sections: [
@@ -54,7 +54,7 @@ export const guidePages = [
   },
   {
     id: 'moving',
-    icon: 'swap-horizontal-outline',
+    icon: 'swap-horizontal',
     title: 'Moving from another reader',
     summary: 'Bring your feeds and folders along',
     sections: [
@@ -78,7 +78,7 @@ export const guidePages = [
   },
   {
     id: 'your-site',
-    icon: 'home-outline',
+    icon: 'home',
     title: 'Starting your own site',
     summary: 'A place for your notes, likes and answers',
     sections: [
@@ -103,7 +103,7 @@ export const guidePages = [
   },
   {
     id: 'likes-and-replies',
-    icon: 'heart-outline',
+    icon: 'heart',
     title: 'Likes and replies',
     summary: 'Answering a writer with no network in between',
     sections: [
@@ -130,7 +130,7 @@ export const guidePages = [
   },
   {
     id: 'your-data',
-    icon: 'lock-closed-outline',
+    icon: 'lock-closed',
     title: 'Where your data lives',
     summary: 'On this device, and nowhere you did not choose',
     sections: [

@@ -6,7 +6,8 @@ import { LIST, list } from './statements.js';
 // These travel as whole posts instead, so that their HTML is cleaned again on the way in.
 const POST_TABLES = ['items', 'bodies'];
 
-const tablesOfKind = (kind) => Object.keys(tables).filter((name) => tables[name] === kind && !POST_TABLES.includes(name));
+const tablesOfKind = (kind) =>
+  Object.keys(tables).filter((name) => tables[name] === kind && !POST_TABLES.includes(name));
 
 // Marks come last: they set off clean-ups that must already see the highlights and notes that keep a post.
 export const SYNCED_TABLES = [...tablesOfKind('sync').filter((name) => name !== 'marks'), 'marks'];
@@ -31,7 +32,8 @@ export function toBatch(table, records) {
 export const toRecords = ({ columns, rows }) =>
   rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
 
-export const selectRecords = (db, table, ids) => db.all(`SELECT * FROM ${table} WHERE id IN ${LIST}`, [list(ids)]);
+export const selectRecords = (db, table, ids) =>
+  db.all(`SELECT * FROM ${table} WHERE id IN ${LIST}`, [list(ids)]);
 
 const quoted = (columns) => columns.map((column) => `"${column}"`);
 
@@ -41,9 +43,12 @@ export async function* pagesOf(db, table, columns, limit) {
     .filter((column) => column.keyPlace)
     .sort((a, b) => a.keyPlace - b.keyPlace)
     .map((column) => column.name);
-  for (let last = null; ; ) {
+  for (let last = null; ;) {
     const start = last ? `WHERE (${quoted(key)}) > (${key.map(() => '?')})` : '';
-    const page = await db.all(`SELECT * FROM ${table} ${start} ORDER BY ${quoted(key)} LIMIT ${limit}`, last ?? []);
+    const page = await db.all(
+      `SELECT * FROM ${table} ${start} ORDER BY ${quoted(key)} LIMIT ${limit}`,
+      last ?? [],
+    );
     if (page.length === 0) return;
     yield page;
     last = key.map((name) => page.at(-1)[name]);
@@ -77,7 +82,8 @@ export const mergeLatest = (batch) =>
 /** Restore: nothing is removed, the later of two live versions wins, and what was deleted returns as a new change. */
 export function mergeRestored(batch, stamp) {
   const { table, columns } = batch;
-  if (!['id', 'changedAt', 'deleted'].every((name) => columns.includes(name))) return merge(batch, 'DO NOTHING');
+  if (!['id', 'changedAt', 'deleted'].every((name) => columns.includes(name)))
+    return merge(batch, 'DO NOTHING');
   // Marking a post unread or taking it out of the archive is a choice, not a loss.
   const wasLost = table === 'marks' ? `deleted AND kind IN ('saved', 'liked')` : 'deleted';
   return merge(

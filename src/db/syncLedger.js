@@ -16,7 +16,10 @@ const noteChange = (table) =>
 const TRIGGERS = {
   ...Object.fromEntries(
     SYNCED_TABLES.flatMap((table) => [
-      [`sync_${table}_added`, `AFTER INSERT ON ${table} WHEN ${NOT_RECEIVING} BEGIN ${noteChange(table)} END`],
+      [
+        `sync_${table}_added`,
+        `AFTER INSERT ON ${table} WHEN ${NOT_RECEIVING} BEGIN ${noteChange(table)} END`,
+      ],
       [
         `sync_${table}_changed`,
         `AFTER UPDATE ON ${table} WHEN ${NOT_RECEIVING} BEGIN
@@ -45,7 +48,9 @@ export const closeLedger = () =>
 export const openLedger = () => [
   ...closeLedger(),
   ...Object.entries(TRIGGERS).map(([name, body]) => statement(`CREATE TRIGGER ${name} ${body}`)),
-  ...SYNCED_TABLES.map((table) => statement(`INSERT INTO sync_ledger SELECT '${table}', id, ${UNHELD} FROM ${table}`)),
+  ...SYNCED_TABLES.map((table) =>
+    statement(`INSERT INTO sync_ledger SELECT '${table}', id, ${UNHELD} FROM ${table}`),
+  ),
 ];
 
 export const selectFiles = (db) => db.all('SELECT seq, id, own, isFull, checked FROM sync_files');
@@ -67,9 +72,15 @@ export const putFile = (file) => upsert('sync_files', file);
 export const markChecked = (seq) => ['UPDATE sync_files SET checked = 1 WHERE seq = ?', [seq]];
 
 /** What these files held will be written again. */
-export const releaseFiles = (seqs) => [`UPDATE sync_ledger SET holder = ${UNHELD} WHERE holder IN ${LIST}`, [list(seqs)]];
+export const releaseFiles = (seqs) => [
+  `UPDATE sync_ledger SET holder = ${UNHELD} WHERE holder IN ${LIST}`,
+  [list(seqs)],
+];
 
-export const forgetFiles = (seqs) => [releaseFiles(seqs), [`DELETE FROM sync_files WHERE seq IN ${LIST}`, [list(seqs)]]];
+export const forgetFiles = (seqs) => [
+  releaseFiles(seqs),
+  [`DELETE FROM sync_files WHERE seq IN ${LIST}`, [list(seqs)]],
+];
 
 const FILE_SEQ = '(SELECT seq FROM sync_files WHERE id = ?)';
 
@@ -93,7 +104,8 @@ export const whileReceiving = (statements) => [
   statement('DELETE FROM sync_receiving'),
 ];
 
-export const hasUnsent = async (db) => Boolean(await db.get('SELECT 1 AS found FROM sync_ledger WHERE holder < 0 LIMIT 1'));
+export const hasUnsent = async (db) =>
+  Boolean(await db.get('SELECT 1 AS found FROM sync_ledger WHERE holder < 0 LIMIT 1'));
 
 /** A record that changes again while it is being written goes back to CHANGED, and so is not lost. */
 export const claim = (holder, limit) => [
@@ -108,7 +120,8 @@ export const noteWritten = (table, ids, fileId) => [
 ];
 
 /** After a crash or a failed write. */
-export const releaseClaims = () => statement(`UPDATE sync_ledger SET holder = ${CHANGED} WHERE holder = ${WRITING}`);
+export const releaseClaims = () =>
+  statement(`UPDATE sync_ledger SET holder = ${CHANGED} WHERE holder = ${WRITING}`);
 
 /** After a whole claim was written, only entries whose record no longer exists are left. */
 export const dropClaims = () => statement(`DELETE FROM sync_ledger WHERE holder = ${WRITING}`);

@@ -11,12 +11,16 @@ const WITH_BODIES = 'items JOIN bodies ON itemId = id';
 const SIZE = 'octet_length(html) + COALESCE(octet_length(articleHtml), 0)';
 
 export const selectWholePosts = (db, ids) =>
-  db.all(`SELECT ${[...POST_TEXT_FIELDS, ...POST_NUMBER_FIELDS]} FROM ${WITH_BODIES} WHERE id IN ${LIST} ORDER BY seq`, [
-    list(ids),
-  ]);
+  db.all(
+    `SELECT ${[...POST_TEXT_FIELDS, ...POST_NUMBER_FIELDS]} FROM ${WITH_BODIES} WHERE id IN ${LIST} ORDER BY seq`,
+    [list(ids)],
+  );
 
 export const selectSizesAfter = (db, seq, limit) =>
-  db.all(`SELECT seq, id, ${SIZE} AS size FROM ${WITH_BODIES} WHERE seq > ? ORDER BY seq LIMIT ?`, [seq, limit]);
+  db.all(`SELECT seq, id, ${SIZE} AS size FROM ${WITH_BODIES} WHERE seq > ? ORDER BY seq LIMIT ?`, [
+    seq,
+    limit,
+  ]);
 
 const KEPT = keptItems.map((select, index) => [`kept${index}`, select]);
 

@@ -45,6 +45,3 @@ export async function openStoredFile(path, type) {
     opensInTab ? { href, target: '_blank', rel: 'noopener' } : { href, download: path.split('/').pop() },
   );
 }
-
-/** A browser keeps no copy of what was picked or downloaded. */
-export async function forgetDocuments() {}

@@ -44,7 +44,8 @@ async function* linesOf(chunks) {
       parts.push(chunk.subarray(start, end));
       length += end - start;
       if (number === 1 && length > LONGEST_HEADING) throw notABackup();
-      if (length > LONGEST_LINE) throw refusal(`Line ${number} of this backup is over the limit of 128 MB.`, 'damaged');
+      if (length > LONGEST_LINE)
+        throw refusal(`Line ${number} of this backup is over the limit of 128 MB.`, 'damaged');
       if (isLineEnd) yield take();
     }
   }
@@ -73,7 +74,8 @@ export async function* decodeBackup(chunks, digest) {
     }
     const [start, checksum] = ENTRY_START.exec(text) ?? [''];
     const json = text.slice(start.length, -1);
-    const entry = text.endsWith('}') && checksum === (await digest(previous + json)) ? parseOrNull(json) : null;
+    const entry =
+      text.endsWith('}') && checksum === (await digest(previous + json)) ? parseOrNull(json) : null;
     if (!entry && isUnfinished && !hasEnded) break;
     if (!entry || hasEnded) throw damaged(number);
     previous = checksum;
@@ -81,5 +83,6 @@ export async function* decodeBackup(chunks, digest) {
     if (!hasEnded) yield { entry, line: number };
   }
   if (previous === null) throw notABackup();
-  if (!hasEnded) throw refusal('This backup is cut short. It may not have finished saving or downloading.', 'cut-short');
+  if (!hasEnded)
+    throw refusal('This backup is cut short. It may not have finished saving or downloading.', 'cut-short');
 }

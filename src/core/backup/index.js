@@ -5,7 +5,9 @@ const load = () => import('../transfer/work.js');
 const FULL = /quota|ENOSPC|no space|enough space|out of storage/i;
 
 function explained(error, outcome) {
-  const cause = FULL.test(`${error.name} ${error.message}`) ? 'this device is out of storage. Free some space first' : error.message.replace(/\.?( Nothing was restored\.)?$/, '');
+  const cause = FULL.test(`${error.name} ${error.message}`)
+    ? 'this device is out of storage. Free some space first'
+    : error.message.replace(/\.?( Nothing was restored\.)?$/, '');
   return new UserError(outcome(cause), { cause: error });
 }
 
@@ -19,7 +21,11 @@ export function createBackup(app, inTurn) {
       await (await load()).restoreBackup(app, file, onProgress);
       await deviceState.set('unfinishedRestore', null);
     } catch (error) {
-      throw explained(error, (cause) => `The restore stopped: ${cause}. Nothing was lost, and restoring the same file again will finish it.`);
+      throw explained(
+        error,
+        (cause) =>
+          `The restore stopped: ${cause}. Nothing was lost, and restoring the same file again will finish it.`,
+      );
     }
   }
 

@@ -18,7 +18,8 @@ function readPiece({ path, size, offset, base64 }, unfinished) {
   const bytes = bytesOrNull(base64);
   const expected = unfinished ?? { path, size, end: 0 };
   const follows = path === expected.path && size === expected.size && offset === expected.end;
-  if (!bytes || !follows || !isBackedUpPath(path) || !Number.isInteger(size) || offset + bytes.length > size) return null;
+  if (!bytes || !follows || !isBackedUpPath(path) || !Number.isInteger(size) || offset + bytes.length > size)
+    return null;
   return { path, size, bytes, isFirst: !unfinished, end: offset + bytes.length };
 }
 

@@ -38,7 +38,8 @@ async function createFileRestorer(files) {
 
 /** What the user has set on this device stays. */
 function restoreSettings({ settings }, saved) {
-  const fits = ([key, value]) => [undefined, null].includes(settings.get(key)) || typeof settings.get(key) === typeof value;
+  const fits = ([key, value]) =>
+    [undefined, null].includes(settings.get(key)) || typeof settings.get(key) === typeof value;
   return settings.set({ ...Object.fromEntries(Object.entries(saved).filter(fits)), ...settings.chosen() });
 }
 

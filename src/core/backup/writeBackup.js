@@ -22,9 +22,18 @@ async function* fileEntries({ files }) {
 }
 
 async function* postEntries({ db }) {
-  for (let page, after = 0; (page = await selectSizesAfter(db, after, POSTS_AT_ONCE)).length > 0; after = page.at(-1).seq) {
+  for (
+    let page, after = 0;
+    (page = await selectSizesAfter(db, after, POSTS_AT_ONCE)).length > 0;
+    after = page.at(-1).seq
+  ) {
     for (const run of splitBySize(page, (post) => post.size, LINE_BYTES)) {
-      yield { posts: await selectWholePosts(db, run.map((post) => post.id)) };
+      yield {
+        posts: await selectWholePosts(
+          db,
+          run.map((post) => post.id),
+        ),
+      };
     }
   }
 }
@@ -48,4 +57,5 @@ async function* entries(app) {
   yield { settings: app.settings.chosen() };
 }
 
-export const writeBackup = (app) => encodeBackup(entries(app), { createdAt: app.clock.now(), digest: app.platform.digest });
+export const writeBackup = (app) =>
+  encodeBackup(entries(app), { createdAt: app.clock.now(), digest: app.platform.digest });

@@ -1,10 +1,10 @@
 import { deleteContacts, deleteContactsBefore, putContact, selectContacts } from '../../db/contacts.js';
+import { hostnameOf } from '../../formats/address.js';
 import { DAY } from '../clock.js';
 import { requestErase } from './erase.js';
 
 export const CONTACT_DAYS = 7;
 const GATHER_MS = 2000;
-const WEB_HOST = /^https?:\/\/(?:[^/?#@]*@)?([^/?#]+)/i;
 
 /** Keeps the list of hosts contacted lately. It holds no addresses, and never leaves the device. */
 export function createPrivacy(app) {
@@ -23,7 +23,8 @@ export function createPrivacy(app) {
   // Whatever the user was doing reports a full disk itself.
   const saveQuietly = () => save().catch(() => {});
 
-  function note({ host, purpose = 'Other' }) {
+  function note({ host: hostAndPort, purpose = 'Other' }) {
+    const host = hostAndPort.replace(/:\d+$/, '');
     unsaved.set(`${host} ${purpose}`, { host, purpose, lastAt: clock.now() });
     timer ??= setTimeout(saveQuietly, GATHER_MS);
   }
@@ -37,7 +38,7 @@ export function createPrivacy(app) {
   return {
     /** For what is loaded without `app.http`, such as images and audio. */
     noteLoads(urls, purpose) {
-      const hosts = urls.map((url) => WEB_HOST.exec(url)?.[1].toLowerCase()).filter(Boolean);
+      const hosts = urls.filter((url) => /^https?:/i.test(url)).map(hostnameOf);
       for (const host of new Set(hosts)) events.emit('request', { host, purpose });
     },
 

@@ -6,7 +6,8 @@ import { UserError } from '../../formats/UserError.js';
 const QUIET_MS = 3000;
 
 function describeProblems(problems) {
-  if (problems.includes('newer')) return 'Another device has a newer version of this app. Update this one to get its changes.';
+  if (problems.includes('newer'))
+    return 'Another device has a newer version of this app. Update this one to get its changes.';
   if (problems.length === 0) return null;
   const files = problems.length === 1 ? '1 file in the folder' : `${problems.length} files in the folder`;
   return `${files} could not be read. Your drive may still be downloading; the next sync will try again.`;
@@ -67,7 +68,10 @@ export async function createSync(app, inTurn) {
     await inTurn(async () => {
       stopRequests -= 1;
       const deviceId = state.deviceId ?? app.newId().slice(0, 12);
-      await save({ deviceId, folder, schema: DATABASE_VERSION, lastSyncedAt: null }, folder ? openLedger() : closeLedger());
+      await save(
+        { deviceId, folder, schema: DATABASE_VERSION, lastSyncedAt: null },
+        folder ? openLedger() : closeLedger(),
+      );
       fault = null;
     });
     await app.secrets.setSharing(Boolean(folder));
@@ -80,7 +84,8 @@ export async function createSync(app, inTurn) {
   }
 
   db.subscribe([...SYNCED_TABLES, 'bodies'], () => {
-    if (state.folder && !isClosed) timer ??= setTimeout(() => sendChanges().catch((error) => events.emit('fault', error)), QUIET_MS);
+    if (state.folder && !isClosed)
+      timer ??= setTimeout(() => sendChanges().catch((error) => events.emit('fault', error)), QUIET_MS);
   });
   events.on('close', () => {
     isClosed = true;
@@ -89,7 +94,8 @@ export async function createSync(app, inTurn) {
   app.jobs.add('sync', run);
 
   // An update may have added tables, and may read files that the last version could not.
-  if (state.folder && state.schema !== DATABASE_VERSION) await save({ schema: DATABASE_VERSION }, openLedger());
+  if (state.folder && state.schema !== DATABASE_VERSION)
+    await save({ schema: DATABASE_VERSION }, openLedger());
   if (state.folder) app.secrets.setSharing(true).catch((error) => events.emit('fault', error));
 
   return {

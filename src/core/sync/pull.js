@@ -13,8 +13,14 @@ async function postsStillKept(db, { batches, posts }) {
   const kept = new Set();
   for (const batch of posts.length > 0 ? batches : []) {
     const keepers = toRecords(batch).filter((record) => carried.has(keptPostId(batch.table, record)));
-    const ours = await selectRecords(db, batch.table, keepers.map((record) => record.id));
-    const deletedAt = new Map(ours.filter((record) => record.deleted).map(({ id, changedAt }) => [id, changedAt]));
+    const ours = await selectRecords(
+      db,
+      batch.table,
+      keepers.map((record) => record.id),
+    );
+    const deletedAt = new Map(
+      ours.filter((record) => record.deleted).map(({ id, changedAt }) => [id, changedAt]),
+    );
     for (const record of keepers) {
       if (!(deletedAt.get(record.id) >= record.changedAt)) kept.add(keptPostId(batch.table, record));
     }
@@ -30,8 +36,19 @@ async function store({ app, deviceId }, id, content) {
   await receivePosts(app, await postsStillKept(app.db, content), {
     cause: 'sync',
     alongside: [
-      ledger.putFile({ id, device, deviceName, writtenAt, records, isFull: isFull === true, own: device === deviceId, checked: 1 }),
-      ...ledger.whileReceiving(batches.flatMap((batch) => [ledger.noteReceived(batch, id), mergeLatest(batch)])),
+      ledger.putFile({
+        id,
+        device,
+        deviceName,
+        writtenAt,
+        records,
+        isFull: isFull === true,
+        own: device === deviceId,
+        checked: 1,
+      }),
+      ...ledger.whileReceiving(
+        batches.flatMap((batch) => [ledger.noteReceived(batch, id), mergeLatest(batch)]),
+      ),
       ...shareMarks(marks.map((mark) => mark.itemId)),
     ],
   });
@@ -63,7 +80,10 @@ export async function pull(session) {
   const before = await ledger.selectFiles(app.db);
   const vanished = before.filter((file) => !listed.has(file.id)).map((file) => file.seq);
   if (vanished.length > 0) await app.db.write(ledger.forgetFiles(vanished));
-  await checkOwnFiles(session, before.filter((file) => listed.has(file.id)));
+  await checkOwnFiles(
+    session,
+    before.filter((file) => listed.has(file.id)),
+  );
 
   const known = new Set(before.map((file) => file.id));
   const tables = new Set();

@@ -15,10 +15,13 @@ async function loadEntries(db, claimed) {
   for (const table of SYNCED_TABLES) {
     const ids = claimed.filter((entry) => entry.tableName === table).map((entry) => entry.id);
     if (ids.length === 0) continue;
-    for (const record of await selectRecords(db, table, ids)) entries.push({ table, record, postId: keptPostId(table, record) });
+    for (const record of await selectRecords(db, table, ids))
+      entries.push({ table, record, postId: keptPostId(table, record) });
   }
   const postIds = entries.map((entry) => entry.postId).filter(Boolean);
-  const kept = new Map((postIds.length > 0 ? await selectKept(db, postIds) : []).map((post) => [post.id, post]));
+  const kept = new Map(
+    (postIds.length > 0 ? await selectKept(db, postIds) : []).map((post) => [post.id, post]),
+  );
   return entries.map(({ table, record, postId }) => ({ table, record, post: kept.get(postId) }));
 }
 
@@ -30,30 +33,48 @@ async function loadPosts(db, entries) {
 
 /** Files are never changed once written, and no name is used twice, so two devices never write the same file. */
 async function writeFile({ app, folder, deviceId }, kind, entries, isFull) {
-  const groups = SYNCED_TABLES.map((table) => [table, entries.filter((entry) => entry.table === table).map(({ record }) => record)]).filter(
-    ([, records]) => records.length > 0,
-  );
-  const about = { device: deviceId, deviceName: app.platform.deviceName ?? 'Device', writtenAt: app.clock.now(), isFull };
-  const content = { ...about, batches: groups.map((group) => toBatch(...group)), posts: await loadPosts(app.db, entries) };
+  const groups = SYNCED_TABLES.map((table) => [
+    table,
+    entries.filter((entry) => entry.table === table).map(({ record }) => record),
+  ]).filter(([, records]) => records.length > 0);
+  const about = {
+    device: deviceId,
+    deviceName: app.platform.deviceName ?? 'Device',
+    writtenAt: app.clock.now(),
+    isFull,
+  };
+  const content = {
+    ...about,
+    batches: groups.map((group) => toBatch(...group)),
+    posts: await loadPosts(app.db, entries),
+  };
   await breathe();
   const name = syncFileName(deviceId, kind, app.newId().slice(0, 12));
   const id = await folder.create(name, await encodeSyncFile(content, app.platform.digest));
   await app.db.write([
     ledger.putFile({ id, ...about, own: 1, records: entries.length }),
-    ...groups.map(([table, records]) => ledger.noteWritten(table, records.map((record) => record.id), id)),
+    ...groups.map(([table, records]) =>
+      ledger.noteWritten(
+        table,
+        records.map((record) => record.id),
+        id,
+      ),
+    ),
   ]);
 }
 
-const entrySize = ({ record, post }) => recordSize(record) + (post ? POST_OVERHEAD + post.withText * post.size : 0);
+const entrySize = ({ record, post }) =>
+  recordSize(record) + (post ? POST_OVERHEAD + post.withText * post.size : 0);
 
 async function writeAll(session, holder, kind) {
   const { app, limits } = session;
-  for (let isMore = true; isMore && !session.isStopped(); ) {
+  for (let isMore = true; isMore && !session.isStopped();) {
     const [claimed] = await app.db.write([ledger.claim(holder, limits.fileRecords)]);
     if (claimed.length === 0) return;
     isMore = claimed.length === limits.fileRecords;
     const parts = splitBySize(await loadEntries(app.db, claimed), entrySize, limits.fileBytes);
-    for (const part of parts) await writeFile(session, kind, part, part !== parts.at(-1) || part.length === limits.fileRecords);
+    for (const part of parts)
+      await writeFile(session, kind, part, part !== parts.at(-1) || part.length === limits.fileRecords);
     await app.db.write([ledger.dropClaims()]);
   }
 }

@@ -31,5 +31,7 @@ export async function decodeSyncFile(text, digest, shapes) {
   if (file.format !== FORMAT) return { problem: file.sha256 && file.content ? 'unreadable' : 'foreign' };
   if (file.version > VERSION || file.schema > DATABASE_VERSION) return { problem: 'newer' };
   const isWhole = file.sha256 === (await digest(JSON.stringify(file.content ?? null)));
-  return isWhole && isValidContent(file.content, shapes) ? { content: file.content } : { problem: 'unreadable' };
+  return isWhole && isValidContent(file.content, shapes)
+    ? { content: file.content }
+    : { problem: 'unreadable' };
 }

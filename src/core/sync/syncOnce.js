@@ -10,7 +10,8 @@ const shapesByDatabase = new WeakMap();
 
 /** One round with the folder. `isStopped()` ends it early, at a point from which the next round carries on. */
 export async function syncOnce(app, { folder, deviceId, isStopped }) {
-  if (!shapesByDatabase.has(app.db)) shapesByDatabase.set(app.db, await describeTables(app.db, SYNCED_TABLES));
+  if (!shapesByDatabase.has(app.db))
+    shapesByDatabase.set(app.db, await describeTables(app.db, SYNCED_TABLES));
   const limits = app.platform.syncLimits ?? LIMITS;
   const session = { app, folder, deviceId, isStopped, limits, shapes: shapesByDatabase.get(app.db) };
 

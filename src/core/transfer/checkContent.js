@@ -35,7 +35,8 @@ export function isValidBatch(batch, shapes) {
   if (shape.some((column) => isNeeded(column) && !columns.includes(column))) return false;
   const tests = columns.map(testFor);
   return batch.rows.every(
-    (row) => Array.isArray(row) && row.length === tests.length && row.every((value, index) => tests[index](value)),
+    (row) =>
+      Array.isArray(row) && row.length === tests.length && row.every((value, index) => tests[index](value)),
   );
 }
 

@@ -1,6 +1,5 @@
 import { shareMarks } from '../../db/duplicates.js';
 import * as stored from '../../db/wholePosts.js';
-import { findItems } from '../saving/findItems.js';
 
 const FIELDS = [...stored.POST_TEXT_FIELDS, ...stored.POST_NUMBER_FIELDS];
 
@@ -18,9 +17,17 @@ const toDraft = (post) => ({
 /** A Map from the id of each post that is already here under another id, to that id. */
 async function findUnderOtherIds(app, posts) {
   const pages = posts.filter((post) => !post.sourceId && webAddress(post.url));
-  const samePages = await findItems(app, pages.map((page) => page.url));
-  const sameEntries = await stored.selectSamePosts(app.db, posts.filter((post) => post.sourceId));
-  const pairs = [...pages.map(({ id }, index) => [id, samePages[index]?.id]), ...sameEntries.map(({ id, firstId }) => [id, firstId])];
+  const samePages = await Promise.all(
+    pages.map(async (page) => (await app.posts.findByAddress(page.url)).find((item) => !item.twinOf)),
+  );
+  const sameEntries = await stored.selectSamePosts(
+    app.db,
+    posts.filter((post) => post.sourceId),
+  );
+  const pairs = [
+    ...pages.map(({ id }, index) => [id, samePages[index]?.id]),
+    ...sameEntries.map(({ id, firstId }) => [id, firstId]),
+  ];
   return new Map(pairs.filter(([, firstId]) => firstId));
 }
 
@@ -29,7 +36,8 @@ async function placeNewPosts(app, posts) {
   const known = await findUnderOtherIds(app, posts);
   const firsts = byId(await stored.selectPresence(app.db, posts.map((post) => post.twinOf).filter(Boolean)));
   const comingFirsts = new Set(posts.filter((post) => !post.twinOf).map((post) => post.id));
-  const firstFor = (id) => known.get(id) ?? firsts.get(id)?.twinOf ?? (firsts.has(id) || comingFirsts.has(id) ? id : null);
+  const firstFor = (id) =>
+    known.get(id) ?? firsts.get(id)?.twinOf ?? (firsts.has(id) || comingFirsts.has(id) ? id : null);
 
   return posts.map((post) => {
     const twinOf = firstFor(post.twinOf);
@@ -58,9 +66,21 @@ async function completePosts(app, posts, present) {
 /** Stores posts from a backup or another device, in one transaction with `alongside`. */
 export async function receivePosts(app, posts, { cause, alongside = [] }) {
   if (posts.length === 0) return void (await app.db.write(alongside));
-  const present = byId(await stored.selectPresence(app.db, posts.map((post) => post.id)));
-  const added = await placeNewPosts(app, posts.filter((post) => !present.has(post.id)));
-  const completed = await completePosts(app, posts.filter((post) => present.has(post.id)), present);
+  const present = byId(
+    await stored.selectPresence(
+      app.db,
+      posts.map((post) => post.id),
+    ),
+  );
+  const added = await placeNewPosts(
+    app,
+    posts.filter((post) => !present.has(post.id)),
+  );
+  const completed = await completePosts(
+    app,
+    posts.filter((post) => present.has(post.id)),
+    present,
+  );
   const twinIds = added.filter((post) => post.twinOf).map((post) => post.id);
   await app.posts.put([...added, ...completed].map(toDraft), {
     cause,

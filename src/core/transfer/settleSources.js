@@ -8,7 +8,10 @@ import { feedKey } from '../sources/sourceId.js';
 const NO_STAMP = 0;
 
 function foldInto(kept, duplicate) {
-  const choices = ['title', 'folderId', 'kind', 'email'].map((field) => [field, kept[field] ?? duplicate[field]]);
+  const choices = ['title', 'folderId', 'kind', 'email'].map((field) => [
+    field,
+    kept[field] ?? duplicate[field],
+  ]);
   const aliases = [...new Set([kept, duplicate].flatMap((source) => JSON.parse(source.aliases)))];
   return [
     patchRecord('sources', kept.id, { ...Object.fromEntries(choices), aliases }, NO_STAMP),

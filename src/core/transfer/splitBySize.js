@@ -15,4 +15,5 @@ export function splitBySize(entries, sizeOf, limit) {
 }
 
 /** About the length of a record as JSON. */
-export const recordSize = (record) => Object.values(record).reduce((sum, value) => sum + (value?.length ?? 12) + 3, 0);
+export const recordSize = (record) =>
+  Object.values(record).reduce((sum, value) => sum + (value?.length ?? 12) + 3, 0);

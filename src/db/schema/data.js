@@ -32,4 +32,9 @@ CREATE TABLE contacts (
 ) WITHOUT ROWID;
 `;
 
-export const tables = { sync_files: 'cache', sync_ledger: 'cache', sync_receiving: 'cache', contacts: 'cache' };
+export const tables = {
+  sync_files: 'cache',
+  sync_ledger: 'cache',
+  sync_receiving: 'cache',
+  contacts: 'cache',
+};

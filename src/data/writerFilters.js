@@ -1,0 +1,41 @@
+import { writers } from './writers.js';
+
+const FEWEST_IN_TOPIC = 3;
+
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  zh: 'Chinese',
+  nl: 'Dutch',
+  fr: 'French',
+  de: 'German',
+  it: 'Italian',
+  ja: 'Japanese',
+  pl: 'Polish',
+  pt: 'Portuguese',
+  ru: 'Russian',
+  es: 'Spanish',
+  uk: 'Ukrainian',
+};
+
+/** People before news sites, and one from each topic before a second from any, so the first few show the range. */
+export function writersIn({ language, topic }) {
+  const seen = new Map();
+  const rankOf = ({ kind, topics: [main] }) => {
+    seen.set(main, (seen.get(main) ?? 0) + 1);
+    return seen.get(main) + (kind === 'person' ? 0 : writers.length);
+  };
+  return writers
+    .filter((writer) => writer.language === language && (!topic || writer.topics.includes(topic)))
+    .map((writer) => [rankOf(writer), writer])
+    .sort(([a], [b]) => a - b)
+    .map(([, writer]) => writer);
+}
+
+/** `{ topic, count }` by name. Where a language has many writers, the rarest topics are left out. */
+export function topicsIn(language) {
+  const topics = writersIn({ language }).flatMap((writer) => writer.topics);
+  const counted = [...new Set(topics)]
+    .sort()
+    .map((topic) => ({ topic, count: topics.filter((other) => other === topic).length }));
+  return counted.length > 20 ? counted.filter(({ count }) => count >= FEWEST_IN_TOPIC) : counted;
+}

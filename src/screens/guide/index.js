@@ -1,0 +1,2 @@
+export { GuidePageScreen } from './GuidePageScreen';
+export { GuideScreen } from './GuideScreen';

@@ -1,0 +1,108 @@
+import { useEffect, useEffectEvent } from 'react';
+import { create } from 'zustand';
+import { counted } from '../formats/wording';
+import { restartApp } from '../platform/device';
+import { exportDocument, pickDocument } from '../platform/documents';
+import { getApp } from './app';
+import { ask, attempt, confirm, messageOf, toast } from './feedback';
+import { useQuery } from './useQuery';
+
+export const useContacts = () => useQuery((app) => app.privacy.contacts(), [], ['contacts']);
+export const useBackupStatus = () => useQuery((app) => app.backup.status(), [], ['device_state']);
+
+export function useSyncStatus() {
+  const query = useQuery((app) => app.sync.status());
+  const reload = useEffectEvent(query.reload);
+  useEffect(() => {
+    const { events } = getApp();
+    const listener = () => reload();
+    events.on('sync', listener);
+    return () => events.off('sync', listener);
+  }, []);
+  return query;
+}
+
+export const canSync = () => getApp().platform.cloudDrive.isSupported;
+export const syncNow = () => getApp().sync.run();
+
+/** Resolves to whether a folder was chosen. */
+export const chooseSyncFolder = () =>
+  attempt(async () => {
+    const isChosen = await getApp().sync.chooseFolder();
+    if (isChosen) syncNow();
+    return isChosen;
+  });
+
+export const turnSyncOff = () =>
+  attempt(async () => {
+    await getApp().sync.turnOff();
+    toast('Sync is off. Nothing was deleted, here or in the folder.');
+  });
+
+/** Kept outside the screen, so that leaving it neither stops the work nor hides how it ended. */
+export const useBackupWork = create(() => ({ step: null, progress: 0, opened: null, failure: null }));
+
+async function work(step, run) {
+  const { setState } = useBackupWork;
+  setState({ step, progress: 0, opened: null, failure: null });
+  try {
+    await run((progress) => setState({ progress }));
+  } catch (error) {
+    setState({ failure: { step, message: messageOf(error) } });
+  }
+  setState({ step: null });
+}
+
+export const backUp = () => work('saving', () => getApp().backup.create(exportDocument));
+
+export async function openBackup() {
+  const file = await attempt(() => pickDocument({ types: [] }));
+  if (!file) return;
+  await work('checking', async (onProgress) => {
+    useBackupWork.setState({
+      opened: { name: file.name, ...(await getApp().backup.open(file, onProgress)) },
+    });
+  });
+}
+
+export const closeBackup = () => useBackupWork.setState({ opened: null });
+
+async function askAboutUnsent() {
+  const { outbox } = getApp();
+  const held = await outbox.held();
+  if (held.length === 0) return;
+  const labels = held.slice(0, 3).map((job) => job.label);
+  const answer = await ask({
+    icon: 'paper-plane',
+    title: `Send ${counted(held.length, 'unsent item')}?`,
+    message: `${[...labels, ...(held.length > labels.length ? ['…'] : [])].join('\n')}\n\nThis was waiting to go out when the backup was made, and may have gone since.`,
+    choices: [
+      { label: 'Send', value: outbox.sendHeld },
+      { label: 'Don’t send', value: outbox.discardHeld, danger: true },
+    ],
+    cancel: 'Decide later',
+  });
+  await answer?.();
+}
+
+export async function restore(opened) {
+  await work('restoring', opened.restore);
+  const { failure } = useBackupWork.getState();
+  toast(failure ? 'The restore did not finish' : 'Backup restored');
+  if (!failure) await attempt(askAboutUnsent);
+}
+
+export const eraseEverything = () =>
+  attempt(async () => {
+    const isSure = await confirm({
+      icon: 'trash',
+      title: 'Erase everything on this device?',
+      message:
+        'Your feeds, saved pages, highlights, notes, settings and passwords are removed from this device, and sync is turned off. Your backups, sync folder, blog and mailbox are not touched. This cannot be undone.',
+      action: 'Erase',
+      danger: true,
+    });
+    if (!isSure) return;
+    await getApp().privacy.requestErase();
+    await restartApp();
+  });
