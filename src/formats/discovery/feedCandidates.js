@@ -1,6 +1,7 @@
 import { addressKey, hostOf } from '../address.js';
 
 const FEED_TYPE = /^(?:application|text)\/(?:x[.-])?(?:rss|atom|rdf|feed)(?:\+(?:xml|json))?$/;
+const REGISTERED_TYPE = /^application\/(?:(?:rss|atom|rdf)\+xml|(?:feed\+)?json)$/;
 const GENERAL_TYPE = /^(?:(?:application|text)\/(?:xml|json))?$/;
 const FEED_PATH =
   /[/._-](?:feeds?|rss2?|atom)(?:\.(?:xml|json|php|aspx?))?\/?(?:\?|$)|\/(?:feeds?|rss|atom)\/[^?]*\.xml|\.(?:rss|atom|rdf)(?:\?|$)|\/index\.xml$|\/(?:rss|atom|feed)[\w.-]*\.xml|\/feeds\/(?:posts\/|videos\.xml)|[?&](?:feed|format|type)=(?:rss|atom)|\/\/feeds\d?\.feedburner\.com\/\w/i;
@@ -43,8 +44,8 @@ const isForComments = ({ url, title }) =>
   COMMENT_PATH.test(url.replace(/^https?:\/\/[^/]+/, '')) || COMMENT_TITLE.test(title.replace(/^[^»]*»/, ''));
 
 /**
- * Best first: link tags before links in the body, whole sites before one tag or category, comments last.
- * Otherwise the page's order stands, since sites list their main feed first.
+ * Best first: link tags before links in the body, whole sites before one tag or category, a proper
+ * type before a made-up one, comments last. Otherwise the page's order stands, since sites list their main feed first.
  */
 export function rankFeeds(tags, bodyLinks, pageUrl) {
   const isPartial = (url) => PARTIAL_PATH.test(url) && !PARTIAL_PATH.test(pageUrl ?? '');
@@ -54,7 +55,11 @@ export function rankFeeds(tags, bodyLinks, pageUrl) {
       url: feed.url,
       title: feed.title,
       comments,
-      rank: penalty + (comments ? 4 : 0) + (isPartial(feed.url) ? 1 : 0),
+      rank:
+        penalty +
+        (comments ? 4 : 0) +
+        (isPartial(feed.url) ? 1 : 0) +
+        (REGISTERED_TYPE.test(feed.type) ? 0 : 0.5),
     };
   };
   const announced = tags.map(describe(0));

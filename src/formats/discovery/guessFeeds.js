@@ -16,9 +16,6 @@ const BLOG_FOLDER_PATHS = ['blog/feed', 'blog/feed.xml', 'blog/rss.xml', 'blog/i
 
 // Hosts that keep many people's feeds, at addresses that follow from the page's.
 const HOSTED = [
-  [/^(?:m\.)?youtube\.com\/channel\/([\w-]+)/, 'https://www.youtube.com/feeds/videos.xml?channel_id=$1'],
-  [/^(?:m\.)?youtube\.com\/.*[?&]list=([\w-]+)/, 'https://www.youtube.com/feeds/videos.xml?playlist_id=$1'],
-  [/^(?:m\.)?youtube\.com\/user\/([\w-]+)/, 'https://www.youtube.com/feeds/videos.xml?user=$1'],
   [/^medium\.com\/(?!feed\/)(@?[\w.-]+)/, 'https://medium.com/feed/$1'],
   [/^(?:old\.)?reddit\.com\/((?:r|user)\/[\w-]+)/, 'https://www.reddit.com/$1/.rss'],
   [/^dev\.to\/(?!feed)([\w-]+)/, 'https://dev.to/feed/$1'],

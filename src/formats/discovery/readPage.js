@@ -88,7 +88,8 @@ function groupByRel(links) {
 export function readPage(html, { url } = {}) {
   const page = new PageReader();
   scanHtml(html, page);
-  const pageUrl = resolveAddress(url) ?? undefined;
+  const canonical = page.links.find(({ attributes }) => attributes.rel === 'canonical');
+  const pageUrl = resolveAddress(url ?? canonical?.attributes.href) ?? undefined;
   const base = resolveAddress(page.base, pageUrl) ?? pageUrl;
   const allLinks = page.links.map((link) => describeLink(link, base));
   const links = allLinks.filter((link) => link.url);

@@ -58,9 +58,14 @@ function writtenFeedAddress({ xmlurl, url, type }) {
   return xmlurl || (/^(?:rss|atom|feed)$/i.test(type) ? url : undefined);
 }
 
+// An empty outline with a type or an address is a bookmark, a note or a search rule.
+function mayBeFolder({ children, attributes: { type = 'folder', url, htmlurl } }) {
+  return children.length > 0 || (type === 'folder' && !url && !htmlurl);
+}
+
 /**
  * Returns `{ feeds, folders, skipped }` in document order. A feed listed twice keeps its first place.
- * `skipped` names the outlines whose address is not on the web, such as another reader's own scripts.
+ * `skipped` holds `{ title, address }` for outlines whose address is not on the web, such as a saved search.
  */
 export function parseOpml(text) {
   const feeds = new Map();
@@ -77,10 +82,9 @@ export function parseOpml(text) {
       if (feedUrl && !feeds.has(feedUrl)) {
         const siteUrl = addressIn(attributes.htmlurl);
         feeds.set(feedUrl, { feedUrl, siteUrl, title: name || hostOf(siteUrl ?? feedUrl), folder });
-      } else if (written && !feedUrl) skipped.push(name || written);
+      } else if (written && !feedUrl) skipped.push({ title: name || written, address: written });
 
-      const isBookmark = each.children.length === 0 && (attributes.url || attributes.htmlurl);
-      const path = name && !written && !isBookmark ? [...folder, name] : folder;
+      const path = name && !written && mayBeFolder(each) ? [...folder, name] : folder;
       if (path.length > DEEPEST_FOLDER) throw tooDeep();
       if (path !== folder) folders.set(JSON.stringify(path), path);
       visit(each, path);

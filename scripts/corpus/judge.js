@@ -1,0 +1,84 @@
+// Each judge takes a file and its labels. It returns `faults`, and `notes` on labels that cannot be right.
+import { withoutTracking } from '../../src/formats/address.js';
+import { readPage } from '../../src/formats/discovery/readPage.js';
+import { parseOpml } from '../../src/formats/opml/parseOpml.js';
+import { inspectFile, readDocument } from './inspectFile.js';
+
+const toSecond = (date) => date?.slice(0, 19);
+
+const differences = (fields) =>
+  Object.entries(fields)
+    .map(([name, values]) => [name, ...values.map((value) => JSON.stringify(value))])
+    .filter(([, label, found]) => label !== undefined && label !== found)
+    .map(([name, label, found]) => `${name}: expected ${label}, found ${found}`);
+
+export async function judgeFeed(path, { title, count, first = {} }) {
+  const feed = await inspectFile('feed', path);
+  const item = feed.items[0] ?? {};
+  return {
+    faults: differences({
+      title: [title, feed.title],
+      count: [count, feed.items.length],
+      'first title': [first.title, item.title],
+      'first url': [withoutTracking(first.url), item.url],
+      'first date': [toSecond(first.publishedAt), toSecond(item.publishedAt)],
+    }),
+  };
+}
+
+export function judgePage(path, { url, feeds: labelled }) {
+  // No label means no link tag; the page may still link to a feed in its body.
+  if (labelled.length === 0) return {};
+  const { feeds } = readPage(readDocument(path, 'page'), { url });
+  const isLabelled = (feed) => labelled.map(withoutTracking).includes(withoutTracking(feed.url));
+  if (!feeds[0] || !isLabelled(feeds[0]))
+    return { faults: [`expected one of ${labelled}, found ${feeds[0]?.url}`] };
+  if (!feeds[0].comments) return {};
+  if (labelled.length > 1) return { faults: [`a comments feed comes first: ${feeds[0].url}`] };
+  return {
+    notes: ['its only labelled feed is for comments; the app marks it so, and tries the usual paths first'],
+  };
+}
+
+export function judgeOpml(path, label) {
+  const { feeds, skipped } = parseOpml(readDocument(path, 'opml'));
+  const folders = new Set(
+    feeds.flatMap(({ folder }) => folder.map((_, depth) => folder.slice(0, depth + 1).join('/'))),
+  );
+  // The label counts distinct xmlUrl values, whether or not they are addresses.
+  const notAddresses = [...new Set(skipped.map(({ address }) => address))];
+  return {
+    faults: differences({
+      feeds: [label.feeds - notAddresses.length, feeds.length],
+      folders: [label.folders, [...folders]],
+    }),
+    notes: notAddresses.map((address) => `the label counts xmlUrl="${address}", which is no feed`),
+  };
+}
+
+function shingles(text) {
+  const words = text.match(/[\p{L}\p{N}_]+/gu) ?? [];
+  const counts = new Map();
+  for (let at = 0; at < Math.max(words.length - 3, Math.min(words.length, 1)); at++) {
+    const shingle = words.slice(at, at + 4).join(' ');
+    counts.set(shingle, (counts.get(shingle) ?? 0) + 1);
+  }
+  return counts;
+}
+
+const sum = (numbers) => [...numbers].reduce((total, number) => total + number, 0);
+
+/** Precision and recall over runs of four words. */
+export async function judgeArticle(path, { url, text }) {
+  const found = shingles((await inspectFile('article', path, url)).text);
+  const wanted = shingles(text);
+  const shared = sum([...found].map(([shingle, count]) => Math.min(count, wanted.get(shingle) ?? 0)));
+  return { precision: shared / (sum(found.values()) || 1), recall: shared / (sum(wanted.values()) || 1) };
+}
+
+export function f1Of(results) {
+  const [precision, recall] = ['precision', 'recall'].map(
+    (name) => sum(results.map((result) => result[name] ?? 0)) / results.length,
+  );
+  return (2 * precision * recall) / (precision + recall || 1);
+}
