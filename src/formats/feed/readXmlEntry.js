@@ -6,7 +6,7 @@ import { isPlayable, mediaField, readMedia } from './media.js';
 import { readAuthors } from './people.js';
 import { bodyOf, isTeaser, lineOf } from './prose.js';
 
-export const FULL_FIELDS = [
+const FULL_FIELDS = [
   'content:encoded',
   'content',
   'xhtml:body',
@@ -15,13 +15,7 @@ export const FULL_FIELDS = [
   'full-text',
   'yandex:full-text',
 ];
-export const SUMMARY_FIELDS = [
-  'description',
-  'summary',
-  'dc:description',
-  'itunes:summary',
-  'itunes:subtitle',
-];
+const SUMMARY_FIELDS = ['description', 'summary', 'dc:description', 'itunes:summary', 'itunes:subtitle'];
 const DATE_FIELDS = [
   'published',
   'pubdate',

@@ -3,7 +3,7 @@ import { address, baseOf, linksOf, linkWithRel, pageLink } from './links.js';
 import { positiveNumber } from './media.js';
 import { readAuthors } from './people.js';
 import { lineOf } from './prose.js';
-import { FULL_FIELDS, readXmlEntry, SUMMARY_FIELDS } from './readXmlEntry.js';
+import { readXmlEntry } from './readXmlEntry.js';
 
 const RECORDS = ['item', 'entry'];
 const RECORD_START = /<(?:[\w.-]{1,20}:)?(?:item|entry)[\s/>]/gi;
@@ -22,17 +22,7 @@ function findRecords(element, found = []) {
 }
 
 const readXml = createXmlReader({
-  prose: [
-    ...FULL_FIELDS,
-    ...SUMMARY_FIELDS,
-    'title',
-    'dc:title',
-    'itunes:title',
-    'subtitle',
-    'tagline',
-    'media:description',
-    'encoded',
-  ],
+  prose: 'title subtitle tagline description summary content encoded body fulltext full-text'.split(' '),
   records: RECORDS,
   isWhole: (root, source) => findRecords(root).length === (source.match(RECORD_START)?.length ?? 0),
 });

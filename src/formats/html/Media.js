@@ -1,4 +1,4 @@
-import { collapseSpace } from '../text/collapseSpace.js';
+import { plainLine } from '../text/plainLine.js';
 import { attribute } from './attributes.js';
 import { ruleFor } from './elements.js';
 import { describeEmbed } from './embeds.js';
@@ -68,7 +68,7 @@ export class Media {
   embed(source, attributes) {
     const embed = !isInvisible(attributes) && this.openEmbed(lazySource(attributes) ?? source);
     if (!embed) return;
-    const title = collapseSpace(attributes.title ?? '');
+    const title = plainLine(attributes.title ?? '');
     this.writer.text(title && !/player$/i.test(title) ? `${embed.label}: ${title}` : embed.label);
     this.writer.elements.close('a');
   }

@@ -13,10 +13,12 @@ import { Citations } from './Citations.js';
 import { OpenElements } from './OpenElements.js';
 import { replyLink } from './replyLink.js';
 import { NO_ATTRIBUTES } from './scanHtml.js';
+import { Words } from './Words.js';
 
 // Deeper elements lose their tags and keep their words. Browsers stop nesting at 512.
 const DEEPEST = 200;
-const VISIBLE = /\S/;
+const NOT_SPACE = /[^ \n\t\r]/;
+const NOT_PLAIN = /[&<>\0-\x1f\xa0]| {2}/;
 const MARKUP = /[&<>]/g;
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 const escapeOne = (character) => ESCAPES[character];
@@ -28,7 +30,7 @@ export class Writer {
     this.citations = new Citations();
     this.elements = new OpenElements((element) => this.end(element));
     this.pieces = [];
-    this.words = '';
+    this.words = new Words();
     this.anchors = [];
     this.mailLinks = [];
     this.depth = 0;
@@ -38,25 +40,30 @@ export class Writer {
     this.undecided = null;
   }
 
-  /** Text known to hold no markup or control characters. */
-  plainText(text, html = text) {
-    this.pieces.push(html);
-    this.words += text;
-    if (!VISIBLE.test(text)) return;
+  /** Adds text, which `decode` turns into characters if it is still HTML source. */
+  text(source, decode) {
+    if (!NOT_SPACE.test(source)) {
+      this.pieces.push(source);
+      this.words.space();
+      return;
+    }
+    let words = source;
+    if (NOT_PLAIN.test(source)) {
+      const text = withoutControls(decode ? decode(source) : source);
+      this.pieces.push(text.replace(MARKUP, escapeOne));
+      words = collapseSpace(text);
+    } else this.pieces.push(source);
+    this.words.add(words);
+    if (words === '' || words === ' ') return;
     this.shownCount++;
     this.undecided = null;
-  }
-
-  text(text) {
-    const shown = withoutControls(text);
-    this.plainText(shown, shown.replace(MARKUP, escapeOne));
   }
 
   /** Opens an element that writes no tags, so that its end tag has something to end. */
   openUnwritten(family, partsWords = false) {
     const element = { family, tag: '', partsWords, outerDepth: 0, anchor: null };
     this.elements.push(element);
-    if (partsWords) this.plainText(' ');
+    if (partsWords) this.text(' ');
     return element;
   }
 
@@ -97,7 +104,7 @@ export class Writer {
       if (link?.contact) this.mailLinks.push({ href: link.contact, attributes, anchor: element.anchor });
     }
     this.pieces.push(`<${element.tag}${written}>`);
-    if (partsWords) this.words += ' ';
+    if (partsWords) this.words.space();
     if (mayBeEmpty || extra) this.shownCount++;
     if (rule.isVoid) this.forget(element);
     else {
@@ -133,9 +140,9 @@ export class Writer {
         anchor.endAt = this.pieces.length;
       this.pieces.push(anchor ? '' : `</${tag}>`);
       this.depth--;
-      if (element.partsWords) this.words += ' ';
+      if (element.partsWords) this.words.space();
       this.forget(element);
-    } else if (element.partsWords) this.plainText(' ');
+    } else if (element.partsWords) this.text(' ');
     if (this.dropping === element) this.dropping = null;
   }
 
@@ -161,7 +168,7 @@ export class Writer {
     }
     return {
       html: this.pieces.join('').trim(),
-      text: collapseSpace(this.words),
+      text: this.words.line.trim(),
       links: [...this.addresses.links],
       likeOf: [...this.citations.likeOf],
       inReplyTo: [...this.citations.inReplyTo],

@@ -4,7 +4,6 @@ import { Media } from './Media.js';
 import { NO_ATTRIBUTES, scanHtml } from './scanHtml.js';
 import { Writer } from './Writer.js';
 
-const NOT_PLAIN = /[&<>\0-\x08\x0b\x0c\x0e-\x1f]/;
 const GIST = /^(https:\/\/gist\.github\.com\/[\w/-]+)\.js/;
 
 /** Decides what becomes of each tag. Nothing of the source is copied: the writer spells every tag afresh. */
@@ -15,9 +14,7 @@ class Cleaner {
   }
 
   text(source) {
-    if (this.writer.dropping) return;
-    if (NOT_PLAIN.test(source)) this.writer.text(decodeHTML(source));
-    else this.writer.plainText(source);
+    if (!this.writer.dropping) this.writer.text(source, decodeHTML);
   }
 
   open(name, attributes, isSelfClosing) {

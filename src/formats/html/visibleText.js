@@ -11,5 +11,5 @@ export function visibleText(cleanedHtml) {
       .replace(BLOCK_TAG, ' ')
       .replace(/<[^<>]*>/g, '')
       .replace(/&(amp|lt|gt|quot|#39);/g, (_, name) => CHARACTERS[name]),
-  );
+  ).trim();
 }

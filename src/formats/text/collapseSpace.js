@@ -1,6 +1,6 @@
-const UNEVEN_SPACE = /\s\s+|[^\S ]/g;
+const UNEVEN_SPACE = /[ \t\n\r\xa0]{2,}|[\t\n\r\xa0]/g;
 
-/** One line, with a single space between words. */
+/** Makes each run of spaces and line breaks a single space. */
 export function collapseSpace(text) {
-  return text.replace(UNEVEN_SPACE, ' ').trim();
+  return text.replace(UNEVEN_SPACE, ' ');
 }

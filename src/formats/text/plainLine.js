@@ -1,8 +1,8 @@
-import { collapseSpace } from './collapseSpace.js';
 import { decodeEntities } from './decodeEntities.js';
 import { withoutControls } from './withoutControls.js';
 
 const LONGEST_LINE = 4000;
+const UNEVEN = /[&<\0-\x1f]|\s\s|[^\S ]/;
 const FORMATTING =
   /<(\/?)(a|abbr|b|big|br|cite|code|del|div|em|font|h[1-6]|i|img|ins|kbd|mark|p|q|s|samp|small|span|strike|strong|sub|sup|tt|u|var)(\s[^<>]*)?\/?>/gi;
 
@@ -21,8 +21,8 @@ function withoutFormatting(title) {
 
 /** One line of plain text from a title or name, which feeds escape once, twice or not at all. */
 export function plainLine(text, mayHoldTags = true) {
+  if (text.length <= LONGEST_LINE && !UNEVEN.test(text)) return text.trim();
   const line = text.slice(0, LONGEST_LINE);
-  return collapseSpace(
-    withoutControls(decodeEntities(mayHoldTags && line.includes('<') ? withoutFormatting(line) : line)),
-  );
+  const decoded = decodeEntities(mayHoldTags && line.includes('<') ? withoutFormatting(line) : line);
+  return withoutControls(decoded).replace(/\s+/g, ' ').trim();
 }

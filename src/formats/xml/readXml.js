@@ -3,11 +3,14 @@ import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 import { createNamer, prefixFor } from './namespaces.js';
 import { repairXml } from './repairXml.js';
+import { createProseSetter, PROSE_MARK } from './setAsideProse.js';
 
 const DEEPEST = 100;
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
 const END_MARK = 'end-of-document';
+// Only the fields that are used get decoded. This spares the parser building its tables for each feed.
+const NO_DECODING = { reset() {}, setXmlVersion() {}, addInputEntities() {} };
 
 function readAttributes(written) {
   const attributes = {};
@@ -15,15 +18,16 @@ function readAttributes(written) {
   return attributes;
 }
 
-function toElement(node) {
+function toElement(node, texts) {
   let name;
   for (name in node) if (name !== ':@') break;
   const element = { name, attributes: NO_ATTRIBUTES, children: NO_CHILDREN, source: '' };
   for (const child of node[name]) {
     if (child['#text'] !== undefined) element.source += child['#text'];
-    else if (element.children === NO_CHILDREN) element.children = [toElement(child)];
-    else element.children.push(toElement(child));
+    else if (element.children === NO_CHILDREN) element.children = [toElement(child, texts)];
+    else element.children.push(toElement(child, texts));
   }
+  if (element.source[0] === PROSE_MARK) element.source = texts[parseInt(element.source.slice(1), 10)] ?? '';
   if (node[':@']) {
     element.attributes = readAttributes(node[':@']);
     const { xmlns } = element.attributes;
@@ -36,13 +40,13 @@ function toElement(node) {
  * Makes a reader for one kind of document. It gives the root as `{ name, attributes, children, source }`,
  * with names in lower case under their usual prefixes, or null if the root never ends.
  *
- * - `prose`: elements whose content stays unparsed in `source`.
+ * - `prose`: local names of elements whose content stays unparsed in `source`.
  * - `records`: elements that never hold their own kind.
  * - `isAlwaysEmpty(name, attributeSource)`: elements to close at once if nothing else does.
  * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
-export function createXmlReader({ prose = [], records = [], isAlwaysEmpty, isWhole }) {
+export function createXmlReader({ prose, records = [], isAlwaysEmpty, isWhole }) {
   let nameOf;
   const parser = new XMLParser({
     preserveOrder: true,
@@ -53,27 +57,27 @@ export function createXmlReader({ prose = [], records = [], isAlwaysEmpty, isWho
     processEntities: false,
     jPath: false,
     maxNestedTags: DEEPEST,
-    stopNodes: prose.map((name) => `..${name}`),
+    entityDecoder: NO_DECODING,
     transformTagName: (name) => nameOf(name),
   });
-  const isProse = (name) => prose.includes(name);
+  const setAsideProse = createProseSetter(prose);
   const isRecord = (name) => records.includes(name);
 
-  function readAsWritten(source) {
+  function readAsWritten(source, texts) {
     try {
       // The mark comes second only if as many elements ended as began.
       const nodes = parser.parse(`${source}<${END_MARK}/>`);
-      const root = nodes.length === 2 && nodes[1][END_MARK] ? toElement(nodes[0]) : null;
+      const root = nodes.length === 2 && nodes[1][END_MARK] ? toElement(nodes[0], texts) : null;
       return root && isWhole(root, source) ? root : null;
     } catch {
       return null;
     }
   }
 
-  function readRepaired(source) {
-    const repaired = repairXml(source, { nameOf, isProse, isRecord, isAlwaysEmpty });
+  function readRepaired(source, texts) {
+    const repaired = repairXml(source, { nameOf, isRecord, isAlwaysEmpty });
     try {
-      return repaired && toElement(parser.parse(repaired)[0]);
+      return repaired && toElement(parser.parse(repaired)[0], texts);
     } catch (cause) {
       throw new UserError('This file is nested too deeply, or too damaged, to read.', {
         code: 'too-complex',
@@ -83,9 +87,10 @@ export function createXmlReader({ prose = [], records = [], isAlwaysEmpty, isWho
   }
 
   return (source) => {
-    nameOf = createNamer(source);
+    const { outline, texts } = setAsideProse(source);
+    nameOf = createNamer(outline);
     try {
-      return readAsWritten(source) ?? readRepaired(source);
+      return readAsWritten(outline.replace(/>\s+</g, '><'), texts) ?? readRepaired(outline, texts);
     } finally {
       nameOf = undefined;
     }

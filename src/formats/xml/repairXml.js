@@ -1,3 +1,5 @@
+import { createSectionFinder } from './setAsideProse.js';
+
 const NAME = String.raw`[A-Za-z_][\w.:-]{0,99}`;
 // A quoted value may hold > and <, but not the start of a line or of an end tag.
 const VALUE = String.raw`=\s*"[^"<]*(?:<[^"\n]*)?"(?=[\s/>])|=\s*'[^'<]*'(?=[\s/>])`;
@@ -9,11 +11,6 @@ const VALUE_END = {
   '"': new RegExp(String.raw`"(?=\s*${NAME}\s*=\s*["']|\s+${NAME}=|\s*$)`, 'g'),
   "'": new RegExp(String.raw`'(?=\s*${NAME}\s*=\s*["']|\s+${NAME}=|\s*$)`, 'g'),
 };
-const SECTION_ENDS = [
-  ['<![CDATA[', ']]>'],
-  ['<!--', '-->'],
-  ['<?', '?>'],
-];
 const RESERVED = /^(?:__proto__|constructor|prototype)$/i;
 
 function repairAttributes(source) {
@@ -50,25 +47,14 @@ function readTag(source, at) {
 
 const isEndTagAt = (source, at) => /^ *<\//.test(source.slice(at, at + 20));
 
-/** Where the CDATA section, comment or instruction at `at` ends; 0 if there is none, or it never does. */
-function sectionEnd(source, at, endless) {
-  for (const [opening, closing] of SECTION_ENDS) {
-    if (!source.startsWith(opening, at) || endless.has(opening)) continue;
-    const end = source.indexOf(closing, at + opening.length);
-    if (end >= 0) return end + closing.length;
-    endless.add(opening);
-  }
-  return 0;
-}
-
 /**
  * Rewrites ill-formed XML so that it parses: a stray < becomes text, attributes are requoted, and
  * tags are balanced. Returns null if the root never ends.
  */
-export function repairXml(source, { nameOf, isProse, isRecord, isAlwaysEmpty }) {
+export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
   const open = [];
   const openCounts = new Map();
-  const endless = new Set();
+  const sectionEnd = createSectionFinder(source);
   let repaired = '';
   let position = 0;
 
@@ -81,21 +67,14 @@ export function repairXml(source, { nameOf, isProse, isRecord, isAlwaysEmpty }) 
   };
 
   for (let at; (at = source.indexOf('<', position)) >= 0;) {
-    const end = sectionEnd(source, at, endless);
+    const end = sectionEnd(at);
     const tag = end ? null : readTag(source, at);
     repaired += source.slice(position, end || at) + (end || tag ? '' : '&lt;');
     position = end || (tag?.end ?? at + 1);
     if (!tag || RESERVED.test(tag.name)) continue;
 
     const name = nameOf(tag.name);
-    const current = open[open.length - 1]?.name;
-    const endsOpenElement = tag.isEnd && openCounts.get(name) > 0;
-    if (isProse(current) && !endsOpenElement) {
-      // The post's own HTML, which need not balance. Only a second start of the field itself would confuse.
-      const attributes = tag.isEnd ? '' : repairAttributes(tag.attributes);
-      if (name !== current)
-        repaired += `<${tag.isEnd ? '/' : ''}${tag.name}${attributes}${tag.isEmpty ? '/' : ''}>`;
-    } else if (endsOpenElement) closeThrough(name);
+    if (tag.isEnd && openCounts.get(name) > 0) closeThrough(name);
     else if (!tag.isEnd) {
       if (isRecord(name) && openCounts.get(name) > 0) closeThrough(name);
       const isEmpty = tag.isEmpty || (isAlwaysEmpty?.(name, tag.attributes) && !isEndTagAt(source, position));
