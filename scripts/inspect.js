@@ -13,5 +13,7 @@ await main(async () => {
   }
   const url = values.url === undefined ? undefined : typedAddress(values.url);
   if (url === null) throw new UserError(`--url needs a web address, and "${values.url}" is not one.`);
-  console.log(JSON.stringify(await inspectFile(kind, path, url), null, 2));
+  const { warning, ...result } = await inspectFile(kind, path, url);
+  if (warning) console.error(warning);
+  console.log(JSON.stringify(result, null, 2));
 });

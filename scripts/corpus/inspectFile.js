@@ -8,9 +8,12 @@ import { parseOpml } from '../../src/formats/opml/parseOpml.js';
 import { decodeText } from '../../src/formats/text/decodeText.js';
 import { UserError } from '../../src/formats/UserError.js';
 
+const GARBLED =
+  'Some characters are unreadable: the feed does not say, or misstates, which encoding it uses.';
+
 const READERS = {
   feed(text, url) {
-    const { title, entries } = parseFeed(text, { url });
+    const { title, entries, garbled } = parseFeed(text, { url });
     const items = entries.map((entry) => ({
       title: entry.title,
       url: entry.url,
@@ -18,7 +21,7 @@ const READERS = {
       author: entry.author,
       html: cleanHtml(entry.rawHtml, entry).html,
     }));
-    return { title, items };
+    return garbled ? { title, items, warning: GARBLED } : { title, items };
   },
 
   page: (text, url) => ({ feeds: readPage(text, { url }).feeds.map((feed) => feed.url) }),

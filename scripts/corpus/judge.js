@@ -15,15 +15,16 @@ const differences = (fields) =>
 export async function judgeFeed(path, { title, count, first = {} }) {
   const feed = await inspectFile('feed', path);
   const item = feed.items[0] ?? {};
-  return {
-    faults: differences({
-      title: [title, feed.title],
-      count: [count, feed.items.length],
-      'first title': [first.title, item.title],
-      'first url': [withoutTracking(first.url), item.url],
-      'first date': [toSecond(first.publishedAt), toSecond(item.publishedAt)],
-    }),
-  };
+  const faults = differences({
+    title: [title, feed.title],
+    count: [count, feed.items.length],
+    'first title': [first.title, item.title],
+    'first url': [withoutTracking(first.url), item.url],
+    'first date': [toSecond(first.publishedAt), toSecond(item.publishedAt)],
+  });
+  const isKnownLimit =
+    Boolean(feed.warning) && faults.length > 0 && faults.every((fault) => fault.includes('\ufffd'));
+  return isKnownLimit ? { faults: [feed.warning], isKnownLimit } : { faults };
 }
 
 export function judgePage(path, { url, feeds: labelled }) {

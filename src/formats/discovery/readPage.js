@@ -1,4 +1,4 @@
-import { resolveAddress } from '../address.js';
+import { hostOf, loadableFrom, resolveAddress } from '../address.js';
 import { replyLink } from '../html/replyLink.js';
 import { scanHtml } from '../html/scanHtml.js';
 import { plainLine } from '../text/plainLine.js';
@@ -72,6 +72,15 @@ function bestIcon(links) {
   return icons.sort((a, b) => quality(b) - quality(a))[0]?.url ?? null;
 }
 
+function findBlogroll(links, pageUrl) {
+  const isOwnFile = ({ url }) => /[./]opml(?:\.xml)?(?:[?#]|$)/i.test(url) && hostOf(url) === hostOf(pageUrl);
+  const blogroll =
+    links.find(({ rels, type }) => rels.includes('blogroll') && /^$|opml|xml/.test(type)) ??
+    links.find(({ tag, type }) => tag === 'link' && type.includes('opml')) ??
+    links.find(isOwnFile);
+  return blogroll?.url ?? null;
+}
+
 function groupByRel(links) {
   const groups = new Map();
   for (const { rels, url } of links) {
@@ -102,7 +111,8 @@ export function readPage(html, { url } = {}) {
       anchors.filter((link) => isFeedLink(link, pageUrl)),
       pageUrl,
     ),
-    iconUrl: bestIcon(tags),
+    iconUrl: loadableFrom(bestIcon(tags), pageUrl),
+    blogrollUrl: findBlogroll(links, pageUrl),
     canonicalUrl: tags.find(({ rels }) => rels.includes('canonical'))?.url ?? null,
     rels: groupByRel(links),
     email: replyLink(

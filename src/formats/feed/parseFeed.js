@@ -1,4 +1,4 @@
-import { resolveAddress } from '../address.js';
+import { hostnameOf, isPrivateHost, loadableFrom, resolveAddress } from '../address.js';
 import { UserError } from '../UserError.js';
 import { findRoot } from '../xml/findRoot.js';
 import { readJsonFeed } from './readJsonFeed.js';
@@ -29,14 +29,36 @@ function readFeed(text, url) {
   return root.source && readXmlFeed(root, url);
 }
 
+// A post's base decides whether its pictures may be private, so a public feed may not choose a private one.
+function keepOffPrivateHosts(feed, url) {
+  if (url && isPrivateHost(hostnameOf(url))) return;
+  feed.iconUrl = loadableFrom(feed.iconUrl);
+  for (const entry of feed.entries) {
+    entry.baseUrl = loadableFrom(entry.baseUrl) ?? url ?? null;
+    entry.imageUrl = loadableFrom(entry.imageUrl);
+    if (entry.enclosures.length) entry.enclosures = entry.enclosures.filter((file) => loadableFrom(file.url));
+  }
+}
+
+// Bytes that do not fit the encoding become U+FFFD. A few in a body are an author's slip.
+function isGarbled(text, feed) {
+  const mark = '\ufffd';
+  if (!text.includes(mark)) return false;
+  return text.split(mark, 6).length > 5 || [feed, ...feed.entries].some(({ title }) => title.includes(mark));
+}
+
 /**
  * Reads RSS, Atom or JSON Feed into one shape, with every entry in document order. Titles, names and
  * bodies that are missing are ''; anything else missing is null. `rawHtml` is not yet safe to show.
+ * `garbled` is true when the text was evidently decoded in the wrong encoding.
  * Throws a UserError whose code is 'not-feed', 'cut-off' or 'too-complex'.
  */
 export function parseFeed(text, { url } = {}) {
-  const feed = readFeed(text, resolveAddress(url) ?? undefined);
+  const feedUrl = resolveAddress(url) ?? undefined;
+  const feed = readFeed(text, feedUrl);
   if (feed === undefined) throw notFeed();
   if (feed === null) throw cutOff();
+  keepOffPrivateHosts(feed, feedUrl);
+  feed.garbled = isGarbled(text, feed);
   return feed;
 }

@@ -1,8 +1,9 @@
 import { decodeHTML } from 'entities/decode';
-import { textToHtml } from '../html/escapeHtml.js';
+import { escapeHtml, textToHtml } from '../html/escapeHtml.js';
 import { decodeEntities } from '../text/decodeEntities.js';
 import { percentDecoded } from '../text/percentDecoded.js';
 import { plainLine } from '../text/plainLine.js';
+import { joinSections } from '../xml/readXml.js';
 
 const TAG = /<[a-z][\w:-]*(?:\s[^<>]*)?\/?>/i;
 const CLEARLY_HTML = /<\/(?:p|a|div|li|em|strong|code|blockquote)>|<(?:br\s*\/?>|img\s)/i;
@@ -19,18 +20,13 @@ function unwrap({ source, attributes }) {
     const digits = source.replace(/[\s=]/g, '');
     if (digits.length % 4 !== 1) return percentDecoded(escape(atob(digits)));
   }
-  const isInline = /xhtml/.test(attributes.type) && attributes.mode !== 'escaped' && /^\s*<\w/.test(source);
-  let content = '';
-  let position = 0;
-  for (let start; (start = source.indexOf('<![CDATA[', position)) >= 0;) {
-    const end = source.indexOf(']]>', start);
-    if (end < 0) break;
-    const section = source.slice(start + 9, end);
-    content += unwrapText(source.slice(position, start), isInline);
-    content += isInline ? section.replace(/&/g, '&amp;').replace(/</g, '&lt;') : section;
-    position = end + 3;
-  }
-  content += unwrapText(source.slice(position), isInline);
+  const isInline =
+    attributes.type?.includes('xhtml') && attributes.mode !== 'escaped' && /^\s*<\w/.test(source);
+  const content = joinSections(
+    source,
+    (text) => unwrapText(text, isInline),
+    isInline ? escapeHtml : undefined,
+  );
   return (isInline ? content.replace(/<(\/?)[\w.-]+:(?=\w)/g, '<$1') : content).trim();
 }
 

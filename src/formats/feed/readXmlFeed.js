@@ -5,6 +5,8 @@ import { readAuthors } from './people.js';
 import { lineOf } from './prose.js';
 import { readXmlEntry } from './readXmlEntry.js';
 
+const TEXT_FIELDS = `title subtitle tagline description summary content encoded body fulltext full-text
+  link guid id pubdate published updated comments commentrss`;
 const RECORDS = ['item', 'entry'];
 const RECORD_START = /<(?:[\w.-]{1,20}:)?(?:item|entry)[\s/>]/gi;
 const AUTHOR_FIELDS = ['author', 'dc:creator', 'itunes:author', 'managingeditor', 'itunes:owner'];
@@ -22,7 +24,7 @@ function findRecords(element, found = []) {
 }
 
 const readXml = createXmlReader({
-  prose: 'title subtitle tagline description summary content encoded body fulltext full-text'.split(' '),
+  textFields: TEXT_FIELDS.split(/\s+/),
   records: RECORDS,
   isWhole: (root, source) => findRecords(root).length === (source.match(RECORD_START)?.length ?? 0),
 });
@@ -73,5 +75,6 @@ export function readXmlFeed({ name, source }, url) {
   };
   const hasBase = 'xml:base' in root.attributes || 'xml:base' in channel.attributes;
   const inherited = { ...feed, base, hasBase, isAtom };
-  return { ...feed, entries: records.map((item) => readXmlEntry(item, inherited)) };
+  feed.entries = records.map((item) => readXmlEntry(item, inherited));
+  return feed;
 }

@@ -1,4 +1,4 @@
-import { addressKey, hostnameOf, isPrivateHost, resolveAddress, withoutTracking } from '../address.js';
+import { addressKey, loadableFrom, resolveAddress, withoutTracking } from '../address.js';
 import { percentDecoded } from '../text/percentDecoded.js';
 import { attribute, safeId } from './attributes.js';
 
@@ -12,12 +12,8 @@ export class Addresses {
     this.links = new Set();
   }
 
-  /** Media loads without a tap, so a public post may not aim it at the user's own network. */
   media(source) {
-    const url = resolveAddress(source, this.base);
-    if (!url) return null;
-    const isAllowed = !isPrivateHost(hostnameOf(url)) || (this.base && isPrivateHost(hostnameOf(this.base)));
-    return isAllowed ? withoutTracking(url) : null;
+    return withoutTracking(loadableFrom(resolveAddress(source, this.base), this.base));
   }
 
   /** `url` is the web address if there is one; `targetId` is set if the link may point into this post. */

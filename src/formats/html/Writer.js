@@ -1,6 +1,7 @@
 import { collapseSpace } from '../text/collapseSpace.js';
 import { withoutControls } from '../text/withoutControls.js';
 import { Addresses } from './Addresses.js';
+import { Anchors } from './Anchors.js';
 import {
   attribute,
   authorDirection,
@@ -10,8 +11,8 @@ import {
   tagForStyle,
 } from './attributes.js';
 import { Citations } from './Citations.js';
+import { AUTO_DIRECTION, ruleFor } from './elements.js';
 import { OpenElements } from './OpenElements.js';
-import { replyLink } from './replyLink.js';
 import { NO_ATTRIBUTES } from './scanHtml.js';
 import { Words } from './Words.js';
 
@@ -31,8 +32,7 @@ export class Writer {
     this.elements = new OpenElements((element) => this.end(element));
     this.pieces = [];
     this.words = new Words();
-    this.anchors = [];
-    this.mailLinks = [];
+    this.anchors = new Anchors(this.pieces);
     this.depth = 0;
     this.shownCount = 0;
     this.dropping = null;
@@ -61,49 +61,41 @@ export class Writer {
 
   /** Opens an element that writes no tags, so that its end tag has something to end. */
   openUnwritten(family, partsWords = false) {
-    const element = { family, tag: '', partsWords, outerDepth: 0, anchor: null };
+    const element = { family, end: '', partsWords, outerDepth: 0, anchor: null };
     this.elements.push(element);
     if (partsWords) this.text(' ');
     return element;
   }
 
   /** `extra` holds attributes that the caller has already made safe. Returns the open element. */
-  open(rule, attributes, extra = '', link = null) {
+  open(writtenRule, attributes, extra = '', link = null) {
+    const { family } = writtenRule;
+    const rule =
+      writtenRule.tag === 'span' && attributes.style ? ruleFor(tagForStyle(attributes.style)) : writtenRule;
     this.elements.makeRoomFor(rule);
-    if (this.depth >= DEEPEST && !rule.isVoid) return this.openUnwritten(rule.family, rule.partsWords);
-    const { family, partsWords } = rule;
-    const element = { family, tag: rule.tag, partsWords, outerDepth: 0, anchor: null };
+    if (this.depth >= DEEPEST && !rule.isVoid) return this.openUnwritten(family, rule.partsWords);
+    const { tag, partsWords } = rule;
+    const element = { family, end: rule.end, partsWords, outerDepth: 0, anchor: null };
     let written = extra;
     let mayBeEmpty = false;
     let classes = null;
     let direction = '';
     if (attributes !== NO_ATTRIBUTES) {
-      const id = this.id(attributes.id || (rule.tag === 'a' && attributes.name));
+      const id = this.id(attributes.id || (tag === 'a' && attributes.name));
       classes = keptClasses(attributes);
       direction = authorDirection(attributes);
       mayBeEmpty = Boolean(id || classes);
       written +=
         id + (classes ? ` class="${[...classes].join(' ')}"` : '') + plainAttributes(rule, attributes);
-      if (rule.tag === 'span' && attributes.style) element.tag = tagForStyle(attributes.style);
     }
     if (direction || rule.takesDirection) written += this.direction(element, direction);
-    if (!written && !link && (element.tag === 'span' || element.tag === 'a'))
-      return this.openUnwritten(family);
+    if (!written && !link && (tag === 'span' || tag === 'a')) return this.openUnwritten(family);
 
     if (classes || link) this.citations.open(element, classes, link?.url);
-    if (element.tag === 'a') {
-      element.anchor = {
-        link,
-        written,
-        mayBeEmpty,
-        at: this.pieces.length,
-        shownBefore: this.shownCount,
-        endAt: 0,
-      };
-      this.anchors.push(element.anchor);
-      if (link?.contact) this.mailLinks.push({ href: link.contact, attributes, anchor: element.anchor });
-    }
-    this.pieces.push(`<${element.tag}${written}>`);
+    if (tag === 'a')
+      element.anchor = this.anchors.open(link, attributes, written, mayBeEmpty ? -1 : this.shownCount);
+    if (written === AUTO_DIRECTION) this.pieces.push(rule.autoStart);
+    else this.pieces.push(written ? `<${tag}${written}>` : rule.bareStart);
     if (partsWords) this.words.space();
     if (mayBeEmpty || extra) this.shownCount++;
     if (rule.isVoid) this.forget(element);
@@ -130,15 +122,14 @@ export class Writer {
     }
     if (this.directed || this.undecided) return '';
     this.undecided = element;
-    return ' dir="auto"';
+    return AUTO_DIRECTION;
   }
 
   end(element) {
-    const { tag, anchor } = element;
-    if (tag) {
-      if (anchor && (anchor.mayBeEmpty || this.shownCount > anchor.shownBefore))
-        anchor.endAt = this.pieces.length;
-      this.pieces.push(anchor ? '' : `</${tag}>`);
+    const { end, anchor } = element;
+    if (end) {
+      if (anchor) this.anchors.close(anchor, this.shownCount);
+      else this.pieces.push(end);
       this.depth--;
       if (element.partsWords) this.words.space();
       this.forget(element);
@@ -152,27 +143,16 @@ export class Writer {
     this.citations.close(element);
   }
 
-  /** Adds a link's words, and the few that lead up to it. */
-  withWording({ href, attributes, anchor }) {
-    const before = this.pieces[anchor.at - 1]?.slice(-40) ?? '';
-    return { href, attributes, text: before + this.pieces.slice(anchor.at + 1, anchor.endAt).join('') };
-  }
-
-  // Links are written last: only now is it known which have content, and which "#name" has a target.
   finish() {
     this.elements.closeFrom(1);
-    for (const { link, written, at, endAt } of this.anchors) {
-      const attributes = endAt ? (link ? this.addresses.href(link) : '') + written : '';
-      this.pieces[at] = attributes && `<a${attributes}>`;
-      if (attributes) this.pieces[endAt] = '</a>';
-    }
+    this.anchors.write(this.addresses);
     return {
       html: this.pieces.join('').trim(),
       text: this.words.line.trim(),
       links: [...this.addresses.links],
       likeOf: [...this.citations.likeOf],
       inReplyTo: [...this.citations.inReplyTo],
-      mailto: this.mailLinks.length ? replyLink(this.mailLinks.map((link) => this.withWording(link))) : null,
+      mailto: this.anchors.replyLink(),
     };
   }
 }

@@ -1,5 +1,7 @@
 import { BLOCK_TAGS } from './blockTags.js';
 
+export const AUTO_DIRECTION = ' dir="auto"';
+
 const words = (list) => list.split(/\s+/);
 
 const INLINE =
@@ -72,6 +74,9 @@ function describe(name) {
   const partsWords = BLOCK_TAGS.includes(tag);
   return {
     tag,
+    bareStart: `<${tag}>`,
+    autoStart: `<${tag}${AUTO_DIRECTION}>`,
+    end: `</${tag}>`,
     family: keyHolding(FAMILIES, name) ?? name,
     isMath,
     partsWords,

@@ -25,7 +25,7 @@ function outlinesIn(element, found = []) {
 const STRAY_QUOTE = /="[^"]*"(?![\s/>?])|="[^"]*"\s+[^\s=/>"]+(?:\s+[^\s=]|["/>])/;
 
 const readXml = createXmlReader({
-  prose: ['title'],
+  textFields: ['title'],
   // Hand-written lists often leave a feed's outline open.
   isAlwaysEmpty: (name, attributes) => name === 'outline' && /\sxmlurl\s*=\s*["']?[^\s"']/i.test(attributes),
   isWhole(root, source) {

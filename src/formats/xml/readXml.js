@@ -3,7 +3,7 @@ import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 import { createNamer, prefixFor } from './namespaces.js';
 import { repairXml } from './repairXml.js';
-import { createProseSetter, PROSE_MARK } from './setAsideProse.js';
+import { ASIDE_MARK, createTextSetter } from './setTextAside.js';
 
 const DEEPEST = 100;
 const NO_ATTRIBUTES = Object.freeze({});
@@ -27,7 +27,7 @@ function toElement(node, texts) {
     else if (element.children === NO_CHILDREN) element.children = [toElement(child, texts)];
     else element.children.push(toElement(child, texts));
   }
-  if (element.source[0] === PROSE_MARK) element.source = texts[parseInt(element.source.slice(1), 10)] ?? '';
+  if (element.source[0] === ASIDE_MARK) element.source = texts[parseInt(element.source.slice(1), 10)] ?? '';
   if (node[':@']) {
     element.attributes = readAttributes(node[':@']);
     const { xmlns } = element.attributes;
@@ -40,13 +40,13 @@ function toElement(node, texts) {
  * Makes a reader for one kind of document. It gives the root as `{ name, attributes, children, source }`,
  * with names in lower case under their usual prefixes, or null if the root never ends.
  *
- * - `prose`: local names of elements whose content stays unparsed in `source`.
+ * - `textFields`: local names of elements whose content stays unparsed in `source`.
  * - `records`: elements that never hold their own kind.
  * - `isAlwaysEmpty(name, attributeSource)`: elements to close at once if nothing else does.
  * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
-export function createXmlReader({ prose, records = [], isAlwaysEmpty, isWhole }) {
+export function createXmlReader({ textFields, records = [], isAlwaysEmpty, isWhole }) {
   let nameOf;
   const parser = new XMLParser({
     preserveOrder: true,
@@ -60,7 +60,7 @@ export function createXmlReader({ prose, records = [], isAlwaysEmpty, isWhole })
     entityDecoder: NO_DECODING,
     transformTagName: (name) => nameOf(name),
   });
-  const setAsideProse = createProseSetter(prose);
+  const setTextAside = createTextSetter(textFields);
   const isRecord = (name) => records.includes(name);
 
   function readAsWritten(source, texts) {
@@ -87,7 +87,7 @@ export function createXmlReader({ prose, records = [], isAlwaysEmpty, isWhole })
   }
 
   return (source) => {
-    const { outline, texts } = setAsideProse(source);
+    const { outline, texts } = setTextAside(source);
     nameOf = createNamer(outline);
     try {
       return readAsWritten(outline.replace(/>\s+</g, '><'), texts) ?? readRepaired(outline, texts);
@@ -106,4 +106,24 @@ export function child(element, name) {
 
 export const childrenNamed = (element, name) => element?.children.filter((each) => each.name === name) ?? [];
 
-export const textOf = (element) => (element ? decodeEntities(element.source).trim() : '');
+/** Content with `onText` applied outside its CDATA sections, and `onSection` inside them. */
+export function joinSections(source, onText, onSection = (section) => section) {
+  let joined = '';
+  let position = 0;
+  for (let start; (start = source.indexOf('<![CDATA[', position)) >= 0;) {
+    const end = source.indexOf(']]>', start);
+    joined +=
+      onText(source.slice(position, start)) + onSection(source.slice(start + 9, end < 0 ? undefined : end));
+    position = end < 0 ? source.length : end + 3;
+  }
+  return joined + onText(source.slice(position));
+}
+
+const withoutComments = (text) => text.replace(/<!--[^<]*?-->/g, '');
+
+/** An address, date or name. Entities are decoded even in CDATA, where feeds write them by mistake. */
+export function textOf(element) {
+  if (!element) return '';
+  const { source } = element;
+  return decodeEntities(source.includes('<') ? joinSections(source, withoutComments) : source).trim();
+}

@@ -1,4 +1,4 @@
-import { createSectionFinder } from './setAsideProse.js';
+import { createSectionFinder } from './setTextAside.js';
 
 const NAME = String.raw`[A-Za-z_][\w.:-]{0,99}`;
 // A quoted value may hold > and <, but not the start of a line or of an end tag.
