@@ -61,7 +61,7 @@ export async function startMailbox({ onSent, certificate, imapPort = 0, smtpPort
   }).on('error', () => {});
 
   const connections = new Set();
-  const imap = tls.createServer(keys, (socket) => serveImap(socket, mailbox));
+  const imap = tls.createServer(keys, (socket) => serveImap(socket.setNoDelay(), mailbox));
   imap.on('connection', (socket) => connections.add(socket.on('close', () => connections.delete(socket))));
   await Promise.all([
     once(imap.listen(imapPort, '127.0.0.1'), 'listening'),

@@ -55,11 +55,12 @@ async function candidateUids(client, terms, { fromUid, since }) {
 }
 
 /** Null for a mail past the parser's limits, which must not hold up the ones behind it. */
-async function read(bytes, { uid, internalDate }, { path, uidValidity }) {
+async function read(bytes, { uid, internalDate }, { path, uidValidity, specialUse }) {
   const mail = await readMessage(bytes).catch(() => null);
   if (!mail) return null;
   const messageId = mail.messageId ?? `<${uidValidity}.${uid}@${encodeURIComponent(path)}.invalid>`;
-  return { ...mail, messageId, receivedAt: new Date(internalDate).getTime() || Date.now() };
+  const receivedAt = new Date(internalDate).getTime() || Date.now();
+  return { ...mail, messageId, receivedAt, isInAllMail: specialUse === '\\All' };
 }
 
 async function collectFolder(client, path, since, watch) {

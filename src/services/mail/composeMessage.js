@@ -1,4 +1,7 @@
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import MimeNode from 'nodemailer/lib/mime-node';
+
+const ENCODED_WORD_LENGTH = 52;
 
 /**
  * A plain-text mail as `{ envelope, bytes }`. Its own id ends References, so that answers still
@@ -10,7 +13,8 @@ export async function composeMessage(from, message) {
   mail.setHeader({
     From: from,
     To: { address: to },
-    Subject: subject,
+    // A title that looks like an encoded word would be decoded by whoever gets it.
+    Subject: subject.includes('=?') ? encodeWord(subject, 'B', ENCODED_WORD_LENGTH) : subject,
     Date: new Date(date),
     'Message-ID': messageId,
     ...(inReplyTo && { 'In-Reply-To': inReplyTo }),

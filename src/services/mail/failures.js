@@ -1,14 +1,11 @@
+import { collapseSpace } from '../../formats/text/collapseSpace.js';
 import { UserError } from '../../formats/UserError.js';
 
 export const SIGN_IN_REFUSED = 'Sign-in refused by mail server';
 const MAX_SERVER_WORDS = 400;
 
 /** What a server said, on one line and short enough to show. */
-export const serverWords = (text) =>
-  String(text ?? '')
-    .slice(0, MAX_SERVER_WORDS)
-    .replace(/\s+/g, ' ')
-    .trim();
+export const serverWords = (text) => collapseSpace(String(text ?? '').slice(0, MAX_SERVER_WORDS));
 
 /** `cause` carries the server's own words, which often say that an app password is needed. */
 export const signInRefused = (words) =>

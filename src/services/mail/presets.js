@@ -4,6 +4,7 @@ const under = (domain) => servers(`imap.${domain}`, `smtp.${domain}`);
 const submission = (host) => ({ host, port: 587, security: 'starttls' });
 
 const appPassword = (where) => `Your usual password will not work. Make an app password ${where}.`;
+const NO_PASSWORDS = 'Other apps may not sign in with a password. Use your mail app instead.';
 const ALLOW_IMAP = 'First allow IMAP access in the settings of your webmail.';
 const AUTHORISATION_CODE =
   'Turn on IMAP and SMTP in the settings of your webmail, and use the authorisation code it gives.';
@@ -100,7 +101,7 @@ export function presetFor(address) {
   if (!provider) return null;
   const { name, help, imap, smtp } = provider;
   if (!imap) {
-    return { name, help: `${name} lets no other app sign in with a password. Use your mail app instead.` };
+    return { name, help: NO_PASSWORDS };
   }
   const withUser = ({ localUser, ...server }) => ({
     ...server,

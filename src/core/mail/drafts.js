@@ -1,0 +1,70 @@
+import { selectDraft, selectDraftIds, selectLetter } from '../../db/letters.js';
+import { patchRecord, saveRecord } from '../../db/statements.js';
+import { quoted } from '../../services/mail/quotedHistory.js';
+import { replySubject } from '../../services/mail/threading.js';
+import { askedSubject, knownRecipient, recipientOnHomePage } from './recipient.js';
+
+const UNTITLED_SUBJECT = /^[^]{0,60}(?=\s|$)|^[^]{60}/u;
+
+/** A target is `{ itemId, answerId }`: a post, and the answer under it that is being answered, if any. */
+const draftId = ({ itemId, answerId }) => answerId ?? itemId;
+
+export function createDrafts(app) {
+  const { db, clock } = app;
+
+  async function blankDraft(post, answer) {
+    if (answer) return { to: answer.address, subject: replySubject(answer.subject), body: '' };
+    const title = post.title || UNTITLED_SUBJECT.exec(post.excerpt)[0] || 'your post';
+    return {
+      to: (await knownRecipient(app, post)) ?? '',
+      subject: askedSubject(post) ?? replySubject(title),
+      body: post.url ? `${post.url}\n\n` : '',
+    };
+  }
+
+  /** `{ post, answer, link, draft, isStored }`, or null when the post is no longer on this device. */
+  async function open(target) {
+    const post = await app.posts.get(target.itemId);
+    if (!post) return null;
+    const answer = target.answerId ? await selectLetter(db, target.answerId) : null;
+    const stored = await selectDraft(db, draftId(target));
+    const blank = await blankDraft(post, answer);
+    const draft = stored ? { ...stored, to: stored.to || blank.to } : blank;
+    return { post, answer, link: answer ? null : post.url, draft, isStored: Boolean(stored) };
+  }
+
+  const saveStatement = (target, { to, subject, body }) =>
+    saveRecord(
+      'reply_drafts',
+      { id: draftId(target), itemId: target.itemId, address: to, subject, body },
+      clock.stamp(),
+    );
+  const save = (target, draft) => db.write([saveStatement(target, draft)]);
+  const discardStatement = (target) =>
+    patchRecord(
+      'reply_drafts',
+      draftId(target),
+      { address: '', subject: '', body: '', deleted: 1 },
+      clock.stamp(),
+    );
+
+  return {
+    open,
+    save,
+    saveStatement,
+    discardStatement,
+    discard: (target) => db.write([discardStatement(target)]),
+    idsFor: (itemId) => selectDraftIds(db, itemId),
+    findRecipient: (post) => recipientOnHomePage(app, post),
+
+    /** Adds a passage below whatever has been written so far. */
+    async quote(target, passage) {
+      const { draft } = await open(target);
+      if (draft.body.includes(`${quoted(passage)}\n`)) return;
+      await save(target, {
+        ...draft,
+        body: `${`${draft.body.trim()}\n\n`.trimStart()}${quoted(passage)}\n\n`,
+      });
+    },
+  };
+}

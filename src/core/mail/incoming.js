@@ -1,0 +1,86 @@
+import { isAnswered, noteHandled, selectRelated, wasHandled } from '../../db/letters.js';
+import { patchRecord, saveRecord } from '../../db/statements.js';
+import { mailAddressIn } from '../../services/mail/addresses.js';
+import { ID_MARK } from '../../services/mail/messageIds.js';
+import { citedIds, citedLetter, letterBySubject, oneLine } from '../../services/mail/threading.js';
+import { idFrom } from '../ids.js';
+import { mailText } from './mailText.js';
+import { storeIssue } from './storeIssue.js';
+
+/** Sorts one check's mail into answers, bounces, newsletters and tests of a private address. */
+export function createSorter(app, { ownAddress, privateAddresses }) {
+  const { db, clock, outbox } = app;
+  const testedBy = (ids) => privateAddresses.find(({ testId }) => ids.includes(testId));
+  const settleTest = ({ address }, outcome) =>
+    patchRecord('newsletter_addresses', address, { testId: null, ...outcome }, clock.stamp());
+
+  async function storeAnswer(mail, parent, handled) {
+    const answer = {
+      id: idFrom(mail.messageId),
+      itemId: parent.itemId,
+      outgoing: false,
+      parentId: parent.id,
+      address: mailAddressIn(mail.replyTo) ?? parent.address,
+      senderName: oneLine(mail.from.name),
+      senderAddress: mail.from.address,
+      subject: oneLine(mail.subject) || parent.subject,
+      body: await mailText(mail),
+      attachmentCount: mail.attachmentCount,
+      messageId: mail.messageId,
+      ancestorIds: [
+        ...new Set([...parent.ancestorIds, parent.messageId, ...mail.references, ...mail.inReplyTo]),
+      ].filter(Boolean),
+      // Whatever the server's clock says, an answer comes after what it answers.
+      at: Math.max(Math.min(mail.receivedAt, clock.now()), parent.at + 1),
+    };
+    await db.write([saveRecord('letters', answer, clock.stamp()), handled]);
+    // An answer is proof that a reply in doubt arrived.
+    await outbox.answer(parent.id, true);
+  }
+
+  async function storeBounce(mail, handled) {
+    const ids = mail.bounce ? [...citedIds(mail), ...mail.bounce.messageIds] : [];
+    const reason = `Not delivered: ${mail.bounce?.reason}`;
+    const tested = testedBy(ids);
+    if (tested) return db.write([settleTest(tested, { testFailure: reason, verifiedAt: null }), handled]);
+
+    // The returned headers name the whole thread, of which the latest reply is the one that failed.
+    const letter = (await selectRelated(db, ids, null)).findLast(({ outgoing }) => outgoing);
+    if (!letter || (await isAnswered(db, letter.id))) return db.write([handled]);
+    await outbox.fail(letter.id, reason);
+    return db.write([
+      patchRecord('letters', letter.id, { sentAt: null, bounce: reason }, clock.stamp()),
+      handled,
+    ]);
+  }
+
+  /** What to do with a mail, judged by its headers alone, or null if it is none of the app's business. */
+  async function actionFor(mail) {
+    if (await wasHandled(db, mail.messageId)) return null;
+    const handled = noteHandled(mail.messageId);
+    if (mail.isReport) return () => storeBounce(mail, handled);
+
+    const tested = testedBy(mail.references);
+    // "All Mail" holds what was sent, whether or not it ever arrived.
+    if (tested && mail.isInAllMail) return null;
+    if (tested)
+      return () => db.write([settleTest(tested, { testFailure: null, verifiedAt: clock.now() }), handled]);
+
+    const letters = await selectRelated(db, [mail.messageId, ...citedIds(mail)], mail.from.address);
+    if (letters.some(({ messageId }) => messageId === mail.messageId)) return null;
+    const cited = citedLetter(mail, letters);
+    if (!cited && privateAddresses.some(({ address }) => mail.recipients.includes(address))) {
+      const isEarlierTest = mail.from.address === ownAddress && mail.references.join().includes(ID_MARK);
+      return isEarlierTest ? null : () => storeIssue(app, mail, handled);
+    }
+
+    const parent = cited ?? letterBySubject(mail, letters);
+    const isUsersOwn = mail.from.address === ownAddress && parent?.address !== ownAddress;
+    return parent && !isUsersOwn ? () => storeAnswer(mail, parent, handled) : null;
+  }
+
+  return {
+    wants: async (headers) => Boolean(await actionFor(headers)),
+    receive: async (mail) => (await actionFor(mail))?.(),
+  };
+}

@@ -1,0 +1,87 @@
+import * as stored from '../../db/letters.js';
+import { deleteRecord, saveRecord } from '../../db/statements.js';
+import { UserError } from '../../formats/UserError.js';
+import { newMessageId } from '../../services/mail/messageIds.js';
+import { rememberRecipient } from './recipient.js';
+import { readReplyForm } from './replyForm.js';
+
+const MAX_ANCESTORS = 20;
+
+/** 'received', 'handedOff', 'sent', 'notSent', or the state of its job in the outbox. */
+function statusOf(letter, job) {
+  if (!letter.outgoing) return 'received';
+  if (!letter.messageId) return 'handedOff';
+  if (letter.sentAt) return 'sent';
+  return job && !['sent', 'discarded'].includes(job.state) ? job.state : 'notSent';
+}
+
+export function createReplies(app) {
+  const { db, clock, outbox, replyDrafts } = app;
+
+  async function withStatus(letter) {
+    const job = letter.outgoing && !letter.sentAt ? await outbox.get(letter.id) : null;
+    return { ...letter, status: statusOf(letter, job) };
+  }
+
+  /** The letter, the end of its draft and its outbox job are one transaction. */
+  async function post(target, draft, mailbox) {
+    const { post: item, answer, link } = await replyDrafts.open(target);
+    const { to, subject, body, errors } = readReplyForm(draft, link);
+    const [problem] = Object.values(errors);
+    if (problem) throw new UserError(problem);
+
+    const id = app.newId();
+    const letter = {
+      id,
+      itemId: item.id,
+      outgoing: true,
+      parentId: answer?.id,
+      address: to,
+      subject,
+      body,
+      messageId: mailbox && newMessageId(id, mailbox.address),
+      ancestorIds: answer ? [...answer.ancestorIds, answer.messageId].slice(-MAX_ANCESTORS) : [],
+      at: clock.now(),
+    };
+    if (!answer) await rememberRecipient(app, item, to);
+    await db.write([
+      saveRecord('letters', letter, clock.stamp()),
+      replyDrafts.discardStatement(target),
+      ...(mailbox ? outbox.add({ id, kind: 'email', label: `Reply to ${to}: ${subject}` }) : []),
+    ]);
+    return id;
+  }
+
+  return {
+    async send(target, draft) {
+      const account = await app.mailbox.account();
+      if (!account) throw new UserError('Connect your mailbox in Accounts first.');
+      return post(target, draft, account.details);
+    },
+
+    /** Records a reply that the user's mail app has taken over. Whether it was sent is never known. */
+    handOff: (target, draft) => post(target, draft, null),
+
+    conversation: async (itemId) =>
+      Promise.all((await stored.selectConversation(db, itemId)).map(withStatus)),
+    unseenAnswers: () => stored.selectUnseenAnswers(db),
+    markSeen: (ids) => db.write([stored.markAnswersSeen(ids, clock.now(), clock.stamp())]),
+
+    /** Turns a reply that did not go back into a draft, ahead of any that is there. Returns its target. */
+    async reopen(id) {
+      await outbox.discard(id);
+      const letter = await withStatus(await stored.selectLetter(db, id));
+      if (!['notSent', 'handedOff'].includes(letter.status)) {
+        throw new UserError('That reply is already on its way.');
+      }
+      const target = { itemId: letter.itemId, answerId: letter.parentId ?? undefined };
+      const { draft, isStored } = await replyDrafts.open(target);
+      const body = isStored ? `${letter.body}\n\n${draft.body}` : letter.body;
+      await db.write([
+        replyDrafts.saveStatement(target, { to: letter.address, subject: letter.subject, body }),
+        deleteRecord('letters', id, clock.stamp()),
+      ]);
+      return target;
+    },
+  };
+}

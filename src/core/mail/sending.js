@@ -1,0 +1,67 @@
+import { selectLetter } from '../../db/letters.js';
+import { patchRecord } from '../../db/statements.js';
+import { CANNOT_TELL, refused, signInNeeded, tryLater } from '../../services/sendErrors.js';
+
+const toMessage = (letter) => ({
+  to: letter.address,
+  subject: letter.subject,
+  text: letter.body,
+  messageId: letter.messageId,
+  inReplyTo: letter.ancestorIds.at(-1),
+  references: letter.ancestorIds,
+  date: letter.at,
+});
+
+/** Teaches the outbox to send a reply and, as a job of its own, to file its copy. */
+export function registerSending(app) {
+  const { db, clock, outbox } = app;
+
+  async function withTransport(letterId, work) {
+    if (!(await app.connectivity.isOnline())) throw tryLater('Waiting for a connection');
+    try {
+      return await work(await app.mailbox.transport(), toMessage(await selectLetter(db, letterId)));
+    } catch (error) {
+      if (error.code === 'mailSignIn') throw signInNeeded(error.message);
+      throw error.code === 'mailRefused' ? refused(error.message) : error;
+    }
+  }
+
+  outbox.register('email', {
+    account: 'mail',
+    async send(job) {
+      try {
+        await withTransport(job.id, (transport, message) =>
+          transport.send(message, { beforeData: job.pointOfNoReturn }),
+        );
+        return true;
+      } catch (error) {
+        const failedForSure = error.code === 'mailConnection' && !job.inDoubt;
+        throw failedForSure && (await app.connectivity.isOnline()) ? refused(error.message) : error;
+      }
+    },
+    // SMTP cannot be asked what it took. Only a provider that files its own copy leaves a trace.
+    look: (job) =>
+      withTransport(
+        job.id,
+        async (transport, { messageId }) => (await transport.isInSent(messageId)) || CANNOT_TELL,
+      ),
+    record: (job) => [
+      patchRecord('letters', job.id, { sentAt: clock.now(), bounce: null }, clock.stamp()),
+      ...outbox.add({
+        id: `${job.id}-copy`,
+        kind: 'sentCopy',
+        payload: job.id,
+        label: `Copy in Sent: ${job.label}`,
+      }),
+    ],
+  });
+
+  // A failure here must never send the reply again. Filing looks first, so it is safe to repeat.
+  outbox.register('sentCopy', {
+    account: 'mail',
+    async send(job) {
+      if (!(await selectLetter(db, job.payload))) return;
+      await withTransport(job.payload, (transport, message) => transport.fileInSent(message));
+    },
+  });
+}

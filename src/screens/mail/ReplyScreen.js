@@ -1,0 +1,126 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ErrorText, Field } from '../../components/Field';
+import { FoldedMailText } from '../../components/mail/MailText';
+import { Screen } from '../../components/Screen';
+import { EmptyState, Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { readReplyForm } from '../../core/mail/replyForm';
+import { getApp, useOnline } from '../../stores/app';
+import { attempt, toast, toastWithUndo } from '../../stores/feedback';
+import { handOffReply, openAccountsFor, useDraft, useMailAccount, useReplyRoute } from '../../stores/replies';
+import { useAction } from '../../stores/useAction';
+import { useQuery } from '../../stores/useQuery';
+
+export function ReplyScreen() {
+  const { id, answer } = useRoute().params;
+  const target = { itemId: id, answerId: answer };
+  const query = useQuery((app) => app.replyDrafts.open(target), [id, answer]);
+  if (query.data) return <Composer key={`${id} ${answer}`} target={target} opened={query.data} />;
+  return (
+    <Screen title="Reply">
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            icon="document"
+            title="This post is gone"
+            message="It is no longer on this device. Go back and choose another."
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Composer({ target, opened }) {
+  const { post, answer, link } = opened;
+  const navigation = useNavigation();
+  const online = useOnline();
+  const route = useReplyRoute().data;
+  const account = useMailAccount().data;
+  const { draft, change, stopSaving } = useDraft(target, opened.draft);
+  const isLooking = useHomePageAddress(
+    post,
+    !opened.draft.to,
+    (address) => draft.to || change('to', address),
+  );
+  const [tried, setTried] = useState(false);
+  const { errors, ...reply } = readReplyForm(draft, link);
+
+  const sending = useAction(async () => {
+    await stopSaving();
+    if (!route) return openAccountsFor(target);
+    setTried(true);
+    if (Object.keys(errors).length > 0) return undefined;
+    if (route === 'mailApp') await handOffReply(target, reply);
+    else await getApp().replies.send(target, reply);
+    if (route === 'mailbox')
+      toast(online ? 'Your reply is on its way' : 'Your reply will go when you are back online');
+    return navigation.goBack();
+  });
+
+  const discard = () =>
+    attempt(async () => {
+      await stopSaving();
+      await getApp().replyDrafts.discard(target);
+      navigation.goBack();
+      toastWithUndo('Draft discarded', () => getApp().replyDrafts.save(target, draft));
+    });
+
+  const field = (name) => ({
+    value: draft[name],
+    onChangeText: (text) => change(name, text),
+    error: tried && errors[name],
+  });
+  const noAddress = isLooking
+    ? 'Looking for an address on their site…'
+    : 'This writer shows no address. One that you type is remembered.';
+  return (
+    <Screen
+      title="Reply"
+      actions={<IconButton icon="trash" caption="Discard" label="Discard draft" onPress={discard} />}
+    >
+      <Card help={[post.title, post.sourceTitle].filter(Boolean).join(' · ')}>
+        <Field label="To" kind="email" help={!draft.to && noAddress} {...field('to')} />
+        <Field label="Subject" {...field('subject')} />
+        <Field
+          label="Message"
+          multiline
+          rows={9}
+          help={link && !draft.body.includes(link) && 'The post’s link is added at the top.'}
+          {...field('body')}
+        />
+        <ErrorText>{sending.error}</ErrorText>
+        <Button
+          icon="send"
+          label={route === 'mailApp' ? 'Open in mail app' : 'Send'}
+          busy={sending.busy}
+          disabled={route === undefined}
+          onPress={sending.run}
+        />
+        {account && <Footnote>From {account.details.address}. Only the writer sees it.</Footnote>}
+      </Card>
+      {answer && (
+        <Card title={`${answer.senderName || answer.senderAddress} wrote`}>
+          <FoldedMailText text={answer.body} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const Footnote = (props) => <Text type="meta" color="quiet" center {...props} />;
+
+/** While `wanted`, looks on the writer's site and calls `onFound`. Returns whether it is still looking. */
+function useHomePageAddress(post, wanted, onFound) {
+  // A site that does not answer leaves the field for the user to fill, like one with no address.
+  const find = (app) => (wanted ? app.replyDrafts.findRecipient(post).catch(() => null) : null);
+  const { data: address, loading } = useQuery(find, [post.id]);
+  const report = useEffectEvent(onFound);
+  useEffect(() => {
+    if (address) report(address);
+  }, [address]);
+  return loading;
+}

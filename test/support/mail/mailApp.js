@@ -1,0 +1,47 @@
+import { startMailbox } from '../../../demo/mail/mailbox.js';
+import { createSockets } from '../../../node/sockets.js';
+import { testApp } from '../testApp.js';
+
+export const POST_URL = 'https://ann.example/posts/tides';
+
+export async function addPost(app, { id = 'post', source, ...fields } = {}) {
+  const sourceId = await app.sources.add({ feedUrl: 'https://ann.example/feed', kind: 'person', ...source });
+  const extra = { authorEmail: 'ann@ann.example' };
+  await app.posts.put([{ id, sourceId, title: 'Tides', url: POST_URL, extra, ...fields }]);
+  return { itemId: id };
+}
+
+/** The app with one post by Ann, connected to a sample mailbox. `wrap` may replace its sockets. */
+export async function mailApp(t, { wrap = (sockets) => sockets, platform } = {}) {
+  const mailbox = await startMailbox();
+  const app = await testApp(t, {
+    ...platform,
+    sockets: wrap(createSockets({ extraCertificates: [mailbox.certificate] })),
+  });
+  t.after(mailbox.close);
+  const { address, imap, smtp } = mailbox;
+  await app.mailbox.connect({ address, name: 'Sam Reader', imap, smtp }, mailbox.password);
+  const target = await addPost(app);
+
+  return {
+    app,
+    mailbox,
+    target,
+
+    /** Sends a reply and resolves to the mail that the server took, if it took one. */
+    async reply(body, { to = target, ...changes } = {}) {
+      const { draft } = await app.replyDrafts.open(to);
+      const before = mailbox.sent.length;
+      await app.replies.send(to, { ...draft, body, ...changes });
+      await app.outbox.drain();
+      return mailbox.sent[before];
+    },
+
+    /** Delivers mail, checks the mailbox, and resolves to the post's conversation. */
+    async receive(...mails) {
+      for (const mail of mails) await mailbox.deliver(mail);
+      await app.mailCheck.run();
+      return app.replies.conversation(target.itemId);
+    },
+  };
+}

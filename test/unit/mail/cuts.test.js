@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+
+import { mailApp } from '../../support/mail/mailApp.js';
+
+const DEVICES = 8;
+const REPLIES_EACH = 25;
+/** More than the socket calls that sending a reply and filing its copy take, so every one is hit. */
+const STEPS = 50;
+
+/** Sockets that fail from one chosen call on. The call itself may take effect first. */
+function cuttable(plan) {
+  const guard = (socket, name, life) => async (bytes) => {
+    if (life !== plan.life) throw new Error('killed');
+    plan.stepsLeft -= 1;
+    if (plan.stepsLeft >= 0) return socket[name](bytes);
+    if (plan.stepsLeft === -1 && plan.takesEffect) await socket[name](bytes);
+    plan.onCut();
+    // A killed app does nothing more: its call returns only once its database is closed.
+    if (plan.kills) await new Promise((thaw) => plan.frozen.push(thaw));
+    throw new Error('cut');
+  };
+  return (sockets) => ({
+    async connect(host, port) {
+      const { life } = plan;
+      const socket = await sockets.connect(host, port);
+      const calls = ['read', 'write', 'startTls'].map((name) => [name, guard(socket, name, life)]);
+      return { ...socket, ...Object.fromEntries(calls) };
+    },
+  });
+}
+
+async function sendThroughCuts(t, cuts) {
+  const plan = { stepsLeft: Infinity, frozen: [], life: 0 };
+  let { app, mailbox, target } = await mailApp(t, { wrap: cuttable(plan) });
+  const timesSent = (body) => mailbox.sent.filter(({ text }) => text.trim().endsWith(body)).length;
+  let questions = 0;
+
+  for (const [index, cut] of cuts.entries()) {
+    const body = `Reply ${index}.`;
+    const killed = new Promise((resolve) =>
+      Object.assign(plan, cut, { onCut: () => cut.kills && resolve() }),
+    );
+    const id = await app.replies.send(target, { to: 'ann@ann.example', subject: 'Re: Tides', body });
+    await Promise.race([app.outbox.drain(), killed]);
+    if (cut.kills) {
+      app.platform.sockets = { connect: () => Promise.reject(new Error('killed')) };
+      app = await app.restart();
+      plan.life += 1;
+    }
+    plan.frozen.splice(0).forEach((thaw) => thaw());
+    plan.stepsLeft = Infinity;
+
+    // The user retries what failed, and answers truthfully when asked whether a reply arrived.
+    for (let unsent; (unsent = await app.outbox.unsent()).length > 0; await app.outbox.drain()) {
+      app.travel(60_000);
+      for (const job of unsent) {
+        if (job.state === 'failed') await app.outbox.retry(job.id);
+        if (job.state !== 'unknown') continue;
+        questions += 1;
+        await app.outbox.answer(id, timesSent(body) > 0);
+      }
+    }
+    assert.equal(timesSent(body), 1, `${body} after ${JSON.stringify(cut)}`);
+  }
+  const letters = await app.replies.conversation(target.itemId);
+  assert.deepEqual(new Set(letters.map(({ status }) => status)), new Set(['sent']));
+  assert.deepEqual(
+    [letters, mailbox.sent, mailbox.folders.Sent].map(({ length }) => length),
+    Array(3).fill(cuts.length),
+  );
+  return questions;
+}
+
+test('200 replies, with a cut or a kill at every step: none is lost or doubled', async (t) => {
+  const everyCut = [...Array(DEVICES * REPLIES_EACH).keys()].map((n) => ({
+    stepsLeft: n % STEPS,
+    kills: Math.floor(n / STEPS) % 2 === 0,
+    takesEffect: n >= 2 * STEPS,
+  }));
+  const [cuts] = fc.sample(fc.shuffledSubarray(everyCut, { minLength: everyCut.length }), {
+    seed: 5,
+    numRuns: 1,
+  });
+  const questions = await Promise.all(
+    [...Array(DEVICES).keys()].map((n) =>
+      sendThroughCuts(t, cuts.slice(n * REPLIES_EACH, (n + 1) * REPLIES_EACH)),
+    ),
+  );
+  const asked = questions.reduce((sum, count) => sum + count);
+  t.diagnostic(`The user was asked about ${asked} replies`);
+  assert.ok(asked > 0 && asked <= 20, 'only a cut around the message data leaves the outcome unknown');
+});
