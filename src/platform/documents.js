@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { createFileWriter, readInChunks } from './fileChunks';
+import { createFileWriter, readInChunks, UNFINISHED } from './fileChunks';
 import { files } from './files';
 import { safeFileName, writeAll } from './writeAll';
 
@@ -47,5 +47,5 @@ export async function openStoredFile(path, type) {
 
 /** Removes the copies that picking and exporting leave in the cache. */
 export async function forgetDocuments() {
-  [EXPORTS, PICKED_COPIES].forEach(emptyCacheFolder);
+  [EXPORTS, PICKED_COPIES, UNFINISHED].forEach(emptyCacheFolder);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths } from 'expo-file-system';
 
 const CHUNK_BYTES = 256 * 1024;
+export const UNFINISHED = 'unfinished';
 
 export async function* readInChunks(file) {
   const handle = file.open(FileMode.ReadOnly);
@@ -14,7 +15,7 @@ export async function* readInChunks(file) {
 
 /** Writes to the cache and moves the result into place, so a crash or a full disk leaves no half file. */
 export function createFileWriter(target) {
-  const draft = new File(Paths.cache, 'unfinished', randomUUID());
+  const draft = new File(Paths.cache, UNFINISHED, randomUUID());
   draft.create({ intermediates: true });
   const handle = draft.open(FileMode.WriteOnly);
   let isOpen = true;
