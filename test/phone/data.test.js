@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { finishErasing } from '../../src/core/privacy/erase';
 import { cloudDrive } from '../../src/platform/cloudDrive';
@@ -17,6 +17,7 @@ const iCloudKeychain = jest.requireMock('react-native-keychain').items;
 const isApple = Platform.OS === 'ios';
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const show = (route) => act(async () => open(route));
 const lastShared = () => native.ExpoSharing.shareAsync.mock.lastCall[0];
 
 test('a stored file appears only when it is whole, and a folder goes with all it holds', async () => {
@@ -66,11 +67,11 @@ test('closing the folder picker is no error', async () => {
 
 test('the Guide and Privacy open with no request', async () => {
   renderApp();
-  open('Guide');
+  await show('Guide');
   await screen.findByRole('button', { name: 'Follow Daring Fireball' });
   await press('What a feed is');
   await screen.findByText('Newest first, and nothing else');
-  open('Privacy');
+  await show('Privacy');
   await screen.findByText('No one');
   expect(network.requests).toEqual([]);
 });
@@ -79,7 +80,7 @@ test('sync writes to the picked folder', async () => {
   const app = await startApp();
   await app.folders.create('Friends');
   renderApp();
-  open('Sync');
+  await show('Sync');
   await press('Choose a folder');
   await screen.findByText('Last synced just now');
   await screen.findByText(/This device/);
@@ -95,7 +96,7 @@ test('a backup goes to the share sheet, and restores a deleted folder', async ()
   const app = await startApp();
   const id = await app.folders.create('Essays');
   renderApp();
-  open('Backup');
+  await show('Backup');
   await press('Back up now');
   await screen.findByText('Last backed up just now.');
   await app.folders.remove(id);
@@ -113,7 +114,7 @@ test('Erase everything restarts the app, which then starts with nothing', async 
   await secrets.set('blog', 'token');
   globalThis.expo.reloadAppAsync = jest.fn();
   renderApp();
-  open('Privacy');
+  await show('Privacy');
   await press(/^Erase everything$/);
   await press(/^Erase$/);
   await waitFor(() => expect(globalThis.expo.reloadAppAsync).toHaveBeenCalled());

@@ -1,5 +1,6 @@
 import { shareMarks } from '../../db/duplicates.js';
 import * as stored from '../../db/wholePosts.js';
+import { findItems } from '../saving/findItems.js';
 
 const FIELDS = [...stored.POST_TEXT_FIELDS, ...stored.POST_NUMBER_FIELDS];
 
@@ -17,8 +18,9 @@ const toDraft = (post) => ({
 /** A Map from the id of each post that is already here under another id, to that id. */
 async function findUnderOtherIds(app, posts) {
   const pages = posts.filter((post) => !post.sourceId && webAddress(post.url));
-  const samePages = await Promise.all(
-    pages.map(async (page) => (await app.posts.findByAddress(page.url)).find((item) => !item.twinOf)),
+  const samePages = await findItems(
+    app,
+    pages.map((page) => page.url),
   );
   const sameEntries = await stored.selectSamePosts(
     app.db,

@@ -128,6 +128,12 @@ globalThis.expo.modules.FileSystem = {
   pickDirectoryAsync: jest.fn(async () => ({ uri: cloudFolder })),
 };
 
+// jest-expo would prefer the package's own mock, which keeps nothing on disk.
+jest.mock(
+  '../../../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => globalThis.expo.modules.FileSystem,
+);
+
 // On iOS a picked folder is known by a bookmark, which modules/cloud-folder opens.
 globalThis.mockPickDirectory = jest.fn(async () => ({ uri: cloudFolder, bookmark: btoa(cloudFolder) }));
 jest.mock('@react-native-documents/picker', () => ({
