@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { hostnameOf } from '../formats/address';
 import { changeSettings, getApp, useSetting } from './app';
 
 const RATE_SETTINGS = { speech: 'speechRate', audio: 'audioRate' };
@@ -45,8 +46,13 @@ export async function playQueue(queue) {
   const { openSound, createQueuePlayback } = await import('./playbacks');
   const { key, subtitle, route, tracks } = queue;
   const imageUrl = getApp().settings.get('remoteImages') ? queue.imageUrl : null;
+  function openListed(recording, onStatus) {
+    const host = /^https?:/i.test(recording.uri) && hostnameOf(recording.uri);
+    if (host) getApp().events.emit('request', { host, purpose: 'Audio and video' });
+    return openSound(recording, onStatus);
+  }
   await startPlaying({ kind: 'audio', key, subtitle, route, tracks }, (rate, onChange) =>
-    createQueuePlayback({ ...queue, imageUrl, openSound, rate }, onChange),
+    createQueuePlayback({ ...queue, imageUrl, openSound: openListed, rate }, onChange),
   );
 }
 

@@ -13,7 +13,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export async function openPost(page, title) {
   await page.getByRole('article').getByRole('link').filter({ hasText: title }).first().click();
-  await expect(articleOf(page).locator('.words > *').first()).toBeAttached();
+  await expect(articleOf(page).locator('.words:not(:empty)')).toBeAttached();
 }
 
 /** Selects from the start of `first` to the end of `last`, each of which lies within one text node. */
@@ -47,4 +47,12 @@ export function installVoices(page, voices) {
     const value = { getVoices, speak: (utterance) => window.spoken.push(utterance), cancel() {} };
     Object.defineProperty(window, 'speechSynthesis', { value });
   }, voices);
+}
+
+/** Follows a blog of this one post and opens it. */
+export async function readSample(page, web, post, blogFields) {
+  const blog = web.addBlog({ name: 'sample', posts: [{ title: 'Sample post', ...post }], ...blogFields });
+  await followInBrowser(page, blog.url);
+  await openPost(page, '');
+  return blog;
 }

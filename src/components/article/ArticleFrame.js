@@ -38,7 +38,7 @@ const WEB_VIEW = {
 /** Gives ArticleBody the theme and, on phones, a web view of the right height. Each render crosses to that view. */
 export const ArticleFrame = memo(function ArticleFrame({ content, highlights, height, handlers, ...props }) {
   const { colors, textSize, dark } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height: screenHeight } = useWindowDimensions();
   const contentKey = useMemo(() => content && uniqueId(), [content]);
   const variables = {
     '--size': `${textSize * fontScale}px`,
@@ -82,7 +82,7 @@ export const ArticleFrame = memo(function ArticleFrame({ content, highlights, he
   );
   if (!IN_WEB_VIEW) return body;
 
-  const fullHeight = Math.max(1, height ?? 1);
+  const fullHeight = Math.max(1, height ?? screenHeight);
   return (
     <View style={{ height: fullHeight }}>
       <View style={{ top: props.windowTop, height: Math.min(fullHeight, WINDOW_HEIGHT) }}>{body}</View>

@@ -19,7 +19,7 @@ const NO_HIGHLIGHTS = [];
  *   highlights               `{ id, text, prefix, suffix, note }`; `revealedHighlight` is an id to scroll to
  *   spokenParagraph          an index into what `onParagraphs([{ text, place }])` gave
  *   onLink({ href, label }), onLinkHeld({ href, label }), onSelection(quote or null), onHighlightPress(id),
- *   onMissingHighlights(ids)
+ *   onHighlightRevealed(), onMissingHighlights(ids)
  *
  * Its ref has `currentPlace()` and `clearSelection()`.
  */
@@ -48,13 +48,16 @@ export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIG
   const handlers = {
     layout: (event) => scroll.onArticleLayout(event, html),
     spoken: scroll.follow,
-    reveal: ({ top }) => scroll.reveal(top),
+    reveal(event) {
+      scroll.reveal(event);
+      props.onHighlightRevealed?.();
+    },
     jump({ top }) {
       setWayBack({ top: scroll.top() });
       scroll.show(top);
     },
     picture: (event) => setPicture({ ...event, uri: localImages[event.address] ?? event.address }),
-    request: ({ host }) => getApp().events.emit('request', { host, purpose: 'Images' }),
+    request: ({ host, purpose }) => getApp().events.emit('request', { host, purpose }),
     link: props.onLink,
     linkHeld: props.onLinkHeld,
     highlight: ({ id }) => props.onHighlightPress?.(id),
@@ -68,7 +71,7 @@ export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIG
   });
 
   function goBack() {
-    scroll.show(wayBack.top, { margin: 0 });
+    scroll.show(wayBack.top, 0);
     setWayBack(null);
   }
 

@@ -2,8 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { createLayout } from './places';
 
-const REPORT_AFTER_MS = 400;
+const REPORT_EVERY_MS = 300;
 const JUMP_MARGIN = 24;
+const REVEAL_MARGIN = 160;
 
 /**
  * A phone cannot draw a web view of any height. A longer article is seen through a window of this height,
@@ -42,8 +43,9 @@ export function useArticleScroll({ initialPlace, onPlace }) {
   }
 
   function restore() {
-    const { wantedPlace, layout, bodyTop } = view.current;
-    if (wantedPlace && layout) hold(Math.round(bodyTop + layout.topOf(wantedPlace)));
+    const { wantedPlace, wantedMargin = 0, layout, bodyTop } = view.current;
+    if (wantedPlace && layout)
+      hold(Math.max(0, Math.round(bodyTop + layout.topOf(wantedPlace) - wantedMargin)));
   }
 
   function currentPlace() {
@@ -53,21 +55,22 @@ export function useArticleScroll({ initialPlace, onPlace }) {
   }
 
   function reportSoon() {
-    clearTimeout(pendingReport.current?.timer);
-    const where = currentPlace();
     const flush = () => {
       clearTimeout(pendingReport.current.timer);
       pendingReport.current = null;
-      onPlace?.(where);
+      onPlace?.(currentPlace());
     };
-    pendingReport.current = { flush, timer: setTimeout(flush, REPORT_AFTER_MS) };
+    pendingReport.current = {
+      flush,
+      timer: pendingReport.current?.timer ?? setTimeout(() => pendingReport.current.flush(), REPORT_EVERY_MS),
+    };
   }
 
   /** Scrolls so that a distance from the article's top lies `margin` below the top of the screen. */
-  function show(top, { margin = JUMP_MARGIN, animated = true } = {}) {
+  function show(top, margin = JUMP_MARGIN) {
     Object.assign(view.current, { wantedPlace: null, heldY: null });
     const y = view.current.bodyTop + top - margin;
-    scrollTo(y, animated && Math.abs(y - view.current.y) < 3 * view.current.height);
+    scrollTo(y, Math.abs(y - view.current.y) < 3 * view.current.height);
   }
 
   return {
@@ -77,14 +80,17 @@ export function useArticleScroll({ initialPlace, onPlace }) {
     currentPlace,
     show,
     top: () => view.current.y - view.current.bodyTop,
-    reveal: (top) => show(top, { margin: view.current.height / 4, animated: false }),
+    reveal({ place }) {
+      Object.assign(view.current, { wantedPlace: place || Number.EPSILON, wantedMargin: REVEAL_MARGIN });
+      restore();
+    },
 
     /** Keeps the spoken paragraph in sight, unless the reader has scrolled well away from it. */
     follow({ top, height }) {
       const { y, bodyTop, height: screen } = view.current;
       const onScreen = bodyTop + top - y;
       const isOutOfSight = onScreen < 0 || onScreen + height > screen;
-      if (isOutOfSight && onScreen > -screen && onScreen < 2 * screen) show(top, { margin: screen / 6 });
+      if (isOutOfSight && onScreen > -screen && onScreen < 2 * screen) show(top, screen / 6);
     },
 
     onArticleLayout({ height, marks }, contentKey) {

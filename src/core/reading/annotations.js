@@ -56,12 +56,14 @@ export function createAnnotations({ db, clock, newId }) {
 
     noteOf: async (itemId) => (await selectPostNote(db, itemId))?.text ?? '',
     /** An empty note removes it. */
-    setNote(post, text) {
-      const note = { id: post.id, text: text.trim(), writtenAt: clock.now(), ...citationOf(post) };
-      const stamp = clock.stamp();
-      return db.write([
-        note.text ? saveRecord('post_notes', note, stamp) : deleteRecord('post_notes', post.id, stamp),
-      ]);
-    },
+    setNote: (post, text) =>
+      db.transaction(async (tx) => {
+        const { id } = (await selectPostNote(tx, post.id)) ?? post;
+        const note = { id, text: text.trim(), writtenAt: clock.now(), ...citationOf(post) };
+        const stamp = clock.stamp();
+        await tx.write([
+          note.text ? saveRecord('post_notes', note, stamp) : deleteRecord('post_notes', id, stamp),
+        ]);
+      }),
   };
 }

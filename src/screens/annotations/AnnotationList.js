@@ -6,7 +6,7 @@ import { Banner, EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { counted } from '../../formats/wording';
 import { exportHighlights, useAnnotatedPosts } from '../../stores/annotations';
-import { offerQueue } from '../../stores/readingQueue';
+import { offerQueue, withdrawQueue } from '../../stores/readingQueue';
 import { GUTTER, makeStyles, RADIUS } from '../../theme';
 import { AnnotatedPost } from './AnnotatedPost';
 
@@ -59,6 +59,8 @@ function AnnotationList({ kind, all, onOpenPost, openPostId }) {
     );
   }, [kind, ids, onOpenPost, focused, openPostId]);
 
+  useEffect(() => () => withdrawQueue(kind), [kind]);
+
   const header = all.length > 0 && (
     <>
       <View style={styles.summary}>
@@ -78,8 +80,8 @@ function AnnotationList({ kind, all, onOpenPost, openPostId }) {
       </View>
       {hidden > 0 && (
         <Banner
-          icon="eye-off"
-          message={`${counted(hidden, 'post')} hidden by muted words`}
+          icon="volume-mute"
+          message={`Muted words hide ${counted(hidden, 'post')}`}
           action={{ label: 'Show', onPress: () => setShowsMuted(true) }}
           style={styles.banner}
         />

@@ -51,7 +51,6 @@ export function OpenPost({ post, article, onClose, onOpenPost, onStep }) {
   function onPlace({ place, atEnd }) {
     noteSign();
     setProgress(atEnd ? 1 : place);
-    if (wantedHighlight) useReader.setState({ wantedHighlight: null });
     // A post that was read to its end opens at the top again.
     attempt(() => getApp().reading.rememberPlace(post.id, { place: atEnd ? 0 : place }));
   }
@@ -85,6 +84,7 @@ export function OpenPost({ post, article, onClose, onOpenPost, onStep }) {
           revealedHighlight={highlights?.find(({ id }) => id === wantedHighlight)?.id}
           spokenParagraph={listening.spokenParagraph}
           onParagraphs={listening.setParagraphs}
+          onHighlightRevealed={() => useReader.setState({ wantedHighlight: null })}
           onSelection={setSelection}
           onMissingHighlights={setMissingIds}
           onHighlightPress={(id) => showHighlightMenu(highlights.find((highlight) => highlight.id === id))}

@@ -7,6 +7,7 @@ import { Banner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { episodeOf, videoOf } from '../../core/reading/media';
 import { hostOf } from '../../formats/address';
+import { runsRightToLeft } from '../../formats/text/direction';
 import { visitLink } from '../../stores/links';
 import { makeStyles, RADIUS } from '../../theme';
 import { EpisodeCard } from './EpisodeCard';
@@ -21,6 +22,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
     moment(post.publishedAt).format('D MMMM YYYY'),
     post.minutes && !episode && !video && `${post.minutes} min read`,
   ];
+  const dir = runsRightToLeft(post.title || post.excerpt) ? 'rtl' : 'ltr';
   const { externalUrl } = post.extra;
 
   return (
@@ -34,7 +36,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
             strong
             numberOfLines={2}
             heading={post.title ? undefined : 1}
-            style={styles.start}
+            style={styles.ltr}
           >
             {source}
           </Text>
@@ -44,22 +46,20 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
         </View>
         {Boolean(post.paywalled) && <Icon name="lock-closed" size={16} color="quiet" label="Paywalled" />}
       </View>
-      <View style={styles.titles}>
-        {Boolean(post.title) && (
-          <Text type="display" heading={1} selectable style={styles.title}>
-            {post.title}
-          </Text>
-        )}
-        {Boolean(post.author) && post.author !== source && (
-          <Text type="small" color="quiet" style={styles.byline}>
-            By {post.author}
-          </Text>
-        )}
-      </View>
+      {Boolean(post.title) && (
+        <Text type="display" heading={1} selectable style={[styles.title, styles[dir]]} dir={dir}>
+          {post.title}
+        </Text>
+      )}
+      {Boolean(post.author) && post.author !== source && (
+        <Text type="small" color="quiet" style={[styles.byline, styles[dir]]}>
+          {post.author}
+        </Text>
+      )}
       {Boolean(externalUrl) && (
         <Banner
           icon="link"
-          message={`About a page on ${hostOf(externalUrl)}`}
+          message={`Links to ${hostOf(externalUrl)}`}
           action={{ label: 'Open', hint: 'Open the linked page', onPress: () => visitLink(externalUrl) }}
           style={styles.banner}
         />
@@ -79,9 +79,9 @@ const useStyles = makeStyles(() => ({
   heading: { gap: 14, paddingTop: 20, paddingBottom: 20 },
   masthead: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
-  start: { textAlign: 'left' },
-  titles: { gap: 8 },
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: 'right', writingDirection: 'rtl', letterSpacing: 0 },
   title: { letterSpacing: -0.4 },
-  byline: { fontStyle: 'italic' },
+  byline: { marginTop: -6, fontStyle: 'italic' },
   banner: { borderRadius: RADIUS.card, paddingHorizontal: 12 },
 }));

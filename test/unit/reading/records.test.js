@@ -107,3 +107,13 @@ test('an episode from a public feed may not point into the user’s network', as
   await assert.rejects(app.reading.checkMediaAddress(post, 'http://192.168.1.9/a.mp3'), /private network/);
   await app.reading.checkMediaAddress(post, 'https://cdn.example/a.mp3');
 });
+
+test('highlights and the note of a post show on its twin, where the same note is edited', async (t) => {
+  const { app, tides } = await readerOf(t);
+  await app.posts.put([{ id: 'twin', title: 'Tides', twinOf: tides.id }]);
+  await app.annotations.highlight(await app.posts.get('twin'), QUOTE);
+  await app.annotations.setNote(tides, 'First thought');
+  await app.annotations.setNote(await app.posts.get('twin'), 'Second thought');
+  assert.equal((await app.annotations.highlightsOf(tides.id)).length, 1);
+  assert.equal(await app.annotations.noteOf(tides.id), 'Second thought');
+});

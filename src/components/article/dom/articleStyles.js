@@ -56,15 +56,17 @@ export const articleStyles = `
 .article pre :is(code, kbd, samp, tt) { padding: 0; background: none; font: inherit; }
 .article math[display="block"] { margin: 1em 0; overflow-x: auto; }
 
+.article :is(.layout, .layout > *, .layout > * > tr, .layout > * > tr > *) { display: block; padding: 0; }
 .article .table { margin: 1.2em 0; overflow-x: auto; }
-.article table { min-width: 100%; border-collapse: collapse; font: 0.84em/1.45 var(--sans); font-variant-numeric: tabular-nums; }
-.article table table { font-size: 1em; }
-.article :is(th, td) { padding: 0.55em 0.7em; border-bottom: 1px solid var(--rule); text-align: start; vertical-align: top; }
-.article th { border-bottom-width: 2px; font-weight: 600; }
+.article .table table { min-width: 100%; border-collapse: collapse; font: 0.84em/1.45 var(--sans); font-variant-numeric: tabular-nums; }
+.article .table :is(th, td) { padding: 0.55em 0.7em; border-bottom: 1px solid var(--rule); text-align: start; vertical-align: top; }
+.article th { font-weight: 600; }
+.article .table thead th { border-bottom-width: 2px; vertical-align: bottom; }
+.article .table .table table { font-size: 1em; }
 .article caption { padding-bottom: 0.5em; color: var(--quiet); text-align: start; }
 .article .table:has(pre) { border-radius: 8px; background: var(--inset); }
 .article .table:has(pre) td { padding: 0; border: 0; }
-.article td pre { margin: 0; font-size: 0.9em; background: none; }
+.article .table pre { margin: 0; font-size: 0.9em; background: none; }
 
 .article :is(img, video) { max-width: 100%; height: auto; vertical-align: middle; }
 .article :is(.picture, video, iframe) { display: block; margin: 1.1em auto; border-radius: 8px; }
@@ -74,7 +76,7 @@ export const articleStyles = `
 .article audio { display: block; width: 100%; margin: 1em 0; }
 .article figure { margin: 1.3em 0; }
 .article figure .picture { margin-block: 0 0.5em; }
-.article figcaption { color: var(--quiet); font-size: 0.8em; font-style: italic; line-height: 1.45; text-align: center; }
+.article figcaption { color: var(--quiet); font-size: 0.8em; font-style: italic; font-synthesis: none; line-height: 1.45; text-align: center; }
 
 .article :is(.embed[href], .withheld-image, .missing-image) {
   display: flex; align-items: center; gap: 0.8em; box-sizing: border-box; width: 100%; min-height: 44px;

@@ -5,6 +5,10 @@ const HOLDERS = 'p, li, dd, aside, blockquote, figcaption, h1, h2, h3, h4, h5, h
 const LONGEST_NOTE = 5000;
 const openNotes = new WeakMap();
 
+/** True of a footnote's number and of its arrow back, which are not words of the text. */
+export const isFootnoteSign = ({ textContent }) =>
+  NOTE_LABEL.test(textContent) || /^\s*[↩↑^⤴]/.test(textContent);
+
 /** Finds the element that a `#fragment` link names. Ids are kept in `data-anchor`; see prepareArticle. */
 export function targetOf(link, root) {
   const name = link.getAttribute('href').slice(1);

@@ -61,9 +61,14 @@ export function mountArticle(root, content, { emit, loadLocalImage, spokenTint }
     clearTimeout(selectionTimer);
     selectionTimer = setTimeout(reportSelection, SELECTION_SETTLE_MS);
   });
-  const reportRequest = ({ target }) =>
-    /^https?:/.test(target.src) && emit({ type: 'request', host: hostnameOf(target.src) });
-  root.addEventListener('load', reportRequest, { capture: true, signal: stop.signal });
+  function reportRequest({ target }) {
+    const address = target.currentSrc || target.src;
+    const purpose = { IMG: 'Images', IFRAME: 'Embedded players' }[target.nodeName] ?? 'Audio and video';
+    if (/^https?:/.test(address)) emit({ type: 'request', host: hostnameOf(address), purpose });
+  }
+  for (const type of ['load', 'play']) {
+    root.addEventListener(type, reportRequest, { capture: true, signal: stop.signal });
+  }
   watchHeldLinks(root, emit, stop.signal);
   const resizing = new ResizeObserver(reportLayout);
   resizing.observe(root);
@@ -84,8 +89,9 @@ export function mountArticle(root, content, { emit, loadLocalImage, spokenTint }
       emit({ type: 'painted', missing });
     },
     revealHighlight(id) {
-      const mark = [...root.querySelectorAll('mark')].find(({ dataset }) => dataset.highlight === id);
-      if (mark) emit({ type: 'reveal', top: topOf(mark) });
+      const marks = [...root.querySelectorAll('mark[data-highlight]')];
+      const mark = marks.find(({ dataset }) => dataset.highlight === id);
+      if (mark) emit({ type: 'reveal', place: map.offsetOf(mark, 0) / map.text.length });
     },
     showSpoken(index) {
       spoken = index;

@@ -1,4 +1,6 @@
 import { hostOf } from '../../../formats/address';
+import { holdsRightToLeft, runsRightToLeft } from '../../../formats/text/direction';
+import { isFootnoteSign } from './footnotes';
 import { ADDED } from './textMap';
 
 const SMALLEST_PICTURE = 120;
@@ -19,10 +21,10 @@ export function prepareArticle(html, { localImages, remoteImages, mayLoad, loadL
   }
   for (const link of all('a[href]')) link.rel = 'noreferrer noopener';
   for (const embed of all('a[data-embed]')) embed.setAttribute(ADDED, '');
-  for (const table of all('table')) {
-    const scroller = Object.assign(document.createElement('div'), { className: 'table', tabIndex: 0 });
-    table.replaceWith(template.content.ownerDocument.adoptNode(scroller));
-    scroller.append(table);
+  for (const link of all('a[href^="#"]')) link.toggleAttribute(ADDED, isFootnoteSign(link));
+  for (const table of all('table')) prepareTable(table);
+  for (const block of holdsRightToLeft(html) ? all('[dir="auto"]') : []) {
+    block.dir = runsRightToLeft(block.textContent) ? 'rtl' : 'auto';
   }
   for (const code of all('pre')) Object.assign(code, { tabIndex: 0, dir: 'ltr' });
   for (const media of all('video, audio')) {
@@ -36,6 +38,23 @@ export function prepareArticle(html, { localImages, remoteImages, mayLoad, loadL
     prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImage });
   }
   return template.content;
+}
+
+/** Newsletters and older blogs lay their pages out with tables, which read better as plain blocks. */
+function prepareTable(table) {
+  const rows = [...table.rows];
+  const hasHeadings = rows.some((row) => row.querySelector(':scope > th'));
+  if (!hasHeadings && (table.querySelector('table') || rows.every((row) => row.cells.length <= 1))) {
+    table.className = 'layout';
+    table.setAttribute('role', 'presentation');
+    return;
+  }
+  const scroller = Object.assign(table.ownerDocument.createElement('div'), {
+    className: 'table',
+    tabIndex: 0,
+  });
+  table.replaceWith(scroller);
+  scroller.append(table);
 }
 
 function prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImage }) {

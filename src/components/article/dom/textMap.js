@@ -6,7 +6,7 @@ const BLOCKS = new Set(
 const CELLS = new Set(['TD', 'TH']);
 const UNREAD = new Set(['AUDIO', 'VIDEO', 'RT', 'RP', 'annotation']);
 
-/** Marks what the reader adds to an article, which is no part of the author's text. */
+/** Marks what is neither quoted nor spoken: whatever the reader adds, and footnote signs. */
 export const ADDED = 'data-added';
 
 /**
@@ -106,5 +106,5 @@ export function mapText(root) {
     return { start: from + selected.search(/\S/), end: from + selected.trimEnd().length };
   }
 
-  return { text, paragraphs, piecesOf, rangeOf, spanOf };
+  return { text, paragraphs, piecesOf, rangeOf, offsetOf, spanOf };
 }

@@ -1,0 +1,103 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { getApp } from '../../src/stores/app';
+import { open } from '../../src/stores/navigation';
+import { stopPlaying } from '../../src/stores/player';
+import { renderApp } from '../support/phone/renderApp';
+
+async function openPost(draft) {
+  renderApp();
+  await screen.findByRole('tab', { name: 'Feeds' });
+  await act(async () => {
+    await getApp().posts.put([{ title: 'Tides', rawHtml: '<p>The wind.</p>', ...draft }]);
+    open('Post', { id: draft.id });
+  });
+  await screen.findByTestId('webview');
+}
+
+/** Calls the app as the page in the web view does. */
+function callFromPage(actionId, ...args) {
+  const data = JSON.stringify({ type: '$$native_action', data: { uid: 'call', actionId, args } });
+  return act(async () => screen.getByTestId('webview').props.onMessage({ nativeEvent: { data } }));
+}
+const fromPage = (event) => callFromPage('onEvent', event);
+const sentToPage = () => WebView.injectJavaScript.mock.calls.map(([script]) => script);
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => act(async () => stopPlaying()));
+
+test('a 3 MB post crosses to the web view once, and is drawn through a window of bounded height', async () => {
+  await openPost({ id: 'long', rawHtml: `<p>${'The tide comes in. '.repeat(160)}</p>`.repeat(1000) });
+  await callFromPage('loadContent');
+  await fromPage({ type: 'layout', height: 2_000_000, marks: [] });
+  const size = { contentSize: { height: 2_000_400 }, layoutMeasurement: { height: 700 } };
+  fireEvent.scroll(screen.getByTestId('article'), {
+    nativeEvent: { contentOffset: { y: 1_000_000 }, ...size },
+  });
+
+  const windows = screen.UNSAFE_root.findAll((node) => StyleSheet.flatten(node.props.style)?.top > 0);
+  const { top, height } = windows
+    .map((node) => StyleSheet.flatten(node.props.style))
+    .find((style) => style.top > 1000);
+  expect([top < 1_000_000 - 700, top + height > 1_000_000 + 1400, height]).toEqual([true, true, 32000]);
+  expect(sentToPage().at(-1)).toContain(`"windowTop":${top}`);
+  expect(sentToPage().filter((script) => script.length > 3_000_000)).toHaveLength(1);
+  expect(JSON.stringify(screen.getByTestId('webview').props.injectedJavaScriptObject).length).toBeLessThan(
+    2000,
+  );
+  await waitFor(async () => expect((await getApp().reading.placeOf('long')).place).toBeCloseTo(0.5));
+});
+
+test('the web view may load its own page and no other', async () => {
+  await openPost({ id: 'plain' });
+  const { onShouldStartLoadWithRequest: mayLoad, source } = screen.getByTestId('webview').props;
+  expect(mayLoad({ url: source.uri })).toBe(true);
+  expect(mayLoad({ url: 'https://blog.example/' })).toBe(false);
+});
+
+test('a selection in the web view becomes a highlight, which is sent back to be painted', async () => {
+  await openPost({ id: 'quoted' });
+  await fromPage({ type: 'selection', quote: { text: 'wind', prefix: 'The ', suffix: '.', place: 0.4 } });
+  await press('Highlight');
+  await waitFor(() => expect(sentToPage().at(-1)).toContain('"text":"wind"'));
+  expect(await getApp().annotations.exportMarkdown()).toContain('## Tides\n\n> wind');
+});
+
+test('Listen speaks a paragraph past Android’s limit to its end', async () => {
+  const text = 'The tide comes in. '.repeat(500).trim();
+  await openPost({ id: 'spoken' });
+  await fromPage({ type: 'paragraphs', paragraphs: [{ text, place: 0 }] });
+  await press('Listen');
+  await screen.findByRole('button', { name: 'Pause' });
+  while (screen.queryByRole('button', { name: 'Pause' })) {
+    await act(async () => Speech.speak.mock.lastCall[1].onDone());
+  }
+  expect(Speech.speak.mock.calls.map(([piece]) => piece).join(' ')).toBe(`Tides ${text}`);
+  expect(Speech.speak.mock.lastCall[1]).toMatchObject({ voice: 'sample', language: 'en' });
+});
+
+test('an episode plays in the background, from where it was left', async () => {
+  await openPost({
+    id: 'episode',
+    extra: { enclosures: [{ url: 'https://cast.example/1.mp3', type: 'audio/mpeg' }] },
+  });
+  await act(() => getApp().reading.rememberPlace('episode', { seconds: 90 }));
+  await press('Resume episode');
+  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalledWith({ uri: 'https://cast.example/1.mp3' }));
+  const player = createAudioPlayer.mock.results[0].value;
+  await act(async () => player.report({ isLoaded: true, playing: false, currentTime: 0, duration: 600 }));
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ shouldPlayInBackground: true }));
+  expect(player.seekTo).toHaveBeenCalledWith(90);
+  expect(player.setActiveForLockScreen.mock.lastCall[1]).toMatchObject({ title: 'Tides' });
+  expect(player.play).toHaveBeenCalled();
+  expect((await getApp().reading.placeOf('episode')).seconds).toBe(90);
+
+  await act(async () => player.report({ isLoaded: true, playing: true, currentTime: 100, duration: 600 }));
+  await screen.findByText('8:20 left');
+  await press('Close player');
+  expect(player.remove).toHaveBeenCalled();
+});
