@@ -12,7 +12,7 @@ const SIGN_IN_LINKS = {
 
 export function page(site, title, body) {
   return `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-    <title>My sample blog</title><link rel="micropub" href="/micropub?site=sample">
+    <title>My sample blog</title><link rel="icon" href="data:,"><link rel="micropub" href="/micropub?site=sample">
     ${SIGN_IN_LINKS[site.signIn] ?? ''}<style>${STYLE}</style>
     <nav><a href="/">My sample blog</a> · <a href="/likes">Likes</a></nav><h1>${title}</h1>${body}`;
 }

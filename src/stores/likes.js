@@ -1,7 +1,9 @@
 import { LIKE_TABLES } from '../core/likes';
+import { counted } from '../formats/wording';
+import { exportDocument } from '../platform/documents';
 import { openLink } from '../platform/links';
 import { getApp } from './app';
-import { attempt, toast } from './feedback';
+import { ask, attempt, toast } from './feedback';
 import { open } from './navigation';
 import { needsUser } from './outbox';
 import { useQuery } from './useQuery';
@@ -55,3 +57,26 @@ export const useLike = (post) => ({
   liked: Boolean(post.likedAt),
   toggle: () => setLiked(post, !post.likedAt),
 });
+
+async function pageToExport() {
+  const { likes } = getApp();
+  const [usual, whole] = [await likes.exportPage(), await likes.exportPage({ siteIsPrivate: true })];
+  if (whole.count === usual.count) return usual;
+  return ask({
+    title: 'Will this page be public?',
+    message: `You have ${counted(whole.count - usual.count, 'like')} of pages on a private network. A public page leaves those out.`,
+    icon: 'lock-closed',
+    choices: [
+      { label: 'Public', value: usual },
+      { label: 'Only on my network', value: whole },
+    ],
+  });
+}
+
+export const exportLikes = () =>
+  attempt(async () => {
+    const page = await pageToExport();
+    if (!page) return;
+    if (page.count > 0) await exportDocument({ name: 'likes.html', type: 'text/html', content: page.html });
+    toast(page.count > 0 ? `Exported ${counted(page.count, 'like')}` : 'All your likes are of private pages');
+  });

@@ -1,17 +1,9 @@
-import { hostOf, isPrivateHost, typedAddress } from '../../formats/address.js';
+import { typedAddress } from '../../formats/address.js';
 import { isKnownEntry } from '../../db/siteLikes.js';
 import { UserError } from '../../formats/UserError.js';
 import { signInNeeded } from '../../services/sendErrors.js';
-import { whyAddressIsPrivate } from './publishable.js';
 
 export const loadBlogServices = () => import('../../services/blog/index.js');
-
-/** Why a post, given with its feed's address, must stay off the blog at `siteUrl`, or null. */
-export function whyPostIsPrivate(post, siteUrl) {
-  if (post.sourceType === 'newsletter' || post.feedUrl?.startsWith('mailto:')) return 'it is a newsletter';
-  const blogIsPrivate = Boolean(siteUrl) && isPrivateHost(hostOf(siteUrl));
-  return whyAddressIsPrivate(post.url, { feedUrl: post.feedUrl, blogIsPrivate });
-}
 
 /** The user's own blog: finding it, signing in, and opening it for the outbox's handlers. */
 export function createBlogConnection(app) {

@@ -1,11 +1,10 @@
-import { hostOf, isPrivateHost } from '../../formats/address.js';
+import { hostOf } from '../../formats/address.js';
 import { tryLater } from '../../services/sendErrors.js';
 import { loadBlogServices } from './connection.js';
+import { isPrivateAddress } from './publishable.js';
 
 // The user's own words may still link to a post that was unliked, so a withdrawal waits only so long.
 const WAITS_FOR_REMOVAL = 3;
-
-const isPrivate = (url) => isPrivateHost(hostOf(url));
 
 /** Returns `mention`, which gives the statements that queue a Webmention. Sending one twice is harmless. */
 export function createMentions(app) {
@@ -32,7 +31,7 @@ export function createMentions(app) {
 
   return function mention({ id, site, source, target, withdrawn = false }) {
     // A public site could not check a blog on a home network, and need not learn its address.
-    if (!source || (isPrivate(source) && !isPrivate(target.url))) return [];
+    if (!source || (isPrivateAddress(source) && !isPrivateAddress(target.url))) return [];
     return outbox.add({
       kind: 'webmention',
       lane: `mention:${id}`,

@@ -48,13 +48,16 @@ function carriesSecret(url, feedUrl) {
   );
 }
 
+export const isPrivateAddress = (url) => isPrivateHost(hostOf(url));
+
 /**
- * Why an address must stay off the user's blog, as the end of a sentence, or null if it may go there.
- * In doubt it stays off: a like kept on the device costs less than a published subscription.
+ * Why a post or a bare `{ url }` must stay off the user's blog, as the end of a sentence, or null if it may go
+ * there. In doubt it stays off: a like kept on the device costs less than a published subscription.
  */
-export function whyAddressIsPrivate(address, { feedUrl, blogIsPrivate }) {
-  if (!resolveAddress(address)) return 'it has no web address';
-  if (carriesSecret(new URL(address), feedUrl)) return 'its address may hold a password or subscriber token';
-  if (isPrivateHost(hostOf(address)) && !blogIsPrivate) return 'its address is on a private network';
+export function whyPostIsPrivate({ url, feedUrl, sourceType }, blogIsPrivate) {
+  if (sourceType === 'newsletter' || feedUrl?.startsWith('mailto:')) return 'it is a newsletter';
+  if (!resolveAddress(url)) return 'it has no web address';
+  if (carriesSecret(new URL(url), feedUrl)) return 'its address may hold a password or subscriber token';
+  if (isPrivateAddress(url) && !blogIsPrivate) return 'its address is on a private network';
   return null;
 }

@@ -7,7 +7,8 @@ import {
   selectUnliked,
 } from '../../db/siteLikes.js';
 import { ACCOUNT_TABLES } from '../accounts/index.js';
-import { loadBlogServices, whyPostIsPrivate } from '../blog/connection.js';
+import { loadBlogServices } from '../blog/connection.js';
+import { isPrivateAddress, whyPostIsPrivate } from '../blog/publishable.js';
 import { OUTBOX_TABLES } from '../outbox/index.js';
 import { registerLikeSending } from './sending.js';
 import { toLike } from './toLike.js';
@@ -27,8 +28,8 @@ export function createLikes(app) {
     return outbox.add({ kind, lane: like.id, label, payload: like });
   }
 
-  async function publishable(siteUrl) {
-    const allowed = (await selectLiked(db)).filter((post) => !whyPostIsPrivate(post, siteUrl));
+  async function publishable(siteUrl, siteIsPrivate) {
+    const allowed = (await selectLiked(db)).filter((post) => !whyPostIsPrivate(post, siteIsPrivate));
     return uniqBy(
       allowed.map((post) => toLike(post, siteUrl)),
       'id',
@@ -40,7 +41,7 @@ export function createLikes(app) {
     const account = await blog.account();
     if (!account || account.options.whyNoLikes) return [];
     const handled = await selectHandledIds(db, account.details.url);
-    const likes = await publishable(account.details.url);
+    const likes = await publishable(account.details.url, isPrivateAddress(account.details.url));
     return likes.filter((like) => like.likedAt <= account.options.connectedAt && !handled.has(like.id));
   }
 
@@ -62,7 +63,7 @@ export function createLikes(app) {
       const statements = [posts.markStatement([itemId], 'liked', liked)];
       if (post && account && Boolean(post.likedAt) !== liked) {
         const like = toLike(post, account.details.url, clock.now());
-        const belongs = !account.options.whyNoLikes && !whyPostIsPrivate(post, like.site);
+        const belongs = !account.options.whyNoLikes && !whyPostIsPrivate(post, isPrivateAddress(like.site));
         if (belongs || (!liked && (await selectSiteLike(db, like)))) {
           const last = await outbox.lastInLane(like.id);
           // The new job settles the matter, so an old failure is no longer worth showing.
@@ -84,7 +85,7 @@ export function createLikes(app) {
       if (liked && onSite)
         return { liked, siteUrl: onSite.entryUrl ?? account.options.likesUrl ?? like.site };
       if (job && !['sent', 'discarded'].includes(job.state)) return { liked, job };
-      return { liked, whyPrivate: liked ? whyPostIsPrivate(post, like.site) : null };
+      return { liked, whyPrivate: liked ? whyPostIsPrivate(post, isPrivateAddress(like.site)) : null };
     },
 
     /** The same in brief, for a whole list. */
@@ -99,9 +100,15 @@ export function createLikes(app) {
       await app.accounts.setOptions('blog', { askedAboutEarlier: true });
     },
 
-    /** For a static site: `{ html, count }`. The page may go anywhere, so nothing private is in it. */
-    async exportPage() {
-      const [{ likesDocument }, likes] = await Promise.all([loadBlogServices(), publishable('')]);
+    /**
+     * For a static site: `{ html, count }`. The page may go anywhere, so pages on a private network are in it
+     * only if `siteIsPrivate`.
+     */
+    async exportPage({ siteIsPrivate = false } = {}) {
+      const [{ likesDocument }, likes] = await Promise.all([
+        loadBlogServices(),
+        publishable('', siteIsPrivate),
+      ]);
       return { html: likesDocument(likes), count: likes.length };
     },
   };

@@ -70,7 +70,7 @@ export function registerLikeSending(app) {
       const site = await blog.open();
       if (like.site !== site.url || (await isLiked(like))) return {};
       const removed = await selectSiteLike(db, like);
-      await site.removeLike(removed?.id ?? like.id, removed?.entryUrl);
+      await site.removeLike(removed ?? like);
       return { removed };
     },
 

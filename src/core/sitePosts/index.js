@@ -2,7 +2,7 @@ import truncate from 'lodash/truncate.js';
 import { selectSitePost, selectSitePosts, selectSitePostsAbout } from '../../db/sitePosts.js';
 import { patchRecord, saveRecord } from '../../db/statements.js';
 import { UserError } from '../../formats/UserError.js';
-import { whyPostIsPrivate } from '../blog/connection.js';
+import { isPrivateAddress, whyPostIsPrivate } from '../blog/publishable.js';
 import { toTarget } from '../blog/target.js';
 import { OUTBOX_TABLES } from '../outbox/index.js';
 import { createDrafts } from './drafts.js';
@@ -29,7 +29,8 @@ export function createSitePosts(app) {
   }
 
   function targetOf(post, site) {
-    const showsImage = post.imageUrl && !whyPostIsPrivate({ ...post, url: post.imageUrl }, site);
+    const showsImage =
+      post.imageUrl && !whyPostIsPrivate({ ...post, url: post.imageUrl }, isPrivateAddress(site));
     return { ...toTarget(post), imageUrl: showsImage ? post.imageUrl : null };
   }
 
@@ -44,7 +45,7 @@ export function createSitePosts(app) {
       if (!account) throw new UserError('Connect your blog in Accounts first.');
       const site = account.details.url;
       const post = draft.itemId ? await blog.loadPost(draft.itemId) : null;
-      const faults = faultsIn(draft, { post, siteUrl: site });
+      const faults = faultsIn(draft, { post, blogIsPrivate: isPrivateAddress(site) });
       if (Object.keys(faults).length > 0) return { faults };
 
       const id = app.newId();

@@ -1,5 +1,5 @@
 import { addressesIn, typedAddress } from '../../formats/address.js';
-import { whyPostIsPrivate } from '../blog/connection.js';
+import { whyPostIsPrivate } from '../blog/publishable.js';
 
 export const MOST_CHARACTERS = 5000;
 export const MOST_PHOTOS = 4;
@@ -27,34 +27,36 @@ export const toContent = ({ text, quote, links, photos, networks }) => ({
   networks,
 });
 
-function addressFault(urls, siteUrl) {
+function addressFault(urls, blogIsPrivate) {
   for (const url of urls) {
-    const why = whyPostIsPrivate({ url }, siteUrl);
+    const why = whyPostIsPrivate({ url }, blogIsPrivate);
     if (why) return `${url} cannot be published: ${why}. Shorten it or take it out.`;
   }
   return null;
 }
 
-function textFault(draft, siteUrl) {
+function textFault(draft, blogIsPrivate) {
   if (isBlank(draft)) return 'Write something first.';
-  return lengthFault(draft.text) ?? addressFault(addressesIn(`${draft.text} ${draft.quote ?? ''}`), siteUrl);
+  return (
+    lengthFault(draft.text) ?? addressFault(addressesIn(`${draft.text} ${draft.quote ?? ''}`), blogIsPrivate)
+  );
 }
 
-function linksFault({ links }, siteUrl) {
+function linksFault({ links }, blogIsPrivate) {
   const bad = links.find((typed) => typed.trim() && !typedAddress(typed));
   if (bad) return `“${bad.trim()}” is not a web address.`;
   if (links.length > MOST_LINKS) return `A note holds up to ${MOST_LINKS} links.`;
-  return addressFault(links.map(typedAddress).filter(Boolean), siteUrl);
+  return addressFault(links.map(typedAddress).filter(Boolean), blogIsPrivate);
 }
 
 /** What stops a draft from being posted, by field. Empty if nothing does. */
-export function faultsIn(draft, { post, siteUrl }) {
+export function faultsIn(draft, { post, blogIsPrivate }) {
   const whyPrivate =
-    draft.itemId && (post ? whyPostIsPrivate(post, siteUrl) : 'it is no longer on this device');
+    draft.itemId && (post ? whyPostIsPrivate(post, blogIsPrivate) : 'it is no longer on this device');
   const faults = {
     post: whyPrivate && `This post cannot be linked from your blog: ${whyPrivate}.`,
-    text: textFault(draft, siteUrl),
-    links: linksFault(draft, siteUrl),
+    text: textFault(draft, blogIsPrivate),
+    links: linksFault(draft, blogIsPrivate),
     photos: draft.photos.length > MOST_PHOTOS && `A note holds up to ${MOST_PHOTOS} photos.`,
   };
   return Object.fromEntries(Object.entries(faults).filter(([, fault]) => fault));

@@ -3,26 +3,16 @@ import { Cluster } from '../../components/Card';
 import { SiteLink } from '../../components/outbox/SiteLink';
 import { PostList } from '../../components/posts/PostList';
 import { EmptyState } from '../../components/States';
-import { counted } from '../../formats/wording';
-import { exportDocument } from '../../platform/documents';
 import { openLink } from '../../platform/links';
 import { getApp } from '../../stores/app';
-import { attempt, toast, toastWithUndo } from '../../stores/feedback';
-import { setLiked } from '../../stores/likes';
+import { toast, toastWithUndo } from '../../stores/feedback';
+import { exportLikes, setLiked } from '../../stores/likes';
 import { open } from '../../stores/navigation';
 import { useAccount } from '../../stores/outbox';
 import { useQuery } from '../../stores/useQuery';
 import { GUTTER } from '../../theme';
 
 const LIKED = { mark: 'liked' };
-
-const exportLikes = () =>
-  attempt(async () => {
-    const { html, count } = await getApp().likes.exportPage();
-    if (count === 0) return toast('Your likes are all of private pages, which are never exported');
-    await exportDocument({ name: 'likes.html', type: 'text/html', content: html });
-    return toast(`Exported ${counted(count, 'like')}`);
-  });
 
 async function unlike(post) {
   await setLiked(post, false);

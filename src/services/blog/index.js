@@ -18,7 +18,7 @@ export { findMentionEndpoint, sendMention, visit } from './webmention.js';
  *   likesAtOnce                how many likes one call of addLikes may hold
  *   addLikes(likes, job)       -> the address of each like's entry
  *   findLike(like, search)     -> { url }, null or CANNOT_TELL
- *   removeLike(id, entryUrl)
+ *   removeLike({ id, entryUrl })   the address being undefined if no entry is known, and null if it was never learned
  *   publish(post, job)         -> { url, pending }
  *   findPost(post, search)     -> { url }, null or CANNOT_TELL
  * where a search is `{ since, isKnown(url) }`.

@@ -178,3 +178,15 @@ test('a site that does not take likes says so, and is sent none', async (t) => {
   await like(app, posts[0]);
   assert.deepEqual(site.posts, []);
 });
+
+test('a like whose address was lost in a cut cannot be unliked silently', async (t) => {
+  const { app, web, posts } = await micropubSetting(t);
+  web.override('mine', '/micropub', ({ method }, response) =>
+    method === 'GET' ? { json: {} } : response.destroy(),
+  );
+  await like(app, posts[0]);
+  await sendLater(app);
+  await app.outbox.answer((await app.likes.status(posts[0].id)).job.id, true);
+  await like(app, posts[0], false);
+  assert.match((await app.likes.status(posts[0].id)).job.message, /delete it there/);
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { whyAddressIsPrivate } from '../../../src/core/blog/publishable.js';
+import { whyPostIsPrivate } from '../../../src/core/blog/publishable.js';
 
 const PUBLIC = [
   'https://a.example/2024/05/the-key-to-good-bread/',
@@ -29,28 +29,24 @@ const SECRET = [
   'https://a.example/private/4f9a1c0de2b3478899aa/post',
 ];
 
-for (const url of PUBLIC) test(`publishes ${url}`, () => assert.equal(whyAddressIsPrivate(url, {}), null));
-for (const url of SECRET)
-  test(`keeps back ${url}`, () => assert.match(whyAddressIsPrivate(url, {}), /token/));
+for (const url of PUBLIC) test(`publishes ${url}`, () => assert.equal(whyPostIsPrivate({ url }), null));
+for (const url of SECRET) test(`keeps back ${url}`, () => assert.match(whyPostIsPrivate({ url }), /token/));
 
 test("keeps back a post that repeats its private feed's token", () => {
   const url = 'https://a.example/e/4f9a1c0de2b3478899aa/12';
-  assert.equal(whyAddressIsPrivate(url, { feedUrl: 'https://a.example/feed' }), null);
-  assert.match(
-    whyAddressIsPrivate(url, { feedUrl: 'https://a.example/rss/4f9a1c0de2b3478899aa.xml' }),
-    /token/,
-  );
+  assert.equal(whyPostIsPrivate({ url, feedUrl: 'https://a.example/feed' }), null);
+  assert.match(whyPostIsPrivate({ url, feedUrl: 'https://a.example/rss/4f9a1c0de2b3478899aa.xml' }), /token/);
 });
 
 test('a private-network address goes only to a blog on one', () => {
   for (const url of ['http://192.168.1.4/post', 'http://nas.local/post', 'http://[::1]/post']) {
-    assert.match(whyAddressIsPrivate(url, { blogIsPrivate: false }), /private network/);
-    assert.equal(whyAddressIsPrivate(url, { blogIsPrivate: true }), null);
+    assert.match(whyPostIsPrivate({ url }, false), /private network/);
+    assert.equal(whyPostIsPrivate({ url }, true), null);
   }
 });
 
 test('only web addresses are published', () => {
   for (const url of [null, '', 'javascript:alert(1)', 'mid:1@a.example']) {
-    assert.equal(whyAddressIsPrivate(url, {}), 'it has no web address');
+    assert.equal(whyPostIsPrivate({ url }), 'it has no web address');
   }
 });

@@ -1,4 +1,5 @@
 import { decodeHTML } from 'entities';
+import { refused } from '../../sendErrors.js';
 import { contentHtml, contentText } from '../postMarkup.js';
 import { formBody } from '../signedRequests.js';
 import { visit } from '../webmention.js';
@@ -37,7 +38,9 @@ export function createMicropubBlog(context, account) {
           !post.likeOf && !post.inReplyTo && (!post.content || post.content.includes(like.url)),
       }),
 
-    async removeLike(id, entryUrl) {
+    async removeLike({ entryUrl }) {
+      if (entryUrl === null)
+        throw refused('Your blog never said where it put this like, so delete it there.');
       if (!entryUrl) return;
       await api.config();
       try {

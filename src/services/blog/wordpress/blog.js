@@ -46,7 +46,7 @@ export function createWordPressBlog(context, { details, options, secret, setOpti
     // Adding a like that is there already changes nothing, so there is never a need to look.
     findLike: async () => null,
 
-    removeLike: (id) => changeLikes({ remove: [id] }),
+    removeLike: ({ id }) => changeLikes({ remove: [id] }),
 
     findPost,
 

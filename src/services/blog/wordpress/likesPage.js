@@ -40,7 +40,7 @@ async function overwrittenChanges(call, page) {
 
   const changes = [];
   for (const { id } of since) {
-    const revision = await call(`${route}/${id}`, { context: 'edit', _fields: 'content.raw' });
+    const revision = await call(`${route}/${id}`, { context: 'edit', _fields: 'content' });
     changes.push(likesChangedBetween(page.content.raw, revision.content.raw));
   }
   return changes;

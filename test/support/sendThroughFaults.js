@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { acceptMentions } from '../../demo/micropub/mentions.js';
+import { loopbackTransport } from '../../node/loopbackTransport.js';
+import { openSqlite } from '../../node/sqlite.js';
+import { MINUTE } from '../../src/core/clock.js';
+import { createApp } from '../../src/core/createApp.js';
+import { compose, followWriter } from './blogHelpers.js';
+import { testApp } from './testApp.js';
+
+const COUNT = 200;
+const FAULTS = ['kill before', 'kill after', 'cut before', 'cut after'];
+
+/**
+ * A device on which every request and every write to storage is a step. `faults` holds the fault to meet at each
+ * coming step, if any. A killed app can do nothing more, and a new one starts on the same storage.
+ */
+async function unreliableDevice(t) {
+  const sqlite = openSqlite();
+  const { platform, travel, close } = await testApp(t);
+  await close();
+  const device = { faults: [], steps: [], met: 0, travel };
+
+  device.start = async () => {
+    const life = { over: false };
+    async function step(name, work) {
+      if (life.over) throw new Error('Killed');
+      device.steps.push(name);
+      const [kind, when] = device.faults.shift()?.split(' ') ?? [];
+      if (!kind || (kind === 'cut' && name === 'write')) return work();
+      device.met += 1;
+      life.over = kind === 'kill';
+      if (life.over) life.app.events.emit('close');
+      if (when === 'after') await work();
+      throw new Error(kind);
+    }
+    const execute = (statements) =>
+      life.app && (life.over || statements[0][0] === 'BEGIN')
+        ? step('write', () => sqlite.execute(statements))
+        : sqlite.execute(statements);
+    const transport = (url, options) => step('request', () => loopbackTransport()(url, options));
+    life.app = await createApp({ ...platform, transport, sqlite: { ...sqlite, execute } });
+    Object.assign(device, { app: life.app, life });
+  };
+
+  /** Does the work, and starts the app again if that killed it. */
+  device.survive = async (work) => {
+    await work(device.app).catch((error) => assert.ok(device.life.over, error));
+    if (device.life.over) await device.start();
+  };
+
+  await device.start();
+  t.after(() => device.app.events.emit('close'));
+  return device;
+}
+
+/** Waits for the outbox to empty. The user only ever answers, truthfully, whether something arrived. */
+async function settle(device, hasArrived) {
+  let questions = 0;
+  for (let rounds = 0; rounds < 30; rounds += 1) {
+    await device.survive((app) => app.outbox.drain());
+    const unsent = await device.app.outbox.unsent();
+    if (unsent.length === 0) return questions;
+    for (const { id } of unsent.filter(({ state }) => state === 'unknown')) {
+      questions += 1;
+      await device.survive(async (app) => app.outbox.answer(id, await hasArrived()));
+    }
+    device.travel(10 * MINUTE);
+  }
+  return assert.fail(`Stuck: ${JSON.stringify(await device.app.outbox.unsent())}`);
+}
+
+/**
+ * Sends 200 likes and replies, meeting each kind of fault at each step in a seeded order, and then more faults
+ * while recovering. `targetsOnSite()` lists what the site's likes and replies link to. Resolves to what was met.
+ */
+export async function sendThroughFaults(t, { web, connect, targetsOnSite }) {
+  const device = await unreliableDevice(t);
+  const { writer, posts } = await followWriter(device.app, web, { count: COUNT });
+  const mentions = acceptMentions(web, writer);
+  await connect(device.app);
+
+  // Each does nothing if the tap was stored before the app died, since the user would see that.
+  const taps = {
+    like: (app, post) => app.likes.set(post.id, true),
+    async reply(app, { id }) {
+      if ((await app.sitePosts.about(id)).length === 0)
+        await compose(app, { kind: 'reply', itemId: id, text: 'Yes.' });
+    },
+  };
+  let questions = 0;
+
+  async function send(kind, post, faults) {
+    Object.assign(device, { faults, steps: [] });
+    for (let done = false; !done;)
+      await device.survive((app) => taps[kind](app, post).then(() => (done = true)));
+    questions += await settle(device, async () => (await targetsOnSite()).includes(post.url));
+    return device.steps;
+  }
+
+  const toSend = [...posts];
+  const everyFault = [];
+  for (const kind of Object.keys(taps)) {
+    for (const [index, name] of (await send(kind, toSend.pop(), [])).entries()) {
+      const possible = FAULTS.filter((fault) => name === 'request' || fault.startsWith('kill'));
+      everyFault.push(...possible.map((fault) => ({ kind, first: [...Array(index).fill(null), fault] })));
+    }
+  }
+  assert.ok(everyFault.length <= toSend.length, 'every fault at every step has a turn');
+
+  const later = fc.array(fc.constantFrom(...FAULTS, ...Array(16).fill(null)), { maxLength: 12 });
+  const [order, laterFaults] = [
+    fc.sample(fc.shuffledSubarray(everyFault, { minLength: everyFault.length }), { seed: 5, numRuns: 1 })[0],
+    fc.sample(later, { seed: 5, numRuns: toSend.length }),
+  ];
+  for (const [index, post] of toSend.entries()) {
+    const { kind, first } = order[index % order.length];
+    await send(kind, post, [...first, ...laterFaults[index]]);
+  }
+
+  assert.deepEqual((await targetsOnSite()).sort(), posts.map(({ url }) => url).sort());
+  const told = new Set(mentions.filter(({ links }) => links).map(({ target }) => target)).size;
+  t.diagnostic(
+    `${device.met} faults, of ${everyFault.length} kinds and places; the user was asked ${questions} times`,
+  );
+  return { questions, told };
+}
