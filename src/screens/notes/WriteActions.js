@@ -8,12 +8,12 @@ export function WriteActions({ post, passage, Action }) {
   return (
     <>
       <Action
-        icon="return-up-back-outline"
+        icon="return-up-back"
         label="Reply on my blog"
         onPress={() => open('BlogReply', { id: post.id, quote })}
       />
       <Action
-        icon="create-outline"
+        icon="create"
         label="Post a note about this"
         onPress={() => open('Note', { about: post.id, quote })}
       />
