@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { ageOf } from '../../formats/wording';
+import { GUTTER, makeStyles, RADIUS, SHADOW } from '../../theme';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Avatar } from '../Picture';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+/** The frame of something that a person said: who and when, a menu, the words, and `actions` (CardActions). */
+export function VoiceCard({ avatarUrl, name, detail, time, onPressName, onMenu, isOpen, actions, children }) {
+  const styles = useStyles();
+  const Speaker = onPressName ? Tappable : View;
+  return (
+    <View role="article" style={[styles.card, isOpen && styles.open]}>
+      <View style={styles.top}>
+        <Speaker {...(onPressName && { role: 'link', onPress: onPressName })} style={styles.speaker}>
+          <Avatar uri={avatarUrl} name={name} />
+          <View style={styles.names}>
+            <Text type="cardTitle" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <View style={styles.details}>
+              {Boolean(detail) && (
+                <Text type="meta" color="quiet" numberOfLines={1} style={styles.shrink}>
+                  {detail}
+                </Text>
+              )}
+              <Text type="meta" color="quiet" style={styles.age}>
+                {detail ? ` · ${ageOf(time)}` : ageOf(time)}
+              </Text>
+            </View>
+          </View>
+        </Speaker>
+        {onMenu && <IconButton icon="ellipsis-horizontal" label="Post actions" onPress={onMenu} />}
+      </View>
+      <View style={styles.body}>{children}</View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+export function CardAction({ icon, label, active, ...props }) {
+  const color = active ? 'primary' : 'quiet';
+  return (
+    <Tappable label={label} style={useStyles().action} {...props}>
+      <Icon name={icon} filled={active} size={18} color={color} />
+      <Text type="meta" color={color} strong>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    ...SHADOW,
+    marginHorizontal: GUTTER,
+    marginVertical: 6,
+    paddingTop: 12,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  open: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+  speaker: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flex: 1 },
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
+  details: { flexDirection: 'row' },
+  shrink: { flexShrink: 1 },
+  age: { flexShrink: 0 },
+  body: { paddingHorizontal: GUTTER, paddingTop: 6, gap: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: GUTTER,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 8 },
+}));

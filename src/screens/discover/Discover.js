@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Cluster, Section } from '../../components/Card';
+import { SearchField } from '../../components/Field';
+import { ScrollColumn } from '../../components/Screen';
+import { Chip, Choice } from '../../components/Segments';
+import { GUTTER, makeStyles } from '../../theme';
+import { Discussed, DiscussionResults } from './Discussions';
+import { Recommendations } from './Recommendations';
+import { SiteResults } from './SiteResults';
+
+const LONGEST_QUERY = 200;
+const SCOPES = [
+  { value: 'sites', label: 'Sites and news' },
+  { value: 'discussions', label: 'Discussions' },
+];
+// prettier-ignore
+const SUBJECTS = ['Life', 'Essays', 'Books', 'Food', 'Travel', 'History', 'Science', 'Design', 'Music', 'Games',
+  'Money', 'Technology', 'Programming', 'News'];
+
+export function Discover({ people }) {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const [scope, setScope] = useState('sites');
+  // What is on the device is searched as the user types. Words leave it only when they are submitted.
+  const [submitted, setSubmitted] = useState(null);
+  const words = text.trim();
+  const search = {
+    words,
+    isSubmitted: submitted === `${scope} ${words}`,
+    submit: () => setSubmitted(`${scope} ${words}`),
+  };
+
+  return (
+    <>
+      <View style={styles.bar}>
+        <View style={styles.field}>
+          <SearchField
+            label="Search blogs, news and discussions"
+            maxLength={LONGEST_QUERY}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={search.submit}
+          />
+          {Boolean(words) && <Choice label="Search in" options={SCOPES} value={scope} onChange={setScope} />}
+        </View>
+      </View>
+      {words ? (
+        scope === 'sites' ? (
+          <SiteResults {...search} />
+        ) : (
+          <DiscussionResults {...search} />
+        )
+      ) : (
+        <ScrollColumn>
+          <Recommendations followsPeople={people.length > 0} />
+          <Discussed />
+          <Section title="Browse by subject" footnote="From the list of writers that comes with the app.">
+            <Cluster style={styles.subjects}>
+              {SUBJECTS.map((subject) => (
+                <Chip key={subject} text={subject} onPress={() => (setScope('sites'), setText(subject))} />
+              ))}
+            </Cluster>
+          </Section>
+        </ScrollColumn>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, column }) => ({
+  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
+  field: { ...column, paddingHorizontal: GUTTER, paddingVertical: 8, gap: 2 },
+  subjects: { paddingHorizontal: GUTTER, paddingVertical: 8, rowGap: 0 },
+}));

@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Slot } from '../../components/Boundary';
+import { Section } from '../../components/Card';
+import { nameOf, PostCard } from '../../components/posts/PostCard';
+import { PostListView } from '../../components/posts/PostList';
+import { Row } from '../../components/Row';
+import { Banner, EmptyState, Loaded } from '../../components/States';
+import { DAY } from '../../core/clock';
+import { mingle } from '../../core/people/mingle';
+import { siteOf } from '../../formats/address';
+import { percentDecoded } from '../../formats/text/percentDecoded';
+import { getApp } from '../../stores/app';
+import { messageOf, showMenu } from '../../stores/feedback';
+import { visitLink } from '../../stores/links';
+import { open } from '../../stores/navigation';
+import { usePeopleQuery, writerOf } from '../../stores/people';
+import { usePostList } from '../../stores/postList';
+import { useQuery } from '../../stores/useQuery';
+import { RemoteRows } from './RemoteRows';
+
+const SEARCHED_DAYS = 30;
+
+const openPost = (id) => open('Post', { id });
+
+/** Whether a network is connected, without asking it anything. */
+const useNetworks = () =>
+  useQuery(async ({ social }) => social?.isConnected(), [], getApp().social?.tables).data;
+
+/** With no query: the links that most followed people shared lately, and the networks' trends. */
+export function Discussed() {
+  const hasNetworks = useNetworks();
+  const shared = usePeopleQuery((app) => app.discover.sharedLinks());
+  return (
+    <>
+      <Loaded query={shared}>
+        {(links) => (
+          <Section title="What people are discussing now">
+            {links.length === 0 && (
+              <Row
+                icon="chatbubbles"
+                title="A quiet week"
+                description="A page shows here when two or more people you read link to it."
+              />
+            )}
+            {links.map((link) => (
+              <SharedLink key={link.key} link={link} />
+            ))}
+          </Section>
+        )}
+      </Loaded>
+      {hasNetworks && <Trends />}
+    </>
+  );
+}
+
+function SharedLink({ link: { key, url, post, sharers, reason } }) {
+  const title = post ? nameOf(post) : percentDecoded(key);
+  const showWays = () =>
+    showMenu(title, [
+      { label: 'Open the page', description: siteOf(url), icon: 'open', onPress: () => visitLink(url) },
+      ...sharers.map((sharer) => ({
+        label: writerOf(sharer),
+        description: nameOf(sharer),
+        icon: 'chatbubble',
+        onPress: () => openPost(sharer.id),
+      })),
+    ]);
+  return (
+    <Row
+      title={title}
+      description={post ? `${writerOf(post)} · ${reason}` : reason}
+      icon={post ? 'chatbubbles' : 'link'}
+      opens
+      onPress={post ? () => openPost(post.id) : showWays}
+    />
+  );
+}
+
+function Trends() {
+  return (
+    <RemoteRows
+      title="Trending on your networks"
+      query={useQuery((app) => app.social.trends())}
+      empty="Nothing is trending"
+    >
+      {({ key, title, description, url }) => (
+        <Row
+          key={key}
+          role="link"
+          icon="trending-up"
+          title={title}
+          description={description}
+          onPress={() => visitLink(url)}
+        />
+      )}
+    </RemoteRows>
+  );
+}
+
+const AnyCard = (props) =>
+  props.post.seq ? <PostCard {...props} /> : <Slot name="networkCards" post={props.post} />;
+
+/** Recent posts of followed sites that hold the words and, once they are submitted, the networks' too. */
+export function DiscussionResults({ words, isSubmitted, submit }) {
+  const [since] = useState(() => getApp().clock.now() - SEARCHED_DAYS * DAY);
+  const list = usePostList({ search: words, since });
+  const hasNetworks = useNetworks();
+  const isAsking = hasNetworks && isSubmitted;
+  const found = useQuery((app) => (isAsking ? app.social.search(words) : []), isAsking ? [words] : []);
+
+  const empty = (
+    <EmptyState
+      icon="chatbubbles"
+      title="No recent posts mention this"
+      message={`This searches the last ${SEARCHED_DAYS} days of the sites that you follow${isAsking ? ', and your networks' : ''}.`}
+    />
+  );
+  return (
+    <View style={{ flex: 1 }}>
+      {hasNetworks && !isSubmitted && (
+        <Banner
+          icon="people"
+          message="Your networks have not been asked."
+          action={{ label: 'Search them', onPress: submit }}
+        />
+      )}
+      {isAsking && found.loading && <Banner icon="people" message="Asking your networks…" />}
+      {found.error && (
+        <Banner danger message={messageOf(found.error)} action={{ label: 'Retry', onPress: found.reload }} />
+      )}
+      <PostListView
+        list={list}
+        empty={empty}
+        rows={mingle(list, { posts: found.data ?? [], hasMore: false })}
+        card={AnyCard}
+        onOpenPost={openPost}
+      />
+    </View>
+  );
+}

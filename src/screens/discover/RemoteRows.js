@@ -1,0 +1,26 @@
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Loading } from '../../components/States';
+import { messageOf } from '../../stores/feedback';
+
+/** A section filled from another server, whose failure leaves the rest of the screen standing. */
+export function RemoteRows({ title, query, empty, children }) {
+  const { data, error, loading, reload } = query;
+  return (
+    <Section title={title}>
+      {loading && <Loading />}
+      {error && (
+        <Row
+          role="alert"
+          danger
+          icon="cloud-offline"
+          title={messageOf(error)}
+          control={<Button look="plain" label="Retry" onPress={reload} />}
+        />
+      )}
+      {!loading && data?.length === 0 && <Row title={empty} />}
+      {!loading && data?.map(children)}
+    </Section>
+  );
+}

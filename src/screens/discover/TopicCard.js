@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/Field';
+import { Chip } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { LANGUAGE_NAMES } from '../../data/languages';
+import { hostOf } from '../../formats/address';
+import { counted } from '../../formats/wording';
+import { getApp, useSetting } from '../../stores/app';
+import { choose, toast } from '../../stores/feedback';
+import { open } from '../../stores/navigation';
+import { useAction } from '../../stores/useAction';
+import { useQuery } from '../../stores/useQuery';
+
+const deviceLanguage = () => Intl.DateTimeFormat().resolvedOptions().locale.split('-')[0];
+
+/** In Add Source, for words that are no address. It says who will be asked before anyone is. */
+export function TopicCard({ text, isAddress }) {
+  return text.length > 1 && !isAddress && !/^https?(:|$)/i.test(text) ? <Topic words={text} /> : null;
+}
+
+function Topic({ words }) {
+  const navigation = useNavigation();
+  const service = useSetting('searchService');
+  const outlets = useQuery((app) => app.discover.newsChoices()).data ?? {};
+  const [chosen, setChosen] = useState(deviceLanguage);
+  const language = outlets[chosen] ? chosen : 'en';
+  const names = outlets[language];
+
+  const following = useAction(async () => {
+    const { id, found } = await getApp().discover.followTopic(words, { language });
+    navigation.popToTop();
+    open('Feeds', { source: id });
+    if (found === 0) toast('No story mentions this yet. New ones arrive with each refresh.');
+  });
+
+  async function pickLanguage() {
+    const options = Object.entries(outlets).map(([value, feeds]) => ({
+      value,
+      label: LANGUAGE_NAMES[value],
+      description: counted(feeds.length, 'news feed'),
+      selected: value === language,
+    }));
+    setChosen((await choose({ title: 'News in', options })) ?? language);
+  }
+
+  const help = service
+    ? `These words are sent to ${hostOf(service.address)} as a news search, about once an hour.`
+    : names &&
+      `The app reads ${counted(names.length, 'news feed')} and keeps the stories that mention these words:`;
+  return (
+    <Card title={`Follow “${words}” as a topic`} help={help}>
+      {!service && names && (
+        <>
+          <Text type="small">{names.join(', ')}.</Text>
+          <Chip
+            icon="language"
+            trailingIcon="chevron-down"
+            text={`News in ${LANGUAGE_NAMES[language]}`}
+            onPress={pickLanguage}
+            style={{ alignSelf: 'flex-start' }}
+          />
+        </>
+      )}
+      <Button
+        look="outlined"
+        label="Follow topic"
+        busy={following.busy}
+        disabled={!help}
+        onPress={following.run}
+      />
+      <ErrorText>{following.error}</ErrorText>
+    </Card>
+  );
+}

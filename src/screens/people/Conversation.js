@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { Avatar } from '../../components/Picture';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { visibleText } from '../../formats/html/visibleText';
+import { ageOf, counted } from '../../formats/wording';
+import { messageOf } from '../../stores/feedback';
+import { openThread, usePeopleQuery, writerOf } from '../../stores/people';
+import { makeStyles } from '../../theme';
+import { AnswerTo } from './NeighbourCard';
+
+const FIRST_ANSWERED = 2;
+
+const useConversation = (post) => usePeopleQuery((app) => app.people.around(post.id), [post.id]);
+
+/** Above an article: the posts that it answers. */
+export function AnsweredPosts({ post, onOpenPost }) {
+  const styles = useStyles();
+  const answered = useConversation(post).data?.answers ?? [];
+  const [shownFor, setShownFor] = useState(null);
+  if (answered.length === 0) return null;
+  const shown = shownFor === post.id ? answered : answered.slice(0, FIRST_ANSWERED);
+  return (
+    <View style={styles.answered}>
+      {shown.map((target) => (
+        <AnswerTo key={target.id} post={target} onOpen={onOpenPost} />
+      ))}
+      {shown.length < answered.length && (
+        <Button
+          look="plain"
+          label={`Show ${answered.length - shown.length} more`}
+          onPress={() => setShownFor(post.id)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Below an article: its likes and replies from other blogs. */
+export function Replies({ post, onOpenPost }) {
+  const styles = useStyles();
+  const { data, error } = useConversation(post);
+  if (error) return <ErrorText>{`Replies couldn't be shown. ${messageOf(error)}`}</ErrorText>;
+  const { answers = [], replies = [], likes = [] } = data ?? {};
+  if (answers.length + replies.length + likes.length === 0) return null;
+  return (
+    <View role="region" aria-label="Replies from other blogs" style={styles.section}>
+      {likes.length > 0 && <Likes likes={likes} />}
+      {replies.length > 0 && (
+        <Text type="section" heading={2}>
+          {counted(replies.length, 'reply', 'replies')}
+        </Text>
+      )}
+      {replies.map((reply) => (
+        <Reply key={reply.id} post={reply} onOpen={onOpenPost} />
+      ))}
+      {answers.length + replies.length > 0 && (
+        <Button look="outlined" icon="chatbubbles" label="Open thread" onPress={() => openThread(post.id)} />
+      )}
+    </View>
+  );
+}
+
+function Likes({ likes }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.likes}>
+      <Icon name="heart" filled size={18} color="primary" />
+      <Text type="small" color="quiet" style={styles.grow}>
+        Liked by {[...new Set(likes.map(writerOf))].join(', ')}
+      </Text>
+    </View>
+  );
+}
+
+function Reply({ post, onOpen }) {
+  const styles = useStyles();
+  return (
+    <Tappable role="link" onPress={() => onOpen(post.id)} style={styles.reply}>
+      <Avatar uri={post.avatarUrl} name={writerOf(post)} />
+      <View style={styles.words}>
+        <View style={styles.byline}>
+          <Text type="small" color="primary" strong numberOfLines={1} style={styles.shrink}>
+            {writerOf(post)}
+          </Text>
+          <Text type="meta" color="quiet">
+            {ageOf(post.publishedAt)}
+          </Text>
+        </View>
+        {Boolean(post.title) && <Text type="cardTitle">{post.title}</Text>}
+        <Text type="small" numberOfLines={post.wholeHtml ? undefined : 3}>
+          {post.wholeHtml ? visibleText(post.wholeHtml) : post.excerpt}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  answered: { marginBottom: 12 },
+  section: { gap: 16, marginVertical: 16, paddingTop: 16, borderTopWidth: 1, borderColor: colors.border },
+  likes: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  reply: { flexDirection: 'row', gap: 12 },
+  byline: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  words: { flex: 1, gap: 2 },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,125 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { HtmlText } from '../../components/article/HtmlText';
+import { Icon } from '../../components/Icon';
+import { CardAction, VoiceCard } from '../../components/people/VoiceCard';
+import { Picture } from '../../components/Picture';
+import { nameOf } from '../../components/posts/PostCard';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { counted } from '../../formats/wording';
+import { useLike } from '../../stores/likes';
+import { openPerson, openThread, showNeighbourMenu, writerOf } from '../../stores/people';
+import { startReply } from '../../stores/replies';
+import { makeStyles, RADIUS } from '../../theme';
+
+/** A blog post as something that its writer said. `post` has its `wholeHtml`, `answers` and maybe `replyCount`. */
+export const NeighbourCard = memo(function NeighbourCard({ post, isOpen, onOpen }) {
+  const like = useLike(post);
+  const name = writerOf(post);
+  const openPost = () => onOpen(post.id);
+  return (
+    <VoiceCard
+      avatarUrl={post.avatarUrl}
+      name={name}
+      detail={post.sourceTitle !== name && post.sourceTitle}
+      time={post.publishedAt}
+      isOpen={isOpen}
+      onPressName={post.inFeed ? () => openPerson(post.sourceId) : undefined}
+      onMenu={post.sourceId ? () => showNeighbourMenu(post) : undefined}
+      actions={
+        <>
+          <CardAction
+            icon="heart"
+            label={like.liked ? 'Liked' : 'Like'}
+            active={like.liked}
+            onPress={like.toggle}
+          />
+          <CardAction icon="mail" label="Reply" onPress={() => startReply({ itemId: post.id })} />
+          {post.replyCount > 0 && (
+            <CardAction
+              icon="chatbubbles"
+              label={counted(post.replyCount, 'reply', 'replies')}
+              onPress={() => openThread(post.id)}
+            />
+          )}
+          {post.wholeHtml !== null && <CardAction icon="book" label="Open" onPress={openPost} />}
+        </>
+      }
+    >
+      {post.answers && <AnswerTo post={post.answers} onOpen={onOpen} />}
+      <Words post={post} onOpen={openPost} />
+    </VoiceCard>
+  );
+});
+
+function Words({ post, onOpen }) {
+  const styles = useStyles();
+  const title = Boolean(post.title) && (
+    <View style={styles.title}>
+      <Text type="title" style={styles.grow}>
+        {post.title}
+      </Text>
+      {Boolean(post.paywalled) && <Icon name="lock-closed" size={14} color="quiet" label="Paywalled" />}
+    </View>
+  );
+  const picture = <Picture uri={post.imageUrl} style={styles.picture} />;
+
+  // A whole post has links of its own, so it cannot be one big link.
+  if (post.wholeHtml !== null) {
+    return (
+      <>
+        {title && (
+          <Tappable role="link" onPress={onOpen} style={styles.centred}>
+            {title}
+          </Tappable>
+        )}
+        <HtmlText html={post.wholeHtml} />
+        {picture}
+      </>
+    );
+  }
+  return (
+    <Tappable role="link" onPress={onOpen} style={styles.teaser}>
+      {title}
+      <Text numberOfLines={4}>{post.title ? post.excerpt : nameOf(post)}</Text>
+      {picture}
+    </Tappable>
+  );
+}
+
+/** The way back from an answer to what it answers. */
+export function AnswerTo({ post, onOpen }) {
+  const styles = useStyles();
+  return (
+    <Tappable role="link" onPress={() => onOpen(post.id)} style={styles.answerTo}>
+      <Icon name="return-up-back" size={16} color="primary" />
+      <View style={styles.grow}>
+        <Text type="meta" color="primary" strong numberOfLines={1}>
+          In reply to {writerOf(post)}
+        </Text>
+        <Text type="meta" color="quiet" numberOfLines={1}>
+          {nameOf(post)}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  grow: { flex: 1 },
+  centred: { justifyContent: 'center' },
+  teaser: { gap: 6, paddingTop: 4 },
+  picture: { width: '100%', aspectRatio: 2, marginTop: 4, borderRadius: RADIUS.control },
+  answerTo: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.tint,
+  },
+}));

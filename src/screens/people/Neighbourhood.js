@@ -1,0 +1,57 @@
+import { Slot } from '../../components/Boundary';
+import { Button } from '../../components/Button';
+import { PostListView } from '../../components/posts/PostList';
+import { RefreshStatus } from '../../components/RefreshStatus';
+import { Banner, EmptyState } from '../../components/States';
+import { useOnline } from '../../stores/app';
+import { messageOf } from '../../stores/feedback';
+import { useNeighbourhood } from '../../stores/neighbourhood';
+import { refreshByHand } from '../../stores/sources';
+import { useQuery } from '../../stores/useQuery';
+import { SplitView } from '../SplitView';
+import { NeighbourCard } from './NeighbourCard';
+import { NoPeople } from './NoPeople';
+
+const AnyCard = (props) =>
+  props.post.seq ? <NeighbourCard {...props} /> : <Slot name="networkCards" post={props.post} />;
+
+export function Neighbourhood({ people }) {
+  const { list, rows, showNewFromNetworks } = useNeighbourhood(people.map(({ id }) => id));
+  const online = useOnline();
+  const networks = useQuery(async (app) => online && app.social?.refresh(), [online]);
+
+  async function refresh() {
+    await refreshByHand();
+    showNewFromNetworks();
+  }
+
+  const empty =
+    people.length === 0 ? (
+      <NoPeople title="Your neighbourhood is empty" />
+    ) : (
+      <EmptyState
+        icon="chatbubbles"
+        title="No posts yet"
+        message="The people you follow have nothing here so far."
+      >
+        <Button label="Refresh" onPress={refresh} />
+      </EmptyState>
+    );
+  return (
+    <SplitView>
+      {(opening) => (
+        <>
+          <RefreshStatus />
+          {networks.error && (
+            <Banner
+              danger
+              message={messageOf(networks.error)}
+              action={{ label: 'Retry', onPress: networks.reload }}
+            />
+          )}
+          <PostListView {...{ list, rows, empty }} holdsNew card={AnyCard} onRefresh={refresh} {...opening} />
+        </>
+      )}
+    </SplitView>
+  );
+}

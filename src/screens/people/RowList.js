@@ -1,0 +1,37 @@
+import { FlatList, View } from 'react-native';
+import { GUTTER, makeStyles, RADIUS } from '../../theme';
+
+/** A Section for more Rows than should be drawn at once. `children(item)` gives each Row. */
+export function RowList({ items, keyOf, header, empty, children }) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 ? styles.first : styles.divided,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {children(item)}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      initialNumToRender={15}
+      contentContainerStyle={styles.column}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, column }) => ({
+  column: { ...column, flexGrow: 1, paddingVertical: 8 },
+  row: { marginHorizontal: GUTTER, backgroundColor: colors.surface, overflow: 'hidden' },
+  first: { marginTop: 8, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { marginBottom: 8, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  divided: { borderTopWidth: 1, borderColor: colors.border },
+}));

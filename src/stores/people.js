@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { PEOPLE_TABLES } from '../core/people';
+import { getApp } from './app';
+import { confirm, showMenu, toastWithUndo } from './feedback';
+import { open } from './navigation';
+import { setSaved } from './posts';
+import { useQuery } from './useQuery';
+
+export const usePeopleQuery = (load, inputs) => useQuery(load, inputs, PEOPLE_TABLES);
+
+/** The last result, kept while the next loads, so that a list never empties under the reader. */
+export function useLatest({ data }) {
+  const [latest, setLatest] = useState(data);
+  if (data && data !== latest) setLatest(data);
+  return data ?? latest;
+}
+
+export const personName = (source) => source.author || source.title;
+export const writerOf = (post) => post.author || post.sourceTitle || 'Someone';
+
+export const openPerson = (id) => open('Person', { id });
+export const openThread = (id) => open('Thread', { id });
+
+async function hide(post) {
+  const { posts } = getApp();
+  await posts.mark([post.id], 'hidden', true);
+  toastWithUndo('Post hidden', () => posts.mark([post.id], 'hidden', false));
+}
+
+const WHAT_BLOCKING_DOES =
+  'Blocking takes them out of Neighbourhood and threads, and their links out of Discover. You still follow them in Feeds.';
+
+async function block(post, dialog) {
+  const { blocked } = getApp().people;
+  if (!(await confirm({ action: 'Block', danger: true, ...dialog }))) return;
+  await blocked.add(post.sourceId, post.sourceTitle);
+  toastWithUndo(`Blocked ${post.sourceTitle}`, () => blocked.remove(post.sourceId));
+}
+
+export const showNeighbourMenu = (post) =>
+  showMenu(writerOf(post), [
+    {
+      label: post.savedAt ? 'Remove from Read later' : 'Save for later',
+      icon: 'bookmark',
+      onPress: () => setSaved(post, !post.savedAt),
+    },
+    {
+      label: 'Hide',
+      description: 'This post leaves your lists.',
+      icon: 'eye-off',
+      onPress: () => hide(post),
+    },
+    {
+      label: 'Block',
+      icon: 'ban',
+      danger: true,
+      onPress: () =>
+        block(post, { icon: 'ban', title: `Block ${post.sourceTitle}?`, message: WHAT_BLOCKING_DOES }),
+    },
+    {
+      label: 'Report',
+      icon: 'flag',
+      danger: true,
+      onPress: () =>
+        block(post, {
+          icon: 'flag',
+          title: 'There is no one to report to',
+          message: `This is the writer's own site, so it has no moderator. ${WHAT_BLOCKING_DOES}`,
+        }),
+    },
+  ]);

@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { blogOf, mayBeBlog } from '../../../src/core/people/blogs.js';
+import { linkTo, neighbours, titlesOf } from '../../support/neighbours.js';
+import { testApp } from '../../support/testApp.js';
+
+const linking = (...urls) => urls.map((url) => ({ html: linkTo(url) }));
+const listed = (host, title = host) => ({ title, url: `https://${host}/`, feedUrl: `https://${host}/feed` });
+const suggested = async (app) =>
+  (await app.discover.recommendations()).map(({ title, reason }) => `${title}: ${reason}`);
+
+test('blogs rank by how many people link to or list them, then by how often, and say why', async (t) => {
+  const { app, person, join } = await neighbours(t);
+  const often = Array.from({ length: 9 }, (_, n) => `https://often.test/${n}`);
+  await join(
+    person('ann', linking('https://three.test/a', 'https://once.test/', 'https://mixed.test/1', ...often)),
+    person('bea', linking('http://www.three.test/b'), {
+      blogroll: [listed('mixed.test', 'Mixed'), listed('roll.test', 'Roll')],
+    }),
+    person('cy', linking('https://three.test/c#x')),
+  );
+  await app.people.visit();
+
+  assert.deepEqual(await suggested(app), [
+    'three.test: Linked by three people you read',
+    'Mixed: Linked or listed by two people you read',
+    'often.test: Linked by one person you read',
+    'once.test: Linked by one person you read',
+    'Roll: Listed by one person you read',
+  ]);
+  const [{ recommenders }] = await app.discover.recommendations();
+  assert.deepEqual(titlesOf(recommenders), ['ann', 'bea', 'cy']);
+});
+
+test('what is followed or dismissed is left out, and only unblocked people recommend', async (t) => {
+  const { app, person, join } = await neighbours(t);
+  const bea = person('bea');
+  const renamed = { title: 'Bea, at an old address', url: 'https://old.test/', feedUrl: bea.feedUrl };
+  const ann = person('ann', linking(bea.url, 'https://new.test/1'), { blogroll: [renamed] });
+  await join(ann, bea);
+  await app.people.visit();
+  const expected = ['new.test: Linked by one person you read'];
+
+  for (const [takeAway, bringBack] of [
+    [() => app.people.dismissed.add('new.test', 'New'), () => app.people.dismissed.remove('new.test')],
+    [() => app.people.blocked.add(ann.id, 'Ann'), () => app.people.blocked.remove(ann.id)],
+    [() => app.sources.update(ann.id, { kind: 'media' }), () => app.sources.update(ann.id, { kind: null })],
+    [() => app.sources.unfollow(ann.id), () => join(ann)],
+  ]) {
+    assert.deepEqual(await suggested(app), expected);
+    await takeAway();
+    assert.deepEqual(await suggested(app), [], String(takeAway));
+    await bringBack();
+  }
+  assert.deepEqual(await suggested(app), expected);
+});
+
+test('two feeds of one site are one person', async (t) => {
+  const { app } = await neighbours(t);
+  for (const name of ['posts', 'notes']) {
+    const sourceId = await app.sources.add({ feedUrl: `https://ann.test/${name}.xml`, kind: 'person' });
+    await app.posts.put([{ id: name, sourceId, rawHtml: linkTo('https://new.test/') }]);
+  }
+  assert.deepEqual(await suggested(app), ['new.test: Linked by one person you read']);
+});
+
+test('code hosts, shops, social sites, large media and files are no blogs', () => {
+  const no = `github.com/ann/x gist.github.com/ann amazon.co.uk/dp/1 www.amazon.com/x shop.ann.test/ x.com/ann
+    town.test/@ann/1093 en.wikipedia.org/wiki/Tide youtu.be/x nytimes.com/2026/a medium.com/ substack.com/home
+    maps.google.de/ ann.test/paper.pdf nasa.gov/moon`;
+  const yes = `ann.github.io/a ann.substack.com/p/a medium.com/@ann/a-1 box.com.test/ amazonia.test/ ann.md/
+    social.blog/a uni.edu/~ann/a ann.wordpress.com/ googler.test/ ann.zip/`;
+  for (const address of no.split(/\s+/)) assert.equal(mayBeBlog(`https://${address}`), false, address);
+  for (const address of yes.split(/\s+/)) assert.equal(mayBeBlog(`https://${address}`), true, address);
+  assert.deepEqual(blogOf('https://medium.com/@Ann/a-1?x'), {
+    key: 'medium.com/@ann',
+    home: 'https://medium.com/@Ann',
+  });
+});
+
+test('nothing is fetched from a suggestion until it is opened, and then a stale listed feed is found anew', async (t) => {
+  const { app, web, person, join } = await neighbours(t);
+  const far = person('far');
+  await join(
+    person('ann', linking(far.posts[0].url), { blogroll: [{ ...far, feedUrl: `${far.url}gone.xml` }] }),
+  );
+  await app.people.visit();
+  const [suggestion] = await app.discover.recommendations();
+  await app.discover.searchKnownSites('far');
+  assert.deepEqual(
+    web.requests.filter(({ name }) => name === 'far'),
+    [],
+  );
+
+  const candidate = await app.discover.findFeedOf(suggestion);
+  assert.equal(candidate.feedUrl, far.feedUrl);
+  await app.sources.follow(candidate);
+  assert.deepEqual(await suggested(app), []);
+});
+
+test("a public blog's suggestion cannot lead to a private address", async (t) => {
+  const { app, web, person } = await neighbours(t);
+  const home = person('home');
+  const sourceId = await app.sources.add({ feedUrl: 'https://public.test/feed', kind: 'person' });
+  await app.posts.put([{ id: 'p', sourceId, rawHtml: linkTo(home.url) }]);
+  const [suggestion] = await app.discover.recommendations();
+  await assert.rejects(app.discover.findFeedOf(suggestion), /private network/);
+  assert.deepEqual(web.requests, []);
+});
+
+test('after any run of changes, the kept ranks equal a count from scratch', async (t) => {
+  const small = (max) => fc.integer({ min: 0, max });
+  const change = fc.oneof(
+    {
+      weight: 4,
+      arbitrary: fc.record({ put: small(11), blogs: fc.uniqueArray(small(4), { maxLength: 3 }) }),
+    },
+    fc.record({ remove: small(11) }),
+    fc.record({ flip: small(2) }),
+    fc.constant({ look: true }),
+  );
+  const check = fc.asyncProperty(fc.array(change, { maxLength: 30, size: 'max' }), async (changes) => {
+    const app = await testApp(t);
+    const isPerson = [true, true, true];
+    const ids = [];
+    for (const n of [0, 1, 2])
+      ids.push(await app.sources.add({ feedUrl: `https://p${n}.test/feed`, kind: 'person' }));
+    const posts = new Map();
+
+    for (const { put, blogs, remove, flip, look } of changes) {
+      if (blogs) {
+        posts.set(put, blogs);
+        const rawHtml = blogs.map((blog) => linkTo(`https://b${blog}.test/x`)).join('');
+        await app.posts.put([{ id: `i${put}`, sourceId: ids[put % 3], rawHtml }]);
+      } else if (look) await app.discover.recommendations();
+      else if (flip === undefined) {
+        posts.delete(remove);
+        await app.posts.removeUnlessKept([`i${remove}`]);
+      } else
+        await app.sources.update(ids[flip], {
+          kind: (isPerson[flip] = !isPerson[flip]) ? 'person' : 'media',
+        });
+    }
+
+    const expected = [0, 1, 2, 3, 4]
+      .map((blog) => {
+        const by = [...posts]
+          .filter(([n, blogs]) => isPerson[n % 3] && blogs.includes(blog))
+          .map(([n]) => n % 3);
+        return { key: `b${blog}.test`, people: new Set(by).size, times: by.length };
+      })
+      .filter(({ times }) => times > 0)
+      .sort((a, b) => b.people - a.people || b.times - a.times);
+    const ranked = await app.discover.recommendations();
+    assert.deepEqual(
+      ranked.map(({ key, people, times }) => ({ key, people, times })),
+      expected,
+    );
+  });
+  await fc.assert(check, { seed: 7, numRuns: 25 });
+});
+
+test('discussed pages are those that two or more people linked to this week, most people first', async (t) => {
+  const { app, person, join } = await neighbours(t);
+  const [two, three, old, home] = ['two', 'three', 'old', ''].map((path) => `https://news.test/${path}`);
+  await join(
+    person('ann', [
+      ...linking(two, three, home, 'https://a.test/1', 'https://a.test/1'),
+      { html: linkTo(old), hoursAgo: 200 },
+    ]),
+    person('bea', linking(`${two}?utm_source=x`, three, old, home)),
+    person('cy', linking(three)),
+  );
+  const shared = await app.discover.sharedLinks();
+  assert.deepEqual(
+    shared.map(({ url, reason, sharers }) => [url, reason, sharers.length]),
+    [
+      [three, 'Shared by three people you read', 3],
+      [two, 'Shared by two people you read', 2],
+    ],
+  );
+});
