@@ -1,10 +1,10 @@
 import { Slot } from '../../components/Boundary';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
-import { nameOf } from '../../components/posts/PostCard';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
+import { nameOf } from '../../core/reading/citation';
 import { getApp } from '../../stores/app';
 import { attempt } from '../../stores/feedback';
 import { usePeopleQuery } from '../../stores/people';
