@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdirSync, rmSync, symlinkSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { copyFiles } from './files.js';
 import { CACHE_FOLDER, IS_INSTALLED_PACKAGE, packageFolder, readJson, ROOT } from './project.js';
 
 export const SOURCES = [
@@ -27,9 +28,7 @@ export const BUILD_PROJECT = IS_INSTALLED_PACKAGE
 export function prepareBuildProject() {
   if (!IS_INSTALLED_PACKAGE) return;
   rmSync(BUILD_PROJECT, { recursive: true, force: true });
-  for (const source of SOURCES.filter((name) => existsSync(join(ROOT, name)))) {
-    cpSync(join(ROOT, source), join(BUILD_PROJECT, source), { recursive: true });
-  }
+  for (const source of SOURCES) copyFiles(join(ROOT, source), join(BUILD_PROJECT, source));
   for (const name of Object.keys(readJson(ROOT, 'package.json').dependencies)) {
     const link = join(BUILD_PROJECT, 'node_modules', name);
     mkdirSync(dirname(link), { recursive: true });

@@ -1,22 +1,15 @@
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { BUILD_PROJECT, prepareBuildProject, SOURCES } from './buildProject.js';
 import { runExpo } from './expo.js';
+import { copyFiles, filesIn } from './files.js';
 import { packageFolder, ROOT } from './project.js';
 
 export const BUILD_FOLDER = join(BUILD_PROJECT, 'dist');
 
 const STAMP = join(BUILD_FOLDER, '.sources');
-
-function filesIn(path) {
-  if (!existsSync(path)) return [];
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => filesIn(join(path, name)));
-}
 
 function sourcesHash() {
   const hash = createHash('sha256');
@@ -29,13 +22,12 @@ function sourcesHash() {
 // Metro cannot bundle sqlite-wasm, so the database thread is served as plain modules.
 function addDatabaseThread() {
   const folder = join(BUILD_FOLDER, 'sqlite');
-  cpSync(join(ROOT, 'src/platform/sqliteWorker'), folder, { recursive: true });
-  for (const name of ['sqlitePragmas.js', 'statementCache.js'])
-    cpSync(join(ROOT, 'src/platform', name), join(folder, name));
-  cpSync(join(packageFolder('@sqlite.org/sqlite-wasm'), 'dist'), join(folder, 'wasm'), {
-    recursive: true,
-    filter: (path) => !/(\.mts|node\.mjs)$/.test(path),
-  });
+  copyFiles(join(ROOT, 'src/platform/sqliteWorker'), folder);
+  for (const name of ['sqlitePragmas.js', 'statementCache.js']) {
+    copyFiles(join(ROOT, 'src/platform', name), join(folder, name));
+  }
+  const isForBrowsers = (file) => !/(\.mts|node\.mjs)$/.test(file);
+  copyFiles(join(packageFolder('@sqlite.org/sqlite-wasm'), 'dist'), join(folder, 'wasm'), isForBrowsers);
 }
 
 /** What public/offline.js keeps, so that the app opens while the launcher is not running. */
