@@ -12,6 +12,7 @@ export function runExpo(args, { cwd = ROOT, env } = {}) {
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
 
       TMPDIR: temporary,
       ...env,
