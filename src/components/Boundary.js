@@ -1,8 +1,8 @@
-import { Component, Suspense } from 'react';
+import { Component } from 'react';
 import { contributions } from '../features';
 import { ErrorState } from './States';
 
-/** Keeps a fault, or a wait for code, in one part of a screen from taking the rest with it. */
+/** Keeps a fault in one part of a screen from taking the rest with it. */
 export class Boundary extends Component {
   state = { error: null };
 
@@ -13,7 +13,7 @@ export class Boundary extends Component {
   render() {
     const { error } = this.state;
     if (error) return <ErrorState error={error} onRetry={() => this.setState({ error: null })} />;
-    return <Suspense fallback={this.props.fallback ?? null}>{this.props.children}</Suspense>;
+    return this.props.children;
   }
 }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { makeStyles, RADIUS, TARGET, useTheme } from '../theme';
 import { IconButton } from './Button';
@@ -54,8 +55,9 @@ export function ErrorText({ children }) {
 export function SearchField({ label, value, onChangeText, style, ...input }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.search, style]}>
+    <View style={[styles.search, focused && styles.focused, style]}>
       <Icon name="search" color="quiet" size={18} />
       <TextInput
         role="searchbox"
@@ -66,6 +68,8 @@ export function SearchField({ label, value, onChangeText, style, ...input }) {
         enterKeyHint="search"
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={styles.searchInput}
         {...VERBATIM}
         {...input}
@@ -100,12 +104,14 @@ const useStyles = makeStyles(({ colors, type }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.page,
   },
+  focused: { boxShadow: `0 0 0 2px ${colors.primary}` },
   searchInput: {
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: 6,
-    borderRadius: RADIUS.card,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: type.body.fontSize,
     color: colors.text,
   },

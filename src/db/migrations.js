@@ -7,7 +7,6 @@ const MIGRATIONS = [firstSchema];
 export const DATABASE_VERSION = MIGRATIONS.length;
 
 export async function migrate(driver) {
-  await driver.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
   const [[{ user_version: version }]] = await driver.execute([['PRAGMA user_version', []]]);
   if (version > DATABASE_VERSION) {
     throw new UserError('Your data was stored by a newer version of this app. Update the app to open it.');

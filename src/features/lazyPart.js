@@ -1,4 +1,25 @@
-import { lazy } from 'react';
+import { useEffect, useState } from 'react';
 
-/** A component whose code the browser fetches when it is first shown. */
-export const lazyPart = (load, name) => lazy(async () => ({ default: (await load())[name] }));
+/**
+ * A component whose code the browser fetches when it is first shown, or at `preload()`.
+ * React.lazy would hold each first showing back by 300 ms, and could never retry a failed load.
+ */
+export function lazyPart(load, name) {
+  let Loaded = null;
+  const preload = async () => (Loaded = (await load())[name]);
+
+  function LazyPart(props) {
+    const [{ Part, error }, setOutcome] = useState({ Part: Loaded });
+    useEffect(() => {
+      if (Part) return;
+      preload().then(
+        (component) => setOutcome({ Part: component }),
+        (failure) => setOutcome({ error: failure }),
+      );
+    }, [Part]);
+    if (error) throw error;
+    return Part && <Part {...props} />;
+  }
+
+  return Object.assign(LazyPart, { preload });
+}

@@ -1,16 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Boundary, Slot } from '../components/Boundary';
 import { Questions } from '../components/Questions';
-import { Loading } from '../components/States';
 import { Toasts } from '../components/Toasts';
 import { isTab, navigationRef, openWaiting, stackOf, TABS } from '../stores/navigation';
 import { useTheme } from '../theme';
-import { Gestures } from './Gestures';
+import { Covered, Frame } from './Frame';
 import { linking, ROUTES } from './links';
 import { TabBar } from './TabBar';
 
@@ -27,23 +26,25 @@ const STACK_OPTIONS = {
   animation: Platform.OS === 'web' ? 'none' : 'slide_from_right',
 };
 
-const guarded = ({ children }) => <Boundary fallback={<Loading />}>{children}</Boundary>;
+const guarded = ({ children }) => <Boundary>{children}</Boundary>;
 
 function TabStack({ tab }) {
   return (
-    <Stack.Navigator initialRouteName={tab} screenOptions={STACK_OPTIONS} screenLayout={guarded}>
-      {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(
-        ({ name, component, title, initialParams }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            initialParams={initialParams}
-            options={{ title: title ?? name }}
-          />
-        ),
-      )}
-    </Stack.Navigator>
+    <Covered when={!useIsFocused()}>
+      <Stack.Navigator initialRouteName={tab} screenOptions={STACK_OPTIONS} screenLayout={guarded}>
+        {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(
+          ({ name, component, title, initialParams }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              initialParams={initialParams}
+              options={{ title: title ?? name }}
+            />
+          ),
+        )}
+      </Stack.Navigator>
+    </Covered>
   );
 }
 
@@ -59,7 +60,7 @@ export function Navigator() {
       documentTitle={DOCUMENT_TITLE}
       onReady={openWaiting}
     >
-      <Gestures>
+      <Frame>
         <StatusBar style={dark ? 'light' : 'dark'} />
         <SafeAreaView
           role="main"
@@ -81,7 +82,7 @@ export function Navigator() {
         <Slot name="overlays" />
         <Questions />
         <Toasts />
-      </Gestures>
+      </Frame>
     </NavigationContainer>
   );
 }

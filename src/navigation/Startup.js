@@ -9,7 +9,9 @@ import { startApp } from '../setup';
 import { attempt, messageOf } from '../stores/feedback';
 import { keepUp } from '../stores/upkeep';
 import { useTheme } from '../theme';
+import { routeNamed } from './links';
 
+const FIRST_SCREENS = ['Today', 'Feeds'];
 const OTHER_TAB = 'Blog RSS Reader is open in another tab';
 
 /** Shows its children once the database is open, or else why it is not. */
@@ -19,6 +21,11 @@ export function Startup({ children }) {
   const page = { flex: 1, backgroundColor: useTheme().colors.page };
 
   useEffect(() => {
+    // Fetched while the database opens. If that fails, the screen tries again when it is shown.
+    for (const name of FIRST_SCREENS)
+      routeNamed(name)
+        .component.preload()
+        .catch(() => {});
     startApp().then(
       (started) => setOutcome({ app: started }),
       (failure) => setOutcome({ error: failure }),

@@ -2,7 +2,6 @@ import { Boundary } from '../components/Boundary';
 import { TabHeader } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { Segments } from '../components/Segments';
-import { Loading } from '../components/States';
 import { contributions } from '../features';
 import { SplitView } from './SplitView';
 
@@ -22,9 +21,7 @@ export function SavedScreen({ route, navigation }) {
     <SplitView>
       {(opening) => (
         <Screen header={header} scrolls={false}>
-          <Boundary key={key} fallback={<Loading />}>
-            {Tab && <Tab {...opening} />}
-          </Boundary>
+          <Boundary key={key}>{Tab && <Tab {...opening} />}</Boundary>
         </Screen>
       )}
     </SplitView>

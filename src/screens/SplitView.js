@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { Boundary } from '../components/Boundary';
-import { EmptyState, Loading } from '../components/States';
+import { EmptyState } from '../components/States';
 import { lazyPart } from '../features/lazyPart';
 import { makeStyles, useLayout } from '../theme';
 
@@ -32,7 +32,7 @@ export function SplitView({ sidebar, children }) {
       </View>
       {(split || openPostId) && (
         <View style={styles.fill}>
-          <Boundary fallback={<Loading />}>
+          <Boundary>
             {openPostId ? (
               <Reader
                 itemId={openPostId}

@@ -8,7 +8,7 @@ const EDGE = 24;
 const SWIPE_DISTANCE = 80;
 
 /** The stack's own edge swipe does nothing in a browser. */
-export function Gestures({ children }) {
+export function Frame({ children }) {
   const start = useRef(null);
   const { dark, colors } = useTheme();
 
@@ -28,11 +28,23 @@ export function Gestures({ children }) {
 
   return (
     <View
-      style={{ flex: 1 }}
+      style={{ flex: 1, overflow: 'clip' }}
       onTouchStart={({ nativeEvent }) => (start.current = nativeEvent.touches[0])}
       onTouchEnd={end}
     >
       {children}
     </View>
+  );
+}
+
+/** A tab that is not in front stays in the page, where the Tab key would find it. */
+export function Covered({ when, children }) {
+  return (
+    <div
+      inert={when}
+      style={{ display: 'flex', flex: 1, minHeight: 0, visibility: when ? 'hidden' : undefined }}
+    >
+      {children}
+    </div>
   );
 }

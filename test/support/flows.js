@@ -1,0 +1,59 @@
+import { expect } from './browser.js';
+
+/** The post cards on screen, in order. */
+export const cards = (page) => page.getByRole('article').filter({ visible: true });
+
+export const card = (page, text) => cards(page).filter({ hasText: text });
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const openTab = (page, name) =>
+  page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
+
+export const openPost = (page, text) => card(page, text).getByRole('link').click();
+
+export async function follow(page, address) {
+  await page.goto(`/add?url=${encodeURIComponent(address)}`);
+  await button(page, 'Find feed').click();
+  await button(page, 'Follow').first().click();
+  await expect(page).toHaveURL(/\/feeds\?source=/);
+}
+
+/** Picks a file that holds `text`, from a screen that shows Import OPML. */
+export async function importOpml(page, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Import OPML/).click();
+  await (await chooser).setFiles({ name: 'feeds.opml', mimeType: 'text/xml', buffer: Buffer.from(text) });
+}
+
+export const refreshEnded = (page) =>
+  expect(page.getByRole('progressbar', { name: /^Refreshing/ })).toBeHidden();
+
+export async function importSamples(page, web) {
+  await page.goto('/');
+  await importOpml(page, await (await fetch(web.address('', '/sample.opml'))).text());
+  await expect(cards(page).first()).toBeVisible();
+  await refreshEnded(page);
+}
+
+/** Taps Refresh, and waits until `web` has been asked and the refresh is over. */
+export async function refresh(page, web) {
+  const asked = web.requests.length;
+  await button(page, 'Refresh').click();
+  await expect.poll(() => web.requests.length).toBeGreaterThan(asked);
+  await refreshEnded(page);
+}
+
+/** A finger's drag, as real touch events. */
+export async function drag(page, from, to) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 8; step += 1) {
+    await touch('touchMove', {
+      x: from.x + ((to.x - from.x) * step) / 8,
+      y: from.y + ((to.y - from.y) * step) / 8,
+    });
+  }
+  await touch('touchEnd');
+}
