@@ -12,6 +12,7 @@ import { attachMail } from './mail/index.js';
 import { createHttp } from './net/http.js';
 import { attachPeople } from './people/index.js';
 import { attachPosts } from './posts/index.js';
+import { finishErasing } from './privacy/erase.js';
 import { attachReading } from './reading/index.js';
 import { attachRefresh } from './refresh/index.js';
 import { attachRules } from './rules/index.js';
@@ -49,6 +50,7 @@ const AREAS = [
  * 'fault' (an error in work that no screen is waiting for), and 'close', on which timers must stop.
  */
 export async function createApp(platform) {
+  await finishErasing(platform);
   const events = mitt();
   const [settings] = await Promise.all([loadSettings(platform.storage, events), migrate(platform.sqlite)]);
   const db = createDatabase(platform.sqlite);

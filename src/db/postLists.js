@@ -1,4 +1,4 @@
-import { POST_COLUMNS, SOURCE_JOINS, toPost } from './posts.js';
+import { IS_KEPT, POST_COLUMNS, SOURCE_JOINS, toPost } from './posts.js';
 import { LIST, list } from './statements.js';
 
 /*
@@ -11,7 +11,7 @@ import { LIST, list } from './statements.js';
  *   since       only posts published since then
  *   upTo        only posts that had arrived by this seq; `above` is its opposite
  *   withMuted   include muted posts; `onlyMuted` lists nothing else
- *   search      only posts that hold these words (app.posts turns it into `matches`)
+ *   search      posts that hold these words, saved pages included (app.posts turns it into `matches`)
  *   oldestFirst
  *   peopleFirst people's posts before the media's, for a short list that has one page
  *   where       `[sql, params]`, a further condition on the item `i`, written in src/db
@@ -21,6 +21,7 @@ export function scopeCondition(scope) {
   const add = (sql, ...params) => conditions.push([sql, params]);
 
   if (scope.mark) add(`i.${scope.mark}At IS NOT NULL`);
+  else if (scope.search) add(`(i.inFeed OR ${IS_KEPT}) AND i.hiddenAt IS NULL`);
   else if (!scope.ids) add('i.inFeed AND i.hiddenAt IS NULL');
 
   if (scope.sourceIds?.length === 1) add('i.sourceId = ?', scope.sourceIds[0]);

@@ -37,8 +37,8 @@ function actionOf(state) {
 
 export const linking = {
   prefixes: ['blogrssreader://'],
-  // The iOS share extension wakes the app with a link of its own, which is no screen.
-  filter: (url) => !url.includes('dataUrl='),
+  // The iOS share extension and a finished sign-in wake the app with links of their own, which are no screens.
+  filter: (url) => !/dataUrl=|:\/\/signed-in/.test(url),
   getStateFromPath: stateOf,
   getPathFromState: pathOf,
   getActionFromState: actionOf,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { coalesce } from '../core/coalesce';
 import { getApp } from './app';
 
@@ -11,14 +11,18 @@ export function useQuery(load, inputs = [], tables = []) {
   const [result, setResult] = useState({});
   const key = JSON.stringify(inputs);
   const tableNames = tables.join();
-  const loadLatest = useEffectEvent(load);
+  // useEffectEvent would keep its first closure inside a memoised card.
+  const latestLoad = useRef(load);
+  useEffect(() => {
+    latestLoad.current = load;
+  });
 
   useEffect(() => {
     let wanted = true;
     const run = coalesce(async () => {
       if (!wanted) return;
       try {
-        const data = await loadLatest(getApp());
+        const data = await latestLoad.current(getApp());
         if (wanted) setResult({ key, attempts, data });
       } catch (error) {
         if (wanted) setResult({ key, attempts, error });

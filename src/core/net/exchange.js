@@ -1,3 +1,4 @@
+import { joinBytes } from '../../formats/joinBytes.js';
 import { failures } from './failures.js';
 
 /** One request and its whole answer, within the limits of size and time. */
@@ -50,7 +51,7 @@ export async function exchange(transport, address, options) {
       if (streamed) await options.onChunk(value, answer);
       else chunks.push(value);
     }
-    return { status: answer.status, headers: answer.headers, bytes: joined(chunks) };
+    return { status: answer.status, headers: answer.headers, bytes: joinBytes(chunks) };
   }
 
   try {
@@ -64,11 +65,4 @@ export async function exchange(transport, address, options) {
     signal?.removeEventListener('abort', cancel);
     budget.spentMs += Date.now() - startedAt;
   }
-}
-
-function joined(chunks) {
-  if (chunks.length === 1) return chunks[0];
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  chunks.reduce((offset, chunk) => (bytes.set(chunk, offset), offset + chunk.length), 0);
-  return bytes;
 }

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { markMatches, snippetOf } from '../../../src/core/search/snippet.js';
+import { testApp, titles } from '../../support/testApp.js';
+
+async function withPosts(t, bodies) {
+  const app = await testApp(t);
+  const sourceId = await app.sources.add({ feedUrl: 'https://a.test/feed' });
+  const drafts = Object.entries(bodies).map(([title, rawHtml], n) => ({
+    id: title,
+    sourceId,
+    title,
+    rawHtml,
+    publishedAt: n + 1,
+  }));
+  await app.posts.put(drafts);
+  return { app, sourceId, find: (search, scope) => titles(app, { search, ...scope }) };
+}
+
+test('finds words as they are typed, ignoring case and accents, in any script', async (t) => {
+  const { find } = await withPosts(t, {
+    French: '<p>Un <em>Café</em> à l’été</p>',
+    German: 'Die Straße in Łódź',
+    Greek: 'Ο ΚΑΦΈΣ',
+    Japanese: '今日は東京タワーへ行った。',
+    Thai: 'ฉันชอบกินข้าว',
+    Persian: 'کتاب‌های خوب',
+    Hindi: 'हिन्दी किताब',
+  });
+  const expected = {
+    French: ['caf', 'CAFE ete', 'french'],
+    German: ['strasse', 'lodz'],
+    Greek: ['καφες'],
+    Japanese: ['東京', 'タワー', '京', 'た'],
+    Thai: ['กินข้าว'],
+    Persian: ['كتاب'],
+    Hindi: ['किताब'],
+  };
+  for (const [title, searches] of Object.entries(expected)) {
+    for (const search of searches) assert.deepEqual(await find(search), [title], search);
+  }
+  for (const search of ['em', '京東', 'cafe strasse', '...'])
+    assert.deepEqual(await find(search), [], search);
+});
+
+test('follows edits and deletions, and keeps to a source', async (t) => {
+  const { app, sourceId, find } = await withPosts(t, { One: 'heron', Two: 'heron' });
+  await app.posts.put([{ id: 'page', title: 'Page', articleHtml: 'heron' }]);
+  await app.posts.mark(['page'], 'saved', true);
+  assert.deepEqual(await find('heron'), ['Page', 'Two', 'One']);
+  assert.deepEqual(await find('heron', { sourceIds: [sourceId] }), ['Two', 'One']);
+  await app.posts.put([{ id: 'One', sourceId, title: 'One', rawHtml: 'egret' }]);
+  await app.posts.removeUnlessKept(['Two']);
+  assert.deepEqual([await find('heron'), await find('egret')], [['Page'], ['One']]);
+});
+
+test('a word that most posts hold lists them newest first', async (t) => {
+  const { app } = await withPosts(
+    t,
+    Object.fromEntries(Array.from({ length: 1600 }, (_, n) => [`P${n}`, 'common'])),
+  );
+  const page = await app.posts.page({ search: 'common' }, { limit: 2 });
+  assert.deepEqual(
+    page.map(({ title }) => title),
+    ['P1599', 'P1598'],
+  );
+});
+
+test('whatever is typed stays text', async (t) => {
+  const { find } = await withPosts(t, { One: 'cats NOT dogs' });
+  assert.deepEqual(await find('"cats" NOT (dogs*'), ['One']);
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async (typed) =>
+      assert.ok((await find(`${typed} absent`)).length === 0),
+    ),
+    { seed: 6 },
+  );
+});
+
+test('a snippet starts near the match and marks it as written', () => {
+  const snippet = snippetOf(`${'filler '.repeat(40)}the Cafés of 東京タワー`, 'cafe タワー');
+  assert.match(snippet, /^…filler/);
+  const marked = markMatches(snippet, 'cafe タワー').filter((piece) => piece.marked);
+  assert.deepEqual(
+    marked.map(({ text }) => text),
+    ['Cafés', 'タワー'],
+  );
+});
