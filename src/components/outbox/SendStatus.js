@@ -69,7 +69,9 @@ export function JobStatus({ job, prefix, children }) {
   return (
     <View style={styles.status}>
       <View role="status" style={styles.line}>
-        <Icon name={icon} size={18} color={color} />
+        <View style={styles.icon}>
+          <Icon name={icon} size={18} color={color} />
+        </View>
         <View style={styles.words}>
           <Text type="small" strong color={color}>
             {prefix ? `${prefix}: ${words}` : words}
@@ -101,7 +103,8 @@ export function SendStatus({ jobId, fallback = null, ...props }) {
   return job ? <JobStatus job={job} {...props} /> : fallback;
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ type }) => ({
+  icon: { height: type.small.lineHeight, justifyContent: 'center' },
   status: { gap: 8 },
   line: { flexDirection: 'row', gap: 8 },
   words: { flex: 1, gap: 2 },

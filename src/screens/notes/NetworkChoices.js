@@ -1,6 +1,7 @@
 import { Section } from '../../components/Card';
-import { CheckboxRow } from '../../components/Row';
+import { CheckboxRow, Row } from '../../components/Row';
 import { NETWORKS } from '../../core/sitePosts/rules';
+import { open } from '../../stores/navigation';
 import { useAccount } from '../../stores/outbox';
 
 export function NetworkChoices({ chosen, onChange }) {
@@ -22,14 +23,8 @@ export function NetworkChoices({ chosen, onChange }) {
 }
 
 function NetworkChoice({ kind, value, onChange }) {
-  const missing = useAccount(kind).data === null;
-  return (
-    <CheckboxRow
-      title={NETWORKS[kind]}
-      description={missing && 'Connect it in Accounts first.'}
-      disabled={missing && !value}
-      value={value}
-      onChange={onChange}
-    />
-  );
+  const connected = useAccount(kind).data !== null;
+  if (connected || value) return <CheckboxRow title={NETWORKS[kind]} value={value} onChange={onChange} />;
+  const connect = () => open('Accounts', { need: kind, then: 'back' });
+  return <Row title={NETWORKS[kind]} icon="add-circle" value="Connect" opens onPress={connect} />;
 }
