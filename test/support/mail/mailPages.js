@@ -15,7 +15,9 @@ export async function openAnnsPost(page, web, email) {
     posts: [{ slug: 'tides', title: 'Tides — 潮', html }],
   });
   await page.goto(`/add?url=${encodeURIComponent(blog.feedUrl)}`);
+  await button(page, 'Find feed').click();
   await button(page, 'Follow').click();
+  await expect(button(page, 'Follow')).toBeHidden();
   await page.getByRole('tab', { name: 'Feeds' }).click();
   await page.getByText('Tides — 潮').filter({ visible: true }).first().click();
   await expect(button(page, 'Reply')).toBeVisible();
