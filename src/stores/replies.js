@@ -1,9 +1,9 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { Linking } from 'react-native';
 import { ACCOUNT_TABLES } from '../core/accounts';
 import { OUTBOX_TABLES } from '../core/outbox';
 import { UserError } from '../formats/UserError';
+import { openLink } from '../platform/links';
 import { writeMailto } from '../services/mail/addresses';
 import { getApp, useSetting } from './app';
 import { attempt } from './feedback';
@@ -32,7 +32,7 @@ export const editReply = (letter) =>
   attempt(async () => startReply(await getApp().replies.reopen(letter.id)));
 
 export async function handOffReply(target, reply) {
-  await Linking.openURL(writeMailto(reply)).catch(() => {
+  await openLink(writeMailto(reply)).catch(() => {
     throw new UserError('No mail app opened. Install one, or connect your mailbox in Accounts.');
   });
   return getApp().replies.handOff(target, reply);
