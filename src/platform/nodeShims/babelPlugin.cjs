@@ -13,7 +13,12 @@ const GLOBALS = {
   setImmediate: 'globals.js',
   TextDecoder: 'textDecoder',
 };
-const PACKAGES = { stream: 'readable-stream', events: 'events', buffer: 'buffer' };
+const PACKAGES = {
+  stream: 'readable-stream',
+  events: 'events',
+  buffer: 'buffer',
+  string_decoder: 'string_decoder',
+};
 const SHIMS = { crypto: 'crypto.js', net: 'net.js' };
 // Reached only by features that the app leaves off: direct sockets, proxies, logs, compression,
 // attachments from files or addresses, and imapflow's own body decoding.
