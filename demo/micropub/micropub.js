@@ -15,7 +15,7 @@ export async function answerMicropub(site, request) {
   if (refused) return refused;
   if (action === 'create') return create(site, properties);
 
-  const post = site.posts.find((candidate) => candidate.url === url);
+  const post = site.posts.find((one) => one.url === url && !(one.deleted && action === 'delete'));
   if (!post || !['delete', 'undelete'].includes(action)) return invalid('No such post or action.');
   post.deleted = action === 'delete';
   return { status: 204 };
@@ -70,7 +70,7 @@ async function create(site, properties) {
 
 async function storeFile(site, file) {
   const bytes = Buffer.from(await file.arrayBuffer());
-  const url = site.address(`/files/${site.media.length + 1}`);
+  const url = site.address(`/files/${encodeURIComponent(file.name)}`);
   site.media.push({ url, type: file.type, bytes });
   return url;
 }

@@ -190,3 +190,25 @@ test('a like whose address was lost in a cut cannot be unliked silently', async 
   await like(app, posts[0], false);
   assert.match((await app.likes.status(posts[0].id)).job.message, /delete it there/);
 });
+
+test('an empty list of posts is no proof that a like did not arrive', async (t) => {
+  const { app, web, posts } = await micropubSetting(t);
+  web.override('mine', '/micropub', ({ method }, response) =>
+    method === 'GET' ? { json: { items: [] } } : response.destroy(),
+  );
+  await like(app, posts[0]);
+  await sendLater(app);
+  assert.equal((await app.likes.status(posts[0].id)).job.state, 'unknown');
+});
+
+test('an unlike is done if the entry has gone already, but not if it merely is not built yet', async (t) => {
+  const { app, site, posts } = await micropubSetting(t, { building: true, grants: 'create' });
+  await like(app, posts[0]);
+  await like(app, posts[0], false);
+  const { job } = await app.likes.status(posts[0].id);
+  assert.match(job.message, /may not delete/);
+  site.posts[0].deleted = true;
+  await app.outbox.retry(job.id);
+  await app.outbox.drain();
+  assert.equal((await app.outbox.get(job.id)).state, 'sent');
+});

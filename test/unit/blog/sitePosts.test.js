@@ -137,3 +137,9 @@ test('a draft that cannot be posted says why, and is kept through a restart', as
   assert.deepEqual(site.posts[0].properties.content, ['😀'.repeat(5000)]);
   assert.deepEqual(await again.sitePosts.drafts.list(), []);
 });
+
+test('the photos of two notes never share a file name', async (t) => {
+  const { app, site } = await micropubSetting(t);
+  for (const alt of ['One', 'Two']) await send(app, { photos: [await photo(app, alt)] });
+  assert.equal(new Set(site.media.map(({ url }) => url)).size, 2);
+});

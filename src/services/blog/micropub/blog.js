@@ -18,6 +18,13 @@ export function createMicropubBlog(context, account) {
   const { details } = account;
   const api = createApi(context, details, account);
 
+  /** A missing page alone is not enough: a static site may not have built it yet. */
+  async function isGone(url) {
+    const { properties } = (await api.query({ q: 'source', url }).catch(() => null)) ?? {};
+    if (properties) return Boolean(properties.deleted);
+    return GONE.includes((await visit(context, url, details.url)).status);
+  }
+
   return {
     likesAtOnce: 1,
 
@@ -47,8 +54,7 @@ export function createMicropubBlog(context, account) {
         await api.post(formBody({ action: 'delete', url: entryUrl }));
       } catch (error) {
         // It may have gone before a cut, or through another device.
-        if (!error.status || !GONE.includes((await visit(context, entryUrl, details.url)).status))
-          throw error;
+        if (!error.status || !(await isGone(entryUrl))) throw error;
       }
     },
 

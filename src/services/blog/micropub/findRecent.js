@@ -33,6 +33,8 @@ export async function findRecent(api, { since, isKnown }, { isIt, mightBeIt }) {
   for (let pages = 1; pages <= MOST_PAGES; pages += 1) {
     const listing = await api.query({ q: 'source', limit: PAGE_SIZE, ...cursor });
     if (!Array.isArray(listing?.items)) return CANNOT_TELL;
+    // Indiekit without a database answers with an empty list, whatever it has published.
+    if (pages === 1 && listing.items.length === 0) return CANNOT_TELL;
     const posts = listing.items.map(toPost);
     const isOld = (post) => post.publishedAt < since - SLACK_MS;
 

@@ -6,7 +6,9 @@ import { formBody, jsonBody, UPLOAD_PATIENCE } from '../signedRequests.js';
 
 const JSON_REFUSED = [400, 415];
 
-const asFile = ({ bytes, type }, index) => ({ bytes, type, name: `photo-${index + 1}.jpg` });
+// Some sites store a file under the name that it came with, over any earlier one.
+const filesOf = ({ id, photos }) =>
+  photos.map(({ bytes, type }, index) => ({ bytes, type, name: `${id.slice(0, 12)}-${index + 1}.jpg` }));
 const withFiles = (context, fields) => ({
   method: 'POST',
   ...multipart(fields, context.randomBytes),
@@ -15,10 +17,10 @@ const withFiles = (context, fields) => ({
 
 /** A photo's address is trusted as given: the file may not be served for a while yet. */
 async function uploadPhotos(context, api, mediaEndpoint, post, job) {
-  for (const [index, photo] of post.photos.entries()) {
+  for (const [index, file] of filesOf(post).entries()) {
     const uploaded = job.progress.photoUrls ?? [];
     if (uploaded[index]) continue;
-    const { url } = await api.post(withFiles(context, [['file', asFile(photo, index)]]), mediaEndpoint);
+    const { url } = await api.post(withFiles(context, [['file', file]]), mediaEndpoint);
     if (!url) throw refused('Your blog did not say where it put the photo.');
     await job.remember({ photoUrls: [...uploaded, url] });
   }
@@ -51,7 +53,7 @@ export async function publishPost(context, api, endpoint, post, job) {
   const mediaEndpoint = resolveAddress((await api.config())['media-endpoint'], endpoint);
   if (post.photos.length > 0 && !mediaEndpoint) {
     await job.pointOfNoReturn();
-    return api.post(withFiles(context, entryForm(post, post.photos.map(asFile))));
+    return api.post(withFiles(context, entryForm(post, filesOf(post))));
   }
 
   const photoUrls = await uploadPhotos(context, api, mediaEndpoint, post, job);
