@@ -12,7 +12,7 @@ const offsetMinutes = (sign, hours, minutes) =>
 
 function toTime(year, month, day, hour, minute, second, offset) {
   // Generators write year 1, or the first moment of 1970, for "no date".
-  if (!(year >= 1000 && year <= 9999 && month >= 1 && month <= 12 && day >= 1)) return null;
+  if (!(year >= 1000 && year <= 9999 && month >= 1 && month <= 12 && day >= 1 && day <= 31)) return null;
   if (!(hour <= 24 && minute <= 59 && second < 61 && Math.abs(offset) <= 1440)) return null;
   const midnight = Date.UTC(year, month - 1, day);
   if (midnight >= Date.UTC(year, month, 1)) return null;

@@ -8,6 +8,7 @@ const PLAIN_ADDRESS = new RegExp(
 );
 const BARE_ORIGIN = /^https?:\/\/[^/?#]+$/;
 const LONGEST_ADDRESS = 16384;
+const LONGEST_BASE = 1000;
 
 /** `href` joined to `base` by plain concatenation; right only if the result is a plain address. */
 function join(href, base) {
@@ -26,6 +27,8 @@ export function resolveAddress(href, base) {
   if (PLAIN_ADDRESS.test(href)) return href;
   const trimmed = href.trim();
   if (!trimmed) return null;
+  // Each short link would otherwise grow by the whole of a huge base.
+  if (base?.length > LONGEST_BASE) return resolveAddress(trimmed, /^[^?#]{0,500}\//.exec(base)?.[0]);
   const joined = join(trimmed, base);
   if (PLAIN_ADDRESS.test(joined)) return joined;
   try {

@@ -14,10 +14,12 @@ const COMMENT_PATH = /[/=._-]comments?(?:[/._-]|feed|rss|\?|$)|withcomments=/i;
 const COMMENT_TITLE =
   /comment(?:s|aires|arios|ários|i|aris)\b|\bcomment (?:feed|rss)|kommenta|komenta|reacties|комментари|коментар|コメント|评论|評論|留言|댓글|yorum|σχολί|דיון|תגובות|دیدگاه|التعليقات/i;
 const PARTIAL_PATH = /\/(?:tags?|categor(?:y|ies)|author|label|topics?)\//i;
+const LONGEST_FEED_ADDRESS = 1000;
 const MOST_BODY_LINKS = 8;
 
 /** Whether a <link> announces a feed. A general type, or none, counts only with a feed's address or title. */
 export function isFeedTag({ rels, type, url, title }) {
+  if (url.length > LONGEST_FEED_ADDRESS) return false;
   if (FEED_TYPE.test(type))
     return (
       rels.includes('alternate') ||
@@ -30,6 +32,7 @@ export function isFeedTag({ rels, type, url, title }) {
 
 /** Whether a link in the page's body looks like the way to a feed. */
 export function isFeedLink({ type, url, title }, pageUrl) {
+  if (url.length > LONGEST_FEED_ADDRESS) return false;
   if (FEED_TYPE.test(type) && !type.includes('rdf')) return true;
   if (NOT_A_FEED.test(url) || NOT_FEED_HOST.test(hostOf(url))) return false;
   const isOwn = !pageUrl || hostOf(url) === hostOf(pageUrl);

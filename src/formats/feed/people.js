@@ -5,6 +5,8 @@ const EMAIL = /(?:mailto:)?([^\s@<>()[\]",;:]{1,64}@[a-z\d-]+(?:\.[a-z\d-]+)+)/i
 // Blog engines fill these in for authors who gave no address.
 const NOBODY = /^(?:no-?reply|do-?not-?reply|nobody|invalid)\b|@example\.(?:com|org)$|\.invalid$/i;
 
+const LONGEST_BYLINE = 300;
+
 export function emailIn(text) {
   const email = text.includes('@') ? EMAIL.exec(text.slice(0, 400))?.[1] : null;
   return email && !NOBODY.test(email) ? email : null;
@@ -37,5 +39,5 @@ export function readAuthors(element, fields) {
     author ||= [...new Set(people.map(({ name }) => name).filter(Boolean))].join(', ');
     authorEmail ??= people.find(({ email }) => email)?.email ?? null;
   }
-  return { author, authorEmail };
+  return { author: author.slice(0, LONGEST_BYLINE), authorEmail };
 }

@@ -7,7 +7,7 @@ import { joinSections } from '../xml/readXml.js';
 
 const TAG = /<[a-z][\w:-]*(?:\s[^<>]*)?\/?>/i;
 const CLEARLY_HTML = /<\/(?:p|a|div|li|em|strong|code|blockquote)>|<(?:br\s*\/?>|img\s)/i;
-const STARTS_ESCAPED = /^\s*&lt;(?:p|div|a|img|h[1-6]|ul|table|figure|blockquote)(?:\s|&gt;)/i;
+const STARTS_ESCAPED = /^\s*&lt;(?:!--|(?:p|div|a|img|h[1-6]|ul|table|figure|blockquote)(?:\s|&gt;))/i;
 
 function unwrapText(text, isInline) {
   const isMarkup = isInline || (text.includes('<') && TAG.test(text) && !STARTS_ESCAPED.test(text));
@@ -16,10 +16,9 @@ function unwrapText(text, isInline) {
 
 /** A prose element's content with XML's one layer of escaping removed. Tags written straight into it stay. */
 function unwrap({ source, attributes }) {
-  if (attributes.mode === 'base64' && /^[A-Za-z\d+/\s]{2,}={0,2}\s*$/.test(source)) {
-    const digits = source.replace(/[\s=]/g, '');
-    if (digits.length % 4 !== 1) return percentDecoded(escape(atob(digits)));
-  }
+  const digits = attributes.mode === 'base64' && source.replace(/[\s=]/g, '');
+  if (digits && digits.length % 4 !== 1 && !/[^A-Za-z\d+/]/.test(digits))
+    return percentDecoded(escape(atob(digits)));
   const isInline =
     attributes.type?.includes('xhtml') && attributes.mode !== 'escaped' && /^\s*<\w/.test(source);
   const content = joinSections(
@@ -32,7 +31,7 @@ function unwrap({ source, attributes }) {
 
 const isPlainType = ({ type }) => type === 'text' || type === 'plain' || type === 'text/plain';
 
-/** HTML that has no tags is really text, whose line breaks are its only structure. */
+/** A body with no tags was escaped twice, or is really text, whose line breaks are its only structure. */
 export function asHtml(content) {
   if (TAG.test(content)) return content;
   if (STARTS_ESCAPED.test(content) && /&gt;$/.test(content)) return decodeEntities(content);
@@ -51,25 +50,3 @@ export function bodyOf(element, isTextByDefault = false) {
 
 export const lineOf = (element) =>
   element ? plainLine(unwrap(element), !isPlainType(element.attributes)) : '';
-
-const TRAILS_OFF =
-  /(?:…|\.\.\.|&hellip;|&#8230;)[\])\s]{0,4}$|(?:read (?:more|on|the (?:rest|full))|continue reading|weiterlesen|lire la suite|leer más)[^.]{0,120}$/i;
-const LONGEST_TEASER = 600;
-
-/** Whether the site probably holds more of the post than the feed does. */
-export function isTeaser({ rawHtml, title, hasFullField, hasMedia }) {
-  if (hasMedia) return false;
-  if (!rawHtml) return true;
-  if (hasFullField && rawHtml.length > LONGEST_TEASER * 3) return false;
-  if (
-    TRAILS_OFF.test(
-      rawHtml
-        .slice(-600)
-        .replace(/<[^<>]*>/g, '')
-        .trim()
-        .slice(-200),
-    )
-  )
-    return true;
-  return !hasFullField && Boolean(title) && rawHtml.length < LONGEST_TEASER;
-}

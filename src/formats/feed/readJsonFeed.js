@@ -1,11 +1,11 @@
 import { parseDate } from '../dates.js';
-import { youTubeId } from '../html/embeds.js';
 import { textToHtml } from '../html/escapeHtml.js';
 import { plainLine } from '../text/plainLine.js';
+import { completeEntry } from './entryRules.js';
 import { address } from './links.js';
-import { enclosure, isImage, isPlayable } from './media.js';
+import { enclosure, isImage } from './media.js';
 import { emailIn } from './people.js';
-import { asHtml, isTeaser } from './prose.js';
+import { asHtml } from './prose.js';
 
 // Any field may hold any JSON value.
 const text = (value) => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '');
@@ -43,31 +43,25 @@ function readEntry(item, feed, base) {
   const full = asHtml(text(item.content_html)) || textToHtml(text(item.content_text));
   const rawHtml = full || asHtml(text(item.summary));
   const enclosures = readEnclosures(item.attachments, base);
-  const videoId = youTubeId(url);
   const own = readAuthors(item);
-  const isFeedAuthor = !own.author || own.author === feed.author;
-  return {
+  const entry = {
     guid,
     url,
     title,
-    author: own.author || feed.author,
-    authorEmail: own.authorEmail ?? (isFeedAuthor ? feed.authorEmail : null),
+    author: own.author,
+    authorEmail: own.authorEmail,
     publishedAt: parseDate(text(item.date_published)) ?? parseDate(text(item.date_modified)),
     rawHtml,
     baseUrl: url ?? feed.siteUrl ?? base ?? null,
-    summaryOnly: isTeaser({
-      rawHtml,
-      title,
-      hasFullField: Boolean(full),
-      hasMedia: Boolean(videoId) || enclosures.some(isPlayable),
-    }),
+    summaryOnly: false,
     imageUrl: address(item.image || item.banner_image, url ?? base) ?? enclosures.find(isImage)?.url ?? null,
     enclosures,
-    videoId,
+    videoId: null,
     inReplyTo: [address(item._indieweb?.['in-reply-to'], base)].filter(Boolean),
     externalUrl,
-    language: text(item.language) || feed.language,
+    language: text(item.language),
   };
+  return completeEntry(entry, feed, Boolean(full));
 }
 
 /** JSON Feed 1 and 1.1. Returns undefined for any other JSON. */

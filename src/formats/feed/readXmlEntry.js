@@ -1,10 +1,10 @@
 import { parseDate } from '../dates.js';
-import { youTubeId } from '../html/embeds.js';
 import { child, childrenNamed, textOf } from '../xml/readXml.js';
+import { completeEntry } from './entryRules.js';
 import { address, baseOf, linksOf, linkWithRel, pageLink } from './links.js';
-import { isPlayable, mediaField, readMedia } from './media.js';
+import { mediaField, readMedia } from './media.js';
 import { readAuthors } from './people.js';
-import { bodyOf, isTeaser, lineOf } from './prose.js';
+import { bodyOf, lineOf } from './prose.js';
 
 const FULL_FIELDS = [
   'content:encoded',
@@ -61,28 +61,22 @@ export function readXmlEntry(item, feed) {
   const body = full ?? firstBody(item, SUMMARY_FIELDS, feed.isAtom);
   const rawHtml = body?.rawHtml ?? bodyOf(mediaField(item, 'media:description'), true);
   const { enclosures, imageUrl } = readMedia(item, links, base);
-  const videoId = /^[\w-]{11}$/.exec(textOf(child(item, 'yt:videoid')))?.[0] ?? youTubeId(url);
+  const videoId = /^[\w-]{11}$/.exec(textOf(child(item, 'yt:videoid')))?.[0] ?? null;
   const own = readAuthors(item, AUTHOR_FIELDS);
-  const isFeedAuthor = !own.author || own.author === feed.author;
   // Without an xml:base, a post's relative addresses are those of its page, not of the feed.
   const hasOwnBase = feed.hasBase || 'xml:base' in item.attributes || body?.element.attributes['xml:base'];
   const pageUrl = address(textOf(child(item, 'feedburner:origlink'))) ?? url;
 
-  return {
+  const entry = {
     guid,
     url,
     title,
-    author: own.author || feed.author,
-    authorEmail: own.authorEmail ?? (isFeedAuthor ? feed.authorEmail : null),
+    author: own.author,
+    authorEmail: own.authorEmail,
     publishedAt: readDate(item),
     rawHtml,
     baseUrl: (hasOwnBase ? baseOf(body?.element, base) : (pageUrl ?? feed.siteUrl ?? base)) ?? null,
-    summaryOnly: isTeaser({
-      rawHtml,
-      title,
-      hasFullField: Boolean(full),
-      hasMedia: Boolean(videoId) || enclosures.some(isPlayable),
-    }),
+    summaryOnly: false,
     imageUrl,
     enclosures,
     videoId,
@@ -93,7 +87,7 @@ export function readXmlEntry(item, feed) {
     language:
       body?.element.attributes['xml:lang'] ||
       item.attributes['xml:lang'] ||
-      textOf(child(item, 'dc:language')) ||
-      feed.language,
+      textOf(child(item, 'dc:language')),
   };
+  return completeEntry(entry, feed, Boolean(full));
 }

@@ -8,6 +8,7 @@ import { readXmlEntry } from './readXmlEntry.js';
 const TEXT_FIELDS = `title subtitle tagline description summary content encoded body fulltext full-text
   link guid id pubdate published updated comments commentrss`;
 const RECORDS = ['item', 'entry'];
+const EMPTY = ['br', 'hr', 'img', 'enclosure', 'media:thumbnail', 'itunes:image'];
 const RECORD_START = /<(?:[\w.-]{1,20}:)?(?:item|entry)[\s/>]/gi;
 const AUTHOR_FIELDS = ['author', 'dc:creator', 'itunes:author', 'managingeditor', 'itunes:owner'];
 const PERIOD_MINUTES = new Map(
@@ -18,14 +19,18 @@ const PERIOD_MINUTES = new Map(
 function findRecords(element, found = []) {
   for (const each of element.children) {
     if (RECORDS.includes(each.name)) found.push(each);
-    else findRecords(each, found);
+    else if (each.children.length) findRecords(each, found);
   }
   return found;
 }
 
 const readXml = createXmlReader({
   textFields: TEXT_FIELDS.split(/\s+/),
-  records: RECORDS,
+  repairs: {
+    records: RECORDS,
+    isAlwaysEmpty: (name, attributes) =>
+      EMPTY.includes(name) || (name === 'link' && attributes.includes('href')),
+  },
   isWhole: (root, source) => findRecords(root).length === (source.match(RECORD_START)?.length ?? 0),
 });
 
@@ -50,7 +55,7 @@ export function readXmlFeed({ name, source }, url) {
   const root = readXml(source);
   if (!root) return null;
   const isAtom = name === 'feed';
-  const records = findRecords(root);
+  const records = findRecords(root).filter(({ children }) => children.length > 0);
   const channel = child(root, 'channel') ?? root;
   if (channel === root && !isAtom && records.length === 0) return undefined;
 

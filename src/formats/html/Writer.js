@@ -44,7 +44,7 @@ export class Writer {
   text(source, decode) {
     if (!NOT_SPACE.test(source)) {
       this.pieces.push(source);
-      this.words.space();
+      if (source) this.words.space();
       return;
     }
     let words = source;
@@ -84,7 +84,7 @@ export class Writer {
       const id = this.id(attributes.id || (tag === 'a' && attributes.name));
       classes = keptClasses(attributes);
       direction = authorDirection(attributes);
-      mayBeEmpty = Boolean(id || classes);
+      mayBeEmpty = Boolean(id || classes || (link && this.citations.around) || direction);
       written +=
         id + (classes ? ` class="${[...classes].join(' ')}"` : '') + plainAttributes(rule, attributes);
     }

@@ -7,6 +7,13 @@ export const NO_ATTRIBUTES = Object.freeze({});
 // honoured because Atom carries XHTML, where <iframe/> must not swallow the rest of the post.
 const OPTIONS = { decodeEntities: false, recognizeSelfClosing: true, recognizeCDATA: true };
 
+// Left open, these would swallow the rest. That happens in prose such as "the <title> tag", and in cut summaries.
+const END_TAGS = new Map(
+  'iframe noembed noframes plaintext select svg template textarea title xml xmp'
+    .split(' ')
+    .map((name) => [name, new RegExp(`</${name}[\\s>]`, 'gi')]),
+);
+
 class Scanner {
   constructor(html, reader) {
     this.html = html;
@@ -15,6 +22,33 @@ class Scanner {
     this.attributes = NO_ATTRIBUTES;
     this.name = '';
     this.value = '';
+    this.tokenizer = new Tokenizer(OPTIONS, this);
+    this.nextEnds = null;
+    this.rest = null;
+  }
+
+  isNeverEnded(from) {
+    const endTag = END_TAGS.get(this.tag);
+    if (!endTag) return false;
+    this.nextEnds ??= new Map();
+    // Counted from the end, so that it holds after a restart.
+    let fromEnd = this.nextEnds.get(this.tag);
+    if (!(fromEnd <= this.html.length - from)) {
+      endTag.lastIndex = from;
+      fromEnd = this.html.length - (endTag.exec(this.html)?.index ?? this.html.length);
+      this.nextEnds.set(this.tag, fromEnd);
+    }
+    return fromEnd === 0;
+  }
+
+  scan() {
+    this.tokenizer.write(this.html);
+    while (this.rest !== null) {
+      [this.html, this.rest] = [this.rest, null];
+      this.tokenizer = new Tokenizer(OPTIONS, this);
+      this.tokenizer.write(this.html);
+    }
+    this.tokenizer.end();
   }
 
   ontext(start, end) {
@@ -44,8 +78,13 @@ class Scanner {
     this.attributes[this.name] ??= this.value.includes('&') ? decodeHTMLAttribute(this.value) : this.value;
   }
 
-  onopentagend() {
-    this.reader.open(this.tag, this.attributes, false);
+  onopentagend(end) {
+    const isNeverEnded = this.isNeverEnded(end);
+    this.reader.open(this.tag, this.attributes, isNeverEnded);
+    if (!isNeverEnded) return;
+    // The tokenizer would read on as raw text, so a new one takes over.
+    this.rest = this.html.slice(end + 1);
+    this.tokenizer.pause();
   }
 
   onselfclosingtag() {
@@ -67,7 +106,5 @@ class Scanner {
  * `reader.close(name)`, and the text between them, entities not yet decoded, to `reader.text(source)`.
  */
 export function scanHtml(html, reader) {
-  const tokenizer = new Tokenizer(OPTIONS, new Scanner(html, reader));
-  tokenizer.write(html);
-  tokenizer.end();
+  new Scanner(html, reader).scan();
 }

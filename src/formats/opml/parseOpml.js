@@ -2,51 +2,23 @@ import { hostOf, resolveAddress, typedAddress } from '../address.js';
 import { plainLine } from '../text/plainLine.js';
 import { UserError } from '../UserError.js';
 import { findRoot } from '../xml/findRoot.js';
-import { createXmlReader } from '../xml/readXml.js';
+import { readOutlines } from './readOutlines.js';
 
 const DEEPEST_FOLDER = 32;
-const OUTLINE_START = /<outline[\s/>]/gi;
-const FEED_ATTRIBUTE = /\sxmlurl\s*=/gi;
 
 const unreadable = (reason, code, cause) =>
   new UserError(`Couldn't read this file: ${reason}.`, { code, cause });
 const tooDeep = (cause) =>
   unreadable(`its folders are nested more than ${DEEPEST_FOLDER} deep`, 'too-complex', cause);
 
-function outlinesIn(element, found = []) {
-  for (const each of element.children) {
-    if (each.name === 'outline') found.push(each);
-    outlinesIn(each, found);
-  }
-  return found;
-}
-
-// An unescaped quote in a title shows as a lost attribute, or as a name with a quote in it.
-const STRAY_QUOTE = /="[^"]*"(?![\s/>?])|="[^"]*"\s+[^\s=/>"]+(?:\s+[^\s=]|["/>])/;
-
-const readXml = createXmlReader({
-  textFields: ['title'],
-  // Hand-written lists often leave a feed's outline open.
-  isAlwaysEmpty: (name, attributes) => name === 'outline' && /\sxmlurl\s*=\s*["']?[^\s"']/i.test(attributes),
-  isWhole(root, source) {
-    const outlines = outlinesIn(root);
-    return (
-      outlines.length === (source.match(OUTLINE_START)?.length ?? 0) &&
-      outlines.filter(({ attributes }) => 'xmlurl' in attributes).length ===
-        (source.match(FEED_ATTRIBUTE)?.length ?? 0) &&
-      !STRAY_QUOTE.test(source)
-    );
-  },
-});
-
 function readRoot(text) {
   const found = findRoot(text, ['opml']);
   if (!found) throw unreadable("it isn't an OPML list of feeds", 'not-opml');
   let root;
   try {
-    root = found.source && readXml(found.source);
+    root = found.source && readOutlines(found.source);
   } catch (cause) {
-    throw tooDeep(cause);
+    throw cause.cause ? tooDeep(cause) : unreadable('it is too large', cause.code, cause);
   }
   if (!root) throw unreadable('it is cut off before its end', 'cut-off');
   return root;
@@ -75,16 +47,21 @@ export function parseOpml(text) {
   function visit(element, folder) {
     for (const each of element.children) {
       const { attributes } = each;
-      const name =
-        each.name === 'outline' && (plainLine(attributes.text ?? '') || plainLine(attributes.title ?? ''));
+      const name = each.name === 'outline' ? attributes.text || attributes.title : '';
       const written = writtenFeedAddress(attributes);
       const feedUrl = addressIn(written);
       if (feedUrl && !feeds.has(feedUrl)) {
         const siteUrl = addressIn(attributes.htmlurl);
-        feeds.set(feedUrl, { feedUrl, siteUrl, title: name || hostOf(siteUrl ?? feedUrl), folder });
+        feeds.set(feedUrl, {
+          feedUrl,
+          siteUrl,
+          title: plainLine(name ?? '', false) || hostOf(siteUrl ?? feedUrl),
+          folder,
+        });
       } else if (written && !feedUrl) skipped.push({ title: name || written, address: written });
 
-      const path = name && !written && mayBeFolder(each) ? [...folder, name] : folder;
+      const path =
+        name && !written && mayBeFolder(each) ? [...folder, name.replace(/[\s\0-\x1f]+/g, ' ')] : folder;
       if (path.length > DEEPEST_FOLDER) throw tooDeep();
       if (path !== folder) folders.set(JSON.stringify(path), path);
       visit(each, path);

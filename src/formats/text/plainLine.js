@@ -8,13 +8,14 @@ const FORMATTING =
 
 // "<em>Dune</em>" is formatting, but "The <em> element" and "Vec<T>" are what the title says.
 function withoutFormatting(title) {
-  const ended = new Set(
-    [...title.matchAll(FORMATTING)].filter((tag) => tag[1]).map((tag) => tag[2].toLowerCase()),
-  );
+  const tags = [...title.matchAll(FORMATTING)];
+  const namesWith = (slash) =>
+    new Set(tags.filter((tag) => tag[1] === slash).map((tag) => tag[2].toLowerCase()));
+  const [started, ended] = [namesWith(''), namesWith('/')];
   return title.replace(FORMATTING, (tag, _, written, attributes) => {
     const name = written.toLowerCase();
     if (name === 'br') return /\s$/.test(title.split(tag, 1)[0]) && !tag.includes('/') ? tag : ' ';
-    if (!ended.has(name) && !attributes?.includes('=')) return tag;
+    if (!(started.has(name) && ended.has(name)) && !attributes?.includes('=')) return tag;
     return name === 'p' || name === 'div' ? ' ' : '';
   });
 }

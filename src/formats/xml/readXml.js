@@ -2,13 +2,13 @@ import { XMLParser } from 'fast-xml-parser';
 import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 import { createNamer, prefixFor } from './namespaces.js';
-import { repairXml } from './repairXml.js';
+import { isWellNested, repairXml } from './repairXml.js';
 import { ASIDE_MARK, createTextSetter } from './setTextAside.js';
 
 const DEEPEST = 100;
+const MOST_TAGS = 1_000_000;
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
-const END_MARK = 'end-of-document';
 // Only the fields that are used get decoded. This spares the parser building its tables for each feed.
 const NO_DECODING = { reset() {}, setXmlVersion() {}, addInputEntities() {} };
 
@@ -41,12 +41,11 @@ function toElement(node, texts) {
  * with names in lower case under their usual prefixes, or null if the root never ends.
  *
  * - `textFields`: local names of elements whose content stays unparsed in `source`.
- * - `records`: elements that never hold their own kind.
- * - `isAlwaysEmpty(name, attributeSource)`: elements to close at once if nothing else does.
+ * - `repairs`: what repairXml should know of the format.
  * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
-export function createXmlReader({ textFields, records = [], isAlwaysEmpty, isWhole }) {
+export function createXmlReader({ textFields, repairs, isWhole }) {
   let nameOf;
   const parser = new XMLParser({
     preserveOrder: true,
@@ -61,21 +60,19 @@ export function createXmlReader({ textFields, records = [], isAlwaysEmpty, isWho
     transformTagName: (name) => nameOf(name),
   });
   const setTextAside = createTextSetter(textFields);
-  const isRecord = (name) => records.includes(name);
 
   function readAsWritten(source, texts) {
+    if (!isWellNested(source)) return null;
     try {
-      // The mark comes second only if as many elements ended as began.
-      const nodes = parser.parse(`${source}<${END_MARK}/>`);
-      const root = nodes.length === 2 && nodes[1][END_MARK] ? toElement(nodes[0], texts) : null;
-      return root && isWhole(root, source) ? root : null;
+      const root = toElement(parser.parse(source)[0], texts);
+      return isWhole(root, source) ? root : null;
     } catch {
       return null;
     }
   }
 
   function readRepaired(source, texts) {
-    const repaired = repairXml(source, { nameOf, isRecord, isAlwaysEmpty });
+    const repaired = repairXml(source, nameOf, repairs);
     try {
       return repaired && toElement(parser.parse(repaired)[0], texts);
     } catch (cause) {
@@ -88,6 +85,11 @@ export function createXmlReader({ textFields, records = [], isAlwaysEmpty, isWho
 
   return (source) => {
     const { outline, texts } = setTextAside(source);
+    if (outline.length > MOST_TAGS && outline.split('<', MOST_TAGS + 1).length > MOST_TAGS) {
+      throw new UserError('This file has more than a million tags, which is over the limit.', {
+        code: 'too-complex',
+      });
+    }
     nameOf = createNamer(outline);
     try {
       return readAsWritten(outline.replace(/>\s+</g, '><'), texts) ?? readRepaired(outline, texts);

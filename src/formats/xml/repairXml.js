@@ -1,10 +1,8 @@
 import { createSectionFinder } from './setTextAside.js';
 
 const NAME = String.raw`[A-Za-z_][\w.:-]{0,99}`;
-// A quoted value may hold > and <, but not the start of a line or of an end tag.
-const VALUE = String.raw`=\s*"[^"<]*(?:<[^"\n]*)?"(?=[\s/>])|=\s*'[^'<]*'(?=[\s/>])`;
 const TAG = new RegExp(String.raw`<(/?)(${NAME})(?=[\s/>])`, 'y');
-const TAG_PART = new RegExp(`${VALUE}|[<>]`, 'g');
+const TAG_PART = /=\s*"[^"<]*"(?=[\s/>])|=\s*'[^'<]*'(?=[\s/>])|[<>]/g;
 // A value ends at the quote before the next attribute, so quotes inside a title survive.
 const ATTRIBUTE_START = new RegExp(String.raw`(?:^|[\s"'])(${NAME})\s*=\s*(?:(["'])|([^\s"']+))`, 'g');
 const VALUE_END = {
@@ -31,27 +29,40 @@ function repairAttributes(source) {
   return repaired;
 }
 
-function readTag(source, at) {
+function findTagEnd(source, from) {
+  TAG_PART.lastIndex = from;
+  let part = TAG_PART.exec(source);
+  while (part?.[0].length > 1) part = TAG_PART.exec(source);
+  return part?.[0] === '>' ? part.index : -1;
+}
+
+function readTag(source, at, findEnd) {
   TAG.lastIndex = at;
   const start = TAG.exec(source);
   if (!start) return null;
-  TAG_PART.lastIndex = TAG.lastIndex;
-  let part;
-  do part = TAG_PART.exec(source);
-  while (part && part[0].length > 1);
-  if (part?.[0] !== '>') return null;
-  const isEmpty = source[part.index - 1] === '/';
-  const attributes = source.slice(TAG.lastIndex, part.index - (isEmpty ? 1 : 0));
-  return { name: start[2], isEnd: start[1] === '/', isEmpty, attributes, end: part.index + 1 };
+  const [from, name, isEnd] = [TAG.lastIndex, start[2], start[1] === '/'];
+  const end = (!isEnd && findEnd?.(source, from, name)) || findTagEnd(source, from);
+  if (end < 0) return null;
+  const isEmpty = source[end - 1] === '/';
+  return { name, isEnd, isEmpty, attributes: source.slice(from, isEmpty ? end - 1 : end), end: end + 1 };
 }
 
 const isEndTagAt = (source, at) => /^ *<\//.test(source.slice(at, at + 20));
 
-/**
- * Rewrites ill-formed XML so that it parses: a stray < becomes text, attributes are requoted, and
- * tags are balanced. Returns null if the root never ends.
- */
-export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
+// Innermost elements: empty ones, and those with only text or CDATA between matching tags.
+const LEAVES =
+  /(?:<[^!/<>][^<>]*\/>|<([^!/\s<>]+)(?:\s[^<>]*)?>[^<]*(?:<!\[CDATA\[[^<]*?\]\]>[^<]*)?<\/\1\s*>|<!--[^<]*?-->){1,50}/g;
+const USUAL_DEPTH = 8;
+
+/** True only if every end tag matches its start tag, which the parser never checks. It may say false needlessly. */
+export function isWellNested(source) {
+  let rest = source;
+  for (let depth = 0; depth < USUAL_DEPTH && rest; depth++) rest = rest.replace(LEAVES, '');
+  return rest === '';
+}
+
+function rewrite(source, nameOf, { records = [], isAlwaysEmpty, findEnd }) {
+  let hasUnclosed = false;
   const open = [];
   const openCounts = new Map();
   const sectionEnd = createSectionFinder(source);
@@ -61,6 +72,7 @@ export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
   const closeThrough = (name) => {
     for (let closed; closed?.name !== name;) {
       closed = open.pop();
+      hasUnclosed ||= closed.name !== name;
       openCounts.set(closed.name, openCounts.get(closed.name) - 1);
       repaired += `</${closed.written}>`;
     }
@@ -68,7 +80,7 @@ export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
 
   for (let at; (at = source.indexOf('<', position)) >= 0;) {
     const end = sectionEnd(at);
-    const tag = end ? null : readTag(source, at);
+    const tag = end ? null : readTag(source, at, findEnd);
     repaired += source.slice(position, end || at) + (end || tag ? '' : '&lt;');
     position = end || (tag?.end ?? at + 1);
     if (!tag || RESERVED.test(tag.name)) continue;
@@ -76,7 +88,7 @@ export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
     const name = nameOf(tag.name);
     if (tag.isEnd && openCounts.get(name) > 0) closeThrough(name);
     else if (!tag.isEnd) {
-      if (isRecord(name) && openCounts.get(name) > 0) closeThrough(name);
+      if (!tag.isEmpty && records.includes(name) && openCounts.get(name) > 0) closeThrough(name);
       const isEmpty = tag.isEmpty || (isAlwaysEmpty?.(name, tag.attributes) && !isEndTagAt(source, position));
       repaired += `<${tag.name}${repairAttributes(tag.attributes)}${isEmpty ? '/' : ''}>`;
       if (!isEmpty) {
@@ -84,7 +96,20 @@ export function repairXml(source, { nameOf, isRecord, isAlwaysEmpty }) {
         openCounts.set(name, (openCounts.get(name) ?? 0) + 1);
       }
     }
-    if (repaired && open.length === 0) return repaired;
+    if (repaired && open.length === 0) return { repaired, hasUnclosed };
   }
   return null;
+}
+
+/**
+ * Rewrites ill-formed XML so that it parses: a stray < becomes text, attributes are requoted, and
+ * tags are balanced. Returns null if the root never ends. `hints` may hold:
+ *
+ * - `records`: elements that never hold their own kind.
+ * - `isAlwaysEmpty(name, attributeSource)`: elements to close at once, in a document that leaves any open.
+ * - `findEnd(source, from, name)`: where a start tag's > is, for a format that knows better.
+ */
+export function repairXml(source, nameOf, hints) {
+  const first = rewrite(source, nameOf, { ...hints, isAlwaysEmpty: null });
+  return (first?.hasUnclosed ? rewrite(source, nameOf, hints) : first)?.repaired ?? null;
 }
