@@ -9,7 +9,8 @@ await main(async () => {
   const options = readLaunchOptions({ defaultPort: 4690 });
   // Followed addresses hold the sample web's port, so it must be the same on the next run.
   const webPort = options.port && options.port + 1;
-  await prepareLaunch([options.port, webPort]);
+  // The sample servers use development packages.
+  await prepareLaunch([options.port, webPort], { tools: true });
 
   const { startSampleWeb } = await import('../demo/web.js');
   const web = await startSampleWeb({ port: webPort });

@@ -41,9 +41,9 @@ async function checkPortIsFree(port) {
 }
 
 /** Installs and builds what is missing. Modules that import a package can only be loaded after it. */
-export async function prepareLaunch(ports) {
+export async function prepareLaunch(ports, { tools = false } = {}) {
   for (const port of ports) await checkPortIsFree(port);
-  ensurePackages();
+  ensurePackages({ tools });
   ensureWebBuild();
 }
 
