@@ -1,20 +1,27 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { InteractionManager, View } from 'react-native';
 import { isTab, navigationRef } from '../stores/navigation';
 import { useTheme } from '../theme';
 
 const EDGE = 24;
 const SWIPE_DISTANCE = 80;
 
+// Without a deadline, lists draw further rows only when the browser is idle, which a busy one never is.
+InteractionManager.setDeadline(16);
+
 /** The stack's own edge swipe does nothing in a browser. */
 export function Frame({ children }) {
   const start = useRef(null);
   const { dark, colors } = useTheme();
 
-  // Scroll bars, and whatever shows when the page bounces, are the browser's to draw.
+  // Scroll bars, and whatever shows when the page bounces, are the browser's to draw. Its own
+  // swipe back is turned off, or one swipe would go back twice.
   useEffect(() => {
-    Object.assign(document.documentElement.style, { colorScheme: dark ? 'dark' : 'light' });
+    Object.assign(document.documentElement.style, {
+      colorScheme: dark ? 'dark' : 'light',
+      overscrollBehavior: 'none',
+    });
     Object.assign(document.body.style, { backgroundColor: colors.page });
   }, [dark, colors]);
 

@@ -5,11 +5,15 @@ import { hostOf } from '../../formats/address.js';
 const SHARED_SITES = new Set(['medium.com', 'dev.to', 'youtube.com', 'vimeo.com', 'reddit.com', 'github.com',
   'gitlab.com', 'linkedin.com', 'patreon.com', 'soundcloud.com', 'flickr.com', 'substack.com', 'wordpress.com']);
 
-// prettier-ignore
-const LARGE_MEDIA = ['aljazeera', 'apnews', 'arstechnica', 'bbc', 'bloomberg', 'cnbc', 'cnn', 'economist', 'elpais',
-  'engadget', 'forbes', 'ft', 'huffpost', 'latimes', 'lemonde', 'newyorker', 'npr', 'nytimes', 'politico', 'reuters',
-  'slate', 'spiegel', 'techcrunch', 'theatlantic', 'theguardian', 'theverge', 'vox', 'washingtonpost', 'wired', 'wsj'];
-const MEDIA_DOMAIN = new RegExp(`(^|\\.)(${LARGE_MEDIA.join('|')})\\.[a-z]{2,3}(\\.[a-z]{2})?$`);
+const LARGE_MEDIA =
+  `aljazeera apnews arstechnica axios bbc bloomberg businessinsider buzzfeed cbc cbsnews cnbc cnet
+  cnn dailymail economist elpais engadget espn fastcompany forbes fortune foxnews ft gizmodo huffpost independent
+  latimes lemonde mashable msn nature nbcnews newscientist newyorker npr nypost nytimes pcmag politico qz recode
+  reuters scientificamerican slate spiegel techcrunch telegraph theatlantic theguardian theregister thestar thetimes
+  theverge time usatoday vanityfair venturebeat vice vox washingtonpost wired wsj yahoo zdnet zeit`.split(
+    /\s+/,
+  );
+const MEDIA_DOMAIN = new RegExp(`(^|\\.)(${LARGE_MEDIA.join('|')})\\.(com?\\.[a-z]{2}|[a-z]{2,3})$`);
 const INSTITUTION_DOMAIN = /\.(gov|mil|int)(\.[a-z]{2})?$|^(news|press|newsroom|status|engineering)\./;
 const GROUP_NAME =
   /\b(staff|team|editors?|editorial|newsroom|newsdesk|redaktion|inc|ltd|llc|gmbh|foundation)\b/i;

@@ -1,0 +1,182 @@
+import { readFile } from 'node:fs/promises';
+import { expect, expectAccessible, test } from '../support/browser.js';
+import {
+  button,
+  card,
+  cards,
+  follow,
+  importOpml,
+  importSamples,
+  openPost,
+  refreshEnded,
+} from '../support/flows.js';
+
+const treeRows = (page) =>
+  page
+    .getByRole('listitem')
+    .evaluateAll((rows) =>
+      rows.map(
+        (row) =>
+          `${row.ariaLevel} ${row.querySelector('[role=button], button').innerText.split('\n').at(-1)}`,
+      ),
+    );
+
+test('acceptance 1: a pasted home page is followed by its feed, newest first', async ({ page, web }) => {
+  const posts = [
+    { title: 'Middle', hoursAgo: 5 },
+    { title: 'Oldest', hoursAgo: 50 },
+    { title: 'Newest', hoursAgo: 1 },
+  ];
+  const blog = web.addBlog({ name: 'ann', title: 'Sample Ann', format: 'atom', posts });
+  await page.goto('/');
+  await button(page, 'Paste address').click();
+  await page.getByLabel('Address or topic').fill(blog.url);
+  await button(page, 'Find feed').click();
+  await expect(page.getByText(blog.feedUrl)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Follow').click();
+  await expect(cards(page)).toHaveText([/Newest/, /Middle/, /Oldest/]);
+
+  await page.reload();
+  await expect(cards(page)).toHaveCount(3);
+  await button(page, 'Edit source').click();
+  await expect(page.getByText(blog.feedUrl)).toBeVisible();
+});
+
+test('acceptance 2: an OPML file keeps its nested folders', async ({ page, web }) => {
+  const feed = (name) =>
+    `<outline text="${name}" xmlUrl="${web.addBlog({ name, format: 'rss', posts: [{ title: `By ${name}` }] }).feedUrl}"/>`;
+  const opml = `<opml><body><outline text="A"><outline text="News">${feed('one')}</outline>${feed('two')}</outline>
+    <outline text="B"><outline text="News">${feed('three')}</outline></outline></body></opml>`;
+  await page.goto('/');
+  await importOpml(page, opml);
+  await expect(cards(page)).toHaveCount(3);
+
+  await button(page, /Choose a folder/).click();
+  await expectAccessible(page);
+  await page.getByRole('listitem').filter({ hasText: 'News' }).last().getByText('News').click();
+  await expect(cards(page)).toHaveText([/By three/]);
+
+  await page.goto('/sources');
+  await expect
+    .poll(() => treeRows(page))
+    .toEqual(['1 A', '2 News', '3 one', '2 two', '1 B', '2 News', '3 three']);
+  const download = page.waitForEvent('download');
+  await button(page, /^Export OPML/).click();
+  await importOpml(page, await readFile(await (await download).path(), 'utf8'));
+  await expect(page.getByText('Imported 0 feeds; 3 already followed')).toBeVisible();
+});
+
+test('an invalid OPML file imports nothing', async ({ page }) => {
+  await page.goto('/feeds');
+  await importOpml(page, '<opml><body><outline xmlUrl="http://a.localhost/feed"/><outl');
+  await expect(page.getByText(/Couldn't read this file/)).toBeVisible();
+  await button(page, 'OK').click();
+  await expect(page.getByText('Follow a site to begin')).toBeVisible();
+});
+
+test('a link only fills the field, and Add Source says what it found', async ({ page, web }) => {
+  await page.goto(`/add?url=${encodeURIComponent(web.address('noticeboard'))}`);
+  await expect(page.getByLabel('Address or topic')).toHaveValue(web.address('noticeboard'));
+  expect(web.requests).toEqual([]);
+  await button(page, 'Find feed').click();
+  await expect(page.getByText('No feed here — watch page instead?')).toBeVisible();
+  await button(page, 'Watch page').click();
+  await expect(page.getByText('Watching this page')).toBeVisible();
+
+  await follow(page, web.address('marsh'));
+  await page.goto(`/add?url=${encodeURIComponent(web.address('marsh', '/posts/tide-tables'))}`);
+  await button(page, 'Find feed').click();
+  await expect(page.getByText('You already follow this site.')).toBeVisible();
+
+  await page.getByLabel('Address or topic').fill('https://nowhere.example/');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText("Couldn't reach nowhere.example.");
+});
+
+test('a source is renamed, moved, re-addressed and unfollowed, keeping its saved post', async ({
+  page,
+  web,
+}) => {
+  const description = { name: 'ann', format: 'rss', posts: [{ title: 'Keep me' }, { title: 'Drop me' }] };
+  await follow(page, web.addBlog(description).url);
+  await card(page, 'Keep me').getByRole('button', { name: 'Post actions' }).click();
+  await button(page, 'Save for later').click();
+  await button(page, 'Edit source').click();
+
+  await button(page, /^Rename/).click();
+  await page.getByLabel('Name', { exact: true }).fill('Renamed');
+  await page.keyboard.press('Enter');
+  await button(page, /^Move to folder/).click();
+  await button(page, 'New folder').click();
+  await page.getByLabel('Folder name').fill('Friends');
+  await button(page, 'Create').click();
+  await expect(button(page, /^Move to folder/)).toContainText('Friends');
+
+  const moved = web.addBlog({ ...description, name: 'moved' });
+  await button(page, /^Change feed address/).click();
+  await page.getByLabel('Feed address', { exact: true }).fill(web.address('noticeboard'));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('There is no feed at this address.');
+  await page.getByLabel('Feed address', { exact: true }).fill(moved.url);
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Change feed address/)).toContainText(moved.feedUrl);
+
+  await button(page, 'Unfollow').click();
+  await expectAccessible(page);
+  await button(page, 'Unfollow and keep saved items').click();
+  await expect(page.getByText('Follow a site to begin')).toBeVisible();
+  await page.goto('/saved');
+  await expect(cards(page)).toHaveText([/Renamed.*Keep me/s]);
+});
+
+test('folders are renamed, reordered, nested and deleted', async ({ page }) => {
+  await page.goto('/sources');
+  for (const name of ['One', 'Two', 'Three']) {
+    await button(page, 'New folder').click();
+    await page.getByLabel('Folder name').fill(name);
+    await page.keyboard.press('Enter');
+    await expect(button(page, name)).toBeVisible();
+  }
+  const act = async (folder, action) => {
+    await button(page, folder).click();
+    await button(page, action).click();
+  };
+  await act('Two', 'Move up');
+  await act('Three', 'Move to folder');
+  await page.getByRole('dialog').getByRole('button', { name: 'Two' }).click();
+  await act('One', 'Rename');
+  await page.getByLabel('Folder name').fill('First');
+  await page.keyboard.press('Enter');
+  await expect.poll(() => treeRows(page)).toEqual(['1 Two', '2 Three', '1 First']);
+  await act('Two', 'Delete');
+  await button(page, 'Delete folder').click();
+  await expect.poll(async () => (await treeRows(page)).sort()).toEqual(['1 First', '1 Three']);
+});
+
+test('Back, Forward and reload keep their place', async ({ page, web }) => {
+  await importSamples(page, web);
+  await openPost(page, 'The geese are back');
+  await expect(page).toHaveURL(/\/post\//);
+  await page.goBack();
+  await expect(card(page, 'The geese are back')).toBeVisible();
+  await page.goForward();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'The geese are back' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/feeds$/);
+  await refreshEnded(page);
+});
+
+test('a second tab takes over, and the first takes it back with nothing lost', async ({
+  page,
+  context,
+  web,
+}) => {
+  await follow(page, web.address('marsh'));
+  const second = await context.newPage();
+  await follow(second, web.address('crumb'));
+  await button(page, 'Use here').click();
+  await button(page, /Choose a folder/).click();
+  await expect(page.getByRole('listitem')).toHaveCount(2);
+});
