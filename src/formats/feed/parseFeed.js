@@ -7,13 +7,15 @@ import { readXmlFeed } from './readXmlFeed.js';
 const notFeed = () => new UserError("This isn't an RSS, Atom or JSON feed.", { code: 'not-feed' });
 const cutOff = () => new UserError('This feed is cut off before its end.', { code: 'cut-off' });
 
-// Templates often leave raw line breaks inside JSON strings. Between values a space does as well.
+const STRING_OR_LAST_COMMA = /("[^"\\]*(?:\\.[^"\\]*)*"?)|,(?= *[\]}])/g;
+
+// Templates often leave raw line breaks inside strings, or a comma after the last item.
 function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch {
     try {
-      return JSON.parse(text.replace(/[\0-\x1f]/g, ' '));
+      return JSON.parse(text.replace(/[\0-\x1f]/g, ' ').replace(STRING_OR_LAST_COMMA, '$1'));
     } catch (cause) {
       if (!text.includes('jsonfeed.org')) throw notFeed();
       if (!/\]\s*\}$/.test(text)) throw cutOff();
@@ -23,6 +25,7 @@ function parseJson(text) {
 }
 
 function readFeed(text, url) {
+  if (!/\S/.test(text)) throw new UserError('This feed is empty.', { code: 'not-feed' });
   if (/^\s*\{/.test(text)) return readJsonFeed(parseJson(text.trim()), url);
   const root = findRoot(text, ['rss', 'feed', 'rdf']);
   if (!root) return undefined;

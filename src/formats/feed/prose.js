@@ -22,7 +22,7 @@ function unwrap({ source, attributes }) {
   const isInline =
     attributes.type?.includes('xhtml') && attributes.mode !== 'escaped' && /^\s*<\w/.test(source);
   const content = joinSections(
-    source,
+    source.includes('\r') ? source.replace(/\r\n?/g, '\n') : source,
     (text) => unwrapText(text, isInline),
     isInline ? escapeHtml : undefined,
   );

@@ -6,7 +6,9 @@ import { lineOf } from './prose.js';
 import { readXmlEntry } from './readXmlEntry.js';
 
 const TEXT_FIELDS = `title subtitle tagline description summary content encoded body fulltext full-text
-  link guid id pubdate published updated comments commentrss`;
+  link guid id pubdate published updated`;
+const UNREAD = `category comments uri generator copyright dc:subject dc:rights wfw:\\w+ slash:\\w+ psc:chapter rdf:li
+  thr:total gd:image media:(?:credit|keywords) itunes:(?:explicit|keywords|block|category|episodeType)`;
 const RECORDS = ['item', 'entry'];
 const EMPTY = ['br', 'hr', 'img', 'enclosure', 'media:thumbnail', 'itunes:image'];
 const RECORD_START = /<(?:[\w.-]{1,20}:)?(?:item|entry)[\s/>]/gi;
@@ -26,6 +28,7 @@ function findRecords(element, found = []) {
 
 const readXml = createXmlReader({
   textFields: TEXT_FIELDS.split(/\s+/),
+  unread: UNREAD.split(/\s+/).join('|'),
   repairs: {
     records: RECORDS,
     isAlwaysEmpty: (name, attributes) =>
@@ -79,7 +82,8 @@ export function readXmlFeed({ name, source }, url) {
     ttlMinutes: readTtlMinutes(channel),
   };
   const hasBase = 'xml:base' in root.attributes || 'xml:base' in channel.attributes;
-  const inherited = { ...feed, base, hasBase, isAtom };
+  const { siteUrl, author, authorEmail, language } = feed;
+  const inherited = { siteUrl, author, authorEmail, language, base, hasBase, isAtom };
   feed.entries = records.map((item) => readXmlEntry(item, inherited));
   return feed;
 }

@@ -22,6 +22,7 @@ const NOT_SPACE = /[^ \n\t\r]/;
 const NOT_PLAIN = /[&<>\0-\x1f\xa0]| {2}/;
 const MARKUP = /[&<>]/g;
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+const hasMarkup = (text) => text.includes('&') || text.includes('<') || text.includes('>');
 const escapeOne = (character) => ESCAPES[character];
 
 /** Builds balanced HTML, and its plain text, from elements that the allow-list has passed. */
@@ -50,7 +51,7 @@ export class Writer {
     let words = source;
     if (NOT_PLAIN.test(source)) {
       const text = withoutControls(decode ? decode(source) : source);
-      this.pieces.push(text.replace(MARKUP, escapeOne));
+      this.pieces.push(hasMarkup(text) ? text.replace(MARKUP, escapeOne) : text);
       words = collapseSpace(text);
     } else this.pieces.push(source);
     this.words.add(words);

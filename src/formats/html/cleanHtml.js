@@ -32,7 +32,8 @@ class Cleaner {
   /** Writes the element, or what stands for it. Returns whether that opened the element itself. */
   openKept(name, rule, attributes) {
     const { writer, media } = this;
-    switch (name) {
+    // The rule's own copy of the name compares faster than one cut from the source.
+    switch (rule.name) {
       case 'a':
         if (attributes['data-embed'] && media.openEmbed(attributes['data-embed'])) return true;
         return writer.open(rule, attributes, '', attributes.href && writer.addresses.link(attributes.href));

@@ -73,6 +73,7 @@ function describe(name) {
   const tag = isAllowed ? name : (keyHolding(RENAMED, name) ?? '');
   const partsWords = BLOCK_TAGS.includes(tag);
   return {
+    name,
     tag,
     bareStart: `<${tag}>`,
     autoStart: `<${tag}${AUTO_DIRECTION}>`,
@@ -89,7 +90,15 @@ function describe(name) {
   };
 }
 
-const NAMES = [INLINE, BLOCK_TAGS, MATH, VOID, DROPPED_WHOLE, ...Object.values(RENAMED).map(words)].flat();
+const NAMES = [
+  INLINE,
+  BLOCK_TAGS,
+  MATH,
+  VOID,
+  DROPPED_WHOLE,
+  ...Object.values(RENAMED).map(words),
+  ['lite-youtube'],
+].flat();
 const ELEMENTS = new Map(NAMES.map((name) => [name, describe(name)]));
 const UNKNOWN = describe('');
 

@@ -13,7 +13,7 @@ const tooDeep = (cause) =>
 
 function readRoot(text) {
   const found = findRoot(text, ['opml']);
-  if (!found) throw unreadable("it isn't an OPML list of feeds", 'not-opml');
+  if (!found) throw unreadable(text.trim() ? "it isn't an OPML list of feeds" : 'it is empty', 'not-opml');
   let root;
   try {
     root = found.source && readOutlines(found.source);

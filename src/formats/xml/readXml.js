@@ -41,11 +41,12 @@ function toElement(node, texts) {
  * with names in lower case under their usual prefixes, or null if the root never ends.
  *
  * - `textFields`: local names of elements whose content stays unparsed in `source`.
+ * - `unread`: a pattern for names of common elements that are never used, and so need not be parsed.
  * - `repairs`: what repairXml should know of the format.
  * - `isWhole(root, source)`: whether everything was found. The parser is fast because it checks
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
-export function createXmlReader({ textFields, repairs, isWhole }) {
+export function createXmlReader({ textFields, unread, repairs, isWhole }) {
   let nameOf;
   const parser = new XMLParser({
     preserveOrder: true,
@@ -59,6 +60,10 @@ export function createXmlReader({ textFields, repairs, isWhole }) {
     entityDecoder: NO_DECODING,
     transformTagName: (name) => nameOf(name),
   });
+  const unreadLeaf = unread
+    ? `|<(${unread})(?:\\s[^<>]*/>|(?:\\s[^<>]*)?>(?:<!\\[CDATA\\[)?[^<]*</\\1>)`
+    : '';
+  const filler = new RegExp(`>(?:\\s+(?=<)${unreadLeaf}){1,50}`, 'g');
   const setTextAside = createTextSetter(textFields);
 
   function readAsWritten(source, texts) {
@@ -92,7 +97,7 @@ export function createXmlReader({ textFields, repairs, isWhole }) {
     }
     nameOf = createNamer(outline);
     try {
-      return readAsWritten(outline.replace(/>\s+</g, '><'), texts) ?? readRepaired(outline, texts);
+      return readAsWritten(outline.replace(filler, '>'), texts) ?? readRepaired(outline, texts);
     } finally {
       nameOf = undefined;
     }

@@ -35,6 +35,10 @@ test('damaged fields keep their words', () => {
   assert.equal(shown(rssItem('<description><p>a<br>b\b &lt;c&gt;</description>')), '<p>a<br>b &lt;c&gt;</p>');
 });
 
+test('line ends are the same from any system', () => {
+  assert.equal(rssItem('<description><pre>a\r\nb\rc</pre></description>').rawHtml, '<pre>a\nb\nc</pre>');
+});
+
 test('what servers print around a feed is passed over', () => {
   for (const before of [
     '\ufeff',
@@ -84,9 +88,9 @@ test('other documents are not feeds', () => {
   }
 });
 
-test('JSON with raw line breaks in its strings is read', () => {
-  const text = '{"version":"https://jsonfeed.org/version/1","items":[{"title":"a\nb"}]}';
-  assert.equal(read(text).entries[0].title, 'a b');
+test('JSON with raw line breaks in its strings, or a last comma, is read', () => {
+  const text = '{"version":"https://jsonfeed.org/version/1","items":[{"title":"a\nb,]"},],}';
+  assert.equal(read(text).entries[0].title, 'a b,]');
 });
 
 test('thousands of entities are fine, plain declared ones expand, and bombs are refused', () => {
