@@ -51,6 +51,7 @@ export function serveImap(socket, mailbox) {
     },
     APPEND: (name, ...rest) => mailbox.file(name.value, Buffer.from(rest.at(-1).value)),
     'UID SEARCH'(...keys) {
+      if (!mailbox.searchesHeaders && /HEADER/.test(JSON.stringify(keys))) throw new Error('Not supported');
       const found = messages.filter((message) => matchesSearch(keys, message, messages.length));
       say(['* SEARCH', ...found.map(({ uid }) => uid)].join(' '));
     },

@@ -30,6 +30,7 @@ export async function startMailbox({ onSent, certificate, imapPort = 0, smtpPort
     sent: [],
     /** Set to a server's words to have every recipient refused with them. */
     refusal: null,
+    searchesHeaders: true,
     accepts: (user, password) => user === ADDRESS && password === mailbox.password,
     file(folder, bytes) {
       const messages = mailbox.folders[folder];

@@ -60,7 +60,7 @@ export const selectDraftIds = async (db, itemId) =>
     (row) => row.id,
   );
 
-export const wasHandled = async (db, messageId) =>
-  Boolean(await db.get('SELECT 1 FROM handled_mail WHERE messageId = ?', [messageId]));
+export const wasHandled = async (db, id) =>
+  Boolean(await db.get('SELECT 1 FROM handled_mail WHERE id = ?', [id]));
 
-export const noteHandled = (messageId) => ['INSERT OR IGNORE INTO handled_mail VALUES (?)', [messageId]];
+export const noteHandled = (id) => ['INSERT OR IGNORE INTO handled_mail VALUES (?)', [id]];

@@ -7,6 +7,7 @@ const NewslettersScreen = lazyPart(() => import('../screens/mail/NewslettersScre
 const MailboxSection = lazyPart(() => import('../screens/mail/MailboxSection'), 'MailboxSection');
 const ReplyAction = lazyPart(() => import('../components/mail/ReplyAction'), 'ReplyAction');
 const Conversation = lazyPart(() => import('../components/mail/Conversation'), 'Conversation');
+const AnswerBanner = lazyPart(() => import('../components/mail/Conversation'), 'AnswerBanner');
 const Unsubscribe = lazyPart(() => import('../components/mail/Unsubscribe'), 'Unsubscribe');
 const NewAnswers = lazyPart(() => import('../components/mail/NewAnswers'), 'NewAnswers');
 
@@ -27,6 +28,7 @@ export const mail = {
   moreLinks: [{ route: 'Newsletters', label: 'Newsletters', icon: 'mail', order: 10 }],
   accountSections: [{ key: 'mail', order: 20, component: MailboxSection }],
   readerActions: [{ place: 'toolbar', order: 20, component: ReplyAction }],
+  readerBanners: [{ order: 10, component: AnswerBanner }],
   readerSections: [
     { order: 10, component: Conversation },
     { order: 90, component: Unsubscribe },

@@ -58,7 +58,7 @@ export const useConversation = (itemId) =>
 export const useUnseenAnswers = () =>
   useQuery((app) => app.replies.unseenAnswers(), [], ['letters']).data ?? [];
 
-/** A draft that is stored as it is typed. `stopSaving` comes before sending or discarding it. */
+/** A draft that is stored as it is typed. `flush` comes before sending or discarding it. */
 export function useDraft({ itemId, answerId }, opened) {
   const [draft, setDraft] = useState(opened);
   const save = useMemo(() => {
@@ -72,5 +72,6 @@ export function useDraft({ itemId, answerId }, opened) {
     setDraft(next);
     save(next);
   }
-  return { draft, change, stopSaving: save.flush };
+  const suggestRecipient = (to) => setDraft((current) => ({ ...current, to: current.to || to }));
+  return { draft, change, suggestRecipient, flush: save.flush };
 }

@@ -131,6 +131,7 @@ test('a reply waits while offline, and its answer is marked on the card and on T
   await expect(page.getByText('New answer')).toBeVisible();
   await page.getByRole('tab', { name: 'Today' }).click();
   await page.getByRole('button', { name: /Ann on “Tides/ }).click();
+  await expect(page.getByText('Ann has answered you, below the post.')).toBeVisible();
   await expect(conversation(page)).toContainText('Hello to you');
   await button(page, 'Back').click();
   await expect(page.getByText('New answer')).toHaveCount(0);

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { getApp } from '../../stores/app';
 import { attempt, messageOf } from '../../stores/feedback';
 import { startReply, useConversation } from '../../stores/replies';
+import { RADIUS } from '../../theme';
 import { Button } from '../Button';
 import { ErrorText } from '../Field';
+import { Banner } from '../States';
 import { Text } from '../Text';
 import { CheckMail } from './CheckMail';
 import { Letter } from './Letter';
@@ -38,7 +40,8 @@ export function Conversation({ post }) {
 }
 
 function Letters({ post, letters, draftIds }) {
-  const newIds = useNewAnswers(letters);
+  const newIds = useNewAnswerIds(letters);
+  useMarkSeen(letters);
   const awaited = letters.at(-1).status === 'sent' && letters.at(-1).id;
   useEffect(() => {
     const timer = awaited && setTimeout(() => attempt(getApp().mailCheck.run), CHECK_AFTER_MS);
@@ -63,16 +66,37 @@ function Letters({ post, letters, draftIds }) {
   );
 }
 
-/** Answers count as seen once their post is on screen, and keep their "New" until it is left. */
-function useNewAnswers(letters) {
-  const isFocused = useIsFocused();
-  const [newIds, setNewIds] = useState([]);
-  const unseen = letters.filter(({ outgoing, seenAt }) => !outgoing && !seenAt).map(({ id }) => id);
-  if (unseen.some((id) => !newIds.includes(id))) setNewIds([...newIds, ...unseen]);
+/** Above the post, so that an answer at the foot of a long one is not missed. */
+export function AnswerBanner({ post, onShowEnd }) {
+  const letters = useConversation(post.id).data?.letters ?? [];
+  const newIds = useNewAnswerIds(letters);
+  const answer = letters.findLast(({ id }) => newIds.includes(id));
+  if (!answer) return null;
+  return (
+    <Banner
+      icon="mail-unread"
+      message={`${answer.senderName || answer.senderAddress} has answered you, below the post.`}
+      action={onShowEnd && { label: 'Read', hint: 'Read the answer', onPress: onShowEnd }}
+      style={{ borderRadius: RADIUS.control }}
+    />
+  );
+}
 
-  const unseenKey = unseen.join();
-  useEffect(() => {
-    if (isFocused && unseenKey) attempt(() => getApp().replies.markSeen(unseenKey.split(',')));
-  }, [isFocused, unseenKey]);
+const unseenIds = (letters) =>
+  letters.filter(({ outgoing, seenAt }) => !outgoing && !seenAt).map(({ id }) => id);
+
+/** An answer stays new until its post is left. */
+function useNewAnswerIds(letters) {
+  const [newIds, setNewIds] = useState([]);
+  const arrived = unseenIds(letters).filter((id) => !newIds.includes(id));
+  if (arrived.length > 0) setNewIds([...newIds, ...arrived]);
   return newIds;
+}
+
+function useMarkSeen(letters) {
+  const isFocused = useIsFocused();
+  const unseen = unseenIds(letters).join();
+  useEffect(() => {
+    if (isFocused && unseen) attempt(() => getApp().replies.markSeen(unseen.split(',')));
+  }, [isFocused, unseen]);
 }

@@ -7,6 +7,9 @@ import { idFrom } from '../ids.js';
 import { mailText } from './mailText.js';
 import { storeIssue } from './storeIssue.js';
 
+/** Some senders use one Message-ID again and again, so that alone does not tell mails apart. */
+const mailId = ({ messageId, from, subject }) => idFrom(`${messageId} ${from.address} ${subject}`);
+
 /** Sorts one check's mail into answers, bounces, newsletters and tests of a private address. */
 export function createSorter(app, { ownAddress, privateAddresses }) {
   const { db, clock, outbox } = app;
@@ -16,7 +19,7 @@ export function createSorter(app, { ownAddress, privateAddresses }) {
 
   async function storeAnswer(mail, parent, handled) {
     const answer = {
-      id: idFrom(mail.messageId),
+      id: mailId(mail),
       itemId: parent.itemId,
       outgoing: false,
       parentId: parent.id,
@@ -56,8 +59,8 @@ export function createSorter(app, { ownAddress, privateAddresses }) {
 
   /** What to do with a mail, judged by its headers alone, or null if it is none of the app's business. */
   async function actionFor(mail) {
-    if (await wasHandled(db, mail.messageId)) return null;
-    const handled = noteHandled(mail.messageId);
+    if (await wasHandled(db, mailId(mail))) return null;
+    const handled = noteHandled(mailId(mail));
     if (mail.isReport) return () => storeBounce(mail, handled);
 
     const tested = testedBy(mail.references);
@@ -71,7 +74,7 @@ export function createSorter(app, { ownAddress, privateAddresses }) {
     const cited = citedLetter(mail, letters);
     if (!cited && privateAddresses.some(({ address }) => mail.recipients.includes(address))) {
       const isEarlierTest = mail.from.address === ownAddress && mail.references.join().includes(ID_MARK);
-      return isEarlierTest ? null : () => storeIssue(app, mail, handled);
+      return isEarlierTest ? null : () => storeIssue(app, mailId(mail), mail, handled);
     }
 
     const parent = cited ?? letterBySubject(mail, letters);

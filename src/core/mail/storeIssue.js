@@ -2,7 +2,6 @@ import { noteLatestPost } from '../../db/sources.js';
 import { resolveAddress } from '../../formats/address.js';
 import { readMailto } from '../../services/mail/addresses.js';
 import { oneLine } from '../../services/mail/threading.js';
-import { idFrom } from '../ids.js';
 import { issueHtml } from './issueHtml.js';
 
 /** The ways out that a mail offers (RFC 2369 and 8058), or undefined. */
@@ -14,7 +13,7 @@ function waysToUnsubscribe({ unsubscribe: links, unsubscribesInOneClick }) {
 }
 
 /** Makes a mail to a private address into a post, and its sender into a source. */
-export async function storeIssue(app, mail, handled) {
+export async function storeIssue(app, id, mail, handled) {
   const sender = oneLine(mail.from.name) || mail.from.address || 'Unknown sender';
   const sourceId = await app.sources.add({
     feedUrl: `mailto:${mail.from.address}`,
@@ -22,9 +21,9 @@ export async function storeIssue(app, mail, handled) {
     title: sender,
   });
   const issue = {
-    id: idFrom(`${sourceId} ${mail.messageId}`),
+    id,
     sourceId,
-    guid: mail.messageId,
+    guid: id,
     title: oneLine(mail.subject),
     publishedAt: mail.receivedAt,
     rawHtml: issueHtml(mail),

@@ -46,7 +46,7 @@ CREATE TABLE newsletter_addresses (
 );
 
 -- Mail that was dealt with, so that a cleared issue or a mended bounce does not come back.
-CREATE TABLE handled_mail (messageId TEXT PRIMARY KEY);
+CREATE TABLE handled_mail (id TEXT PRIMARY KEY);
 `;
 
 export const tables = {

@@ -19,7 +19,7 @@ const PACKAGES = {
   buffer: 'buffer',
   string_decoder: 'string_decoder',
 };
-const SHIMS = { crypto: 'crypto.js', net: 'net.js' };
+const SHIMS = { crypto: 'crypto.js', net: 'net.js', 'process/': 'process.cjs' };
 // Reached only by features that the app leaves off: direct sockets, proxies, logs, compression,
 // attachments from files or addresses, and imapflow's own body decoding.
 const UNUSED = /^(tls|dns|zlib|fs|os|path|url|util|https?|pino|socks|encoding-japanese)$/;

@@ -40,17 +40,13 @@ function Composer({ target, opened }) {
   const online = useOnline();
   const route = useReplyRoute().data;
   const account = useMailAccount().data;
-  const { draft, change, stopSaving } = useDraft(target, opened.draft);
-  const isLooking = useHomePageAddress(
-    post,
-    !opened.draft.to,
-    (address) => draft.to || change('to', address),
-  );
+  const { draft, change, suggestRecipient, flush } = useDraft(target, opened.draft);
+  const isLooking = useHomePageAddress(post, !opened.draft.to, suggestRecipient);
   const [tried, setTried] = useState(false);
   const { errors, ...reply } = readReplyForm(draft, link);
 
   const sending = useAction(async () => {
-    await stopSaving();
+    await flush();
     if (!route) return openAccountsFor(target);
     setTried(true);
     if (Object.keys(errors).length > 0) return undefined;
@@ -63,7 +59,7 @@ function Composer({ target, opened }) {
 
   const discard = () =>
     attempt(async () => {
-      await stopSaving();
+      await flush();
       await getApp().replyDrafts.discard(target);
       navigation.goBack();
       toastWithUndo('Draft discarded', () => getApp().replyDrafts.save(target, draft));

@@ -48,7 +48,9 @@ async function candidateUids(client, terms, { fromUid, since }) {
   const range = { uid: `${fromUid}:*`, since: new Date(since - DAY_MS), draft: false };
   const found = new Set();
   for (const or of chunk(terms, TERMS_PER_SEARCH)) {
-    for (const uid of await searchUids(client, { ...range, or })) found.add(uid);
+    // Where a server cannot search headers, all of them are fetched and sifted here.
+    const uids = await searchUids(client, { ...range, or }).catch(() => searchUids(client, range));
+    for (const uid of uids) found.add(uid);
   }
   // A range that ends in * always takes in the newest message, however low its number.
   return [...found].filter((uid) => uid >= fromUid).sort((a, b) => a - b);
@@ -84,6 +86,8 @@ async function collectFolder(client, path, since, watch) {
       if (mail) await watch.receive(mail);
     }
   }
+  // Once the connection is gone imapflow fetches nothing, and does not complain.
+  if (!client.usable) throw new Error('closed by the server');
   return cursor;
 }
 

@@ -1,5 +1,6 @@
 import PostalMime, { addressParser } from 'postal-mime';
 
+import { withoutControls } from '../../formats/text/withoutControls.js';
 import { isDeliveryReport, readBounce } from './bounces.js';
 import { messageIdsIn } from './messageIds.js';
 
@@ -43,7 +44,7 @@ export async function readMessage(bytes) {
     replyTo: mailboxesIn(all('reply-to'))[0]?.address || from.address,
     recipients: mailboxesIn(all(...RECIPIENT_HEADERS)).map(({ address }) => address),
     subject: parsed.subject ?? '',
-    text: (parsed.text ?? '').replace(/\r\n/g, '\n'),
+    text: withoutControls(parsed.text ?? '').replace(/\r\n/g, '\n'),
     html: parsed.html ?? '',
     attachmentCount: parsed.attachments.filter(({ filename }) => filename).length,
     unsubscribe: (first('list-unsubscribe').match(/<[^<>]+>/g) ?? []).map((link) =>

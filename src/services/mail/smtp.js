@@ -32,9 +32,7 @@ export async function withSmtp({ sockets, server, password }, work) {
 
   try {
     await call('connect');
-    // CRAM-MD5 adds nothing inside TLS, and fails on servers that keep only password hashes.
-    const method = smtp._supportedAuth.find((name) => name === 'PLAIN' || name === 'LOGIN');
-    await call('login', { user: server.user, pass: password, method: method ?? 'PLAIN' });
+    await call('login', { user: server.user, pass: password });
     const result = await work(call);
     smtp.quit();
     return result;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 
+import { answerTo } from '../../../demo/mail/letters.js';
 import { mailApp } from '../../support/mail/mailApp.js';
 
 const DEVICES = 8;
@@ -91,4 +92,19 @@ test('200 replies, with a cut or a kill at every step: none is lost or doubled',
   const asked = questions.reduce((sum, count) => sum + count);
   t.diagnostic(`The user was asked about ${asked} replies`);
   assert.ok(asked > 0 && asked <= 20, 'only a cut around the message data leaves the outcome unknown');
+});
+
+test('a check that is cut at any step loses no answer', async (t) => {
+  const plan = { stepsLeft: Infinity, life: 0, onCut() {} };
+  const { app, mailbox, reply, receive } = await mailApp(t, { wrap: cuttable(plan) });
+  const sent = await reply('Hello');
+  for (let step = 0, wasCut = true; wasCut; step += 1) {
+    // Junk is the last folder checked, where no later command would notice the cut.
+    for (const words of ['One', 'Two']) await mailbox.deliver(answerTo(sent, words), 'Junk');
+    plan.stepsLeft = step;
+    await app.mailCheck.run();
+    wasCut = plan.stepsLeft < 0;
+    plan.stepsLeft = Infinity;
+    assert.equal((await receive()).length, 1 + 2 * (step + 1), `cut at step ${step}`);
+  }
 });

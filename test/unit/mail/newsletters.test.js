@@ -52,6 +52,15 @@ describe('newsletters', { concurrency: 4 }, () => {
     assert.deepEqual((await titles(app)).sort(), ['Alias', 'New', 'Tides']);
   });
 
+  test('issues that share a Message-ID, or have none, are all kept', async (t) => {
+    const { app, receive } = await mailApp(t);
+    const to = await app.newsletters.makeAddress();
+    const shared = { from: FROM, to, messageId: '<same@tides.example>', text: 'Hi' };
+    const bare = { raw: `From: ${FROM.address}\r\nTo: ${to}\r\nSubject: Daily\r\n\r\nHi` };
+    await receive({ ...shared, subject: 'One' }, { ...shared, subject: 'Two' }, bare, bare);
+    assert.equal((await issues(app)).length, 4);
+  });
+
   test('the usual address is refused as an alias', async (t) => {
     const { app, mailbox } = await mailApp(t);
     await assert.rejects(app.newsletters.addAlias(mailbox.address), /all your mail would show here/);

@@ -106,6 +106,14 @@ describe('answers', { concurrency: 4 }, () => {
     assert.equal(mailbox.folders.INBOX[0].fetched, undefined);
   });
 
+  test('a server that cannot search headers still gives up the answer, and only that', async (t) => {
+    const { mailbox, reply, receive } = await mailApp(t);
+    const sent = await reply('Hello');
+    mailbox.searchesHeaders = false;
+    const letters = await receive({ from: 'bank@bank.example', text: 'Private' }, answerTo(sent, 'Yes'));
+    assert.deepEqual(statuses(letters), ['sent', 'received']);
+  });
+
   test('an answer in HTML alone becomes text with its links and quotes', async (t) => {
     const { reply, receive } = await mailApp(t);
     const html = `<style>p{}</style><p>See <a href="https://b.example/?a=1&amp;b=2">this</a> &amp; that</p>
