@@ -1,11 +1,11 @@
-import { collapseSpace } from '../../formats/text/collapseSpace.js';
 import { UserError } from '../../formats/UserError.js';
+import { oneLine } from './threading.js';
 
 export const SIGN_IN_REFUSED = 'Sign-in refused by mail server';
 const MAX_SERVER_WORDS = 400;
 
 /** What a server said, on one line and short enough to show. */
-export const serverWords = (text) => collapseSpace(String(text ?? '').slice(0, MAX_SERVER_WORDS));
+export const serverWords = (text) => oneLine(String(text ?? '').slice(0, MAX_SERVER_WORDS));
 
 /** `cause` carries the server's own words, which often say that an app password is needed. */
 export const signInRefused = (words) =>

@@ -9,7 +9,7 @@ export const MAX_SUBJECT_LENGTH = 500;
 const CLOCK_SLACK_MS = 5 * 60_000;
 
 /** A title can hold line breaks, and a header must not. */
-export const oneLine = (text) => collapseSpace(withoutControls(text));
+export const oneLine = (text) => collapseSpace(withoutControls(text)).trim();
 
 function withoutPrefixes(subject) {
   let rest = oneLine(subject.slice(0, MAX_SUBJECT_LENGTH));

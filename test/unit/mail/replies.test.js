@@ -73,15 +73,20 @@ describe('answers', { concurrency: 4 }, () => {
   test('fault 60: In-Reply-To decides first, then References', async (t) => {
     const { reply, receive } = await mailApp(t);
     const [root, later] = [await reply('First'), await reply('Second')];
-    const [first, second, ...answers] = await receive(
+    const letters = await receive(
       answerTo(later, 'No References', { references: undefined }),
       answerTo(later, 'Names only the root', { references: root.messageId }),
       answerTo(root, 'No In-Reply-To', { inReplyTo: undefined }),
     );
-    assert.deepEqual(
-      answers.map(({ parentId }) => parentId),
-      [second.id, second.id, first.id],
-    );
+    const parentOf = (words) => {
+      const { parentId } = letters.find(({ body }) => body.startsWith(words));
+      return letters.find(({ id }) => id === parentId).messageId;
+    };
+    assert.deepEqual(['No References', 'Names only the root', 'No In-Reply-To'].map(parentOf), [
+      later.messageId,
+      later.messageId,
+      root.messageId,
+    ]);
   });
 
   test('an answer is found in Archive or Junk, and stored once however often it is seen', async (t) => {
