@@ -16,7 +16,7 @@ const native = globalThis.expo.modules;
 const iCloudKeychain = jest.requireMock('react-native-keychain').items;
 const isApple = Platform.OS === 'ios';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 const show = (route) => act(async () => open(route));
 const lastShared = () => native.ExpoSharing.shareAsync.mock.lastCall[0];
 

@@ -1,17 +1,8 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { BACKED_UP_TABLES, describeTables } from '../../db/records.js';
 import { breathe } from '../breathe.js';
 import { areValidPosts, isObject, isValidBatch } from '../transfer/checkContent.js';
+import { bytesOrNull, isBackedUpPath } from '../transfer/storedFiles.js';
 import { damaged, decodeBackup } from './backupFile.js';
-import { isBackedUpPath } from './storedFiles.js';
-
-function bytesOrNull(base64) {
-  try {
-    return fromBase64(base64);
-  } catch {
-    return null;
-  }
-}
 
 /** The piece of a file with its `bytes`, or null unless it starts a file or carries on from `unfinished`. */
 function readPiece({ path, size, offset, base64 }, unfinished) {

@@ -3,7 +3,7 @@ import { mergeRestored, toRecords } from '../../db/records.js';
 import { receivePosts } from '../transfer/receivePosts.js';
 import { mergeMovedSources } from '../transfer/settleSources.js';
 import { readBackup } from './readBackup.js';
-import { listBackedUpFiles } from './storedFiles.js';
+import { listBackedUpFiles } from '../transfer/storedFiles.js';
 
 /** Reads the whole file and stores nothing. `counts` is by table, by kind of mark, and for 'posts' and 'files'. */
 export async function inspectBackup(app, file, onProgress) {

@@ -4,7 +4,7 @@ import { selectSizesAfter, selectWholePosts } from '../../db/wholePosts.js';
 import { breathe } from '../breathe.js';
 import { recordSize, splitBySize } from '../transfer/splitBySize.js';
 import { encodeBackup } from './backupFile.js';
-import { listBackedUpFiles } from './storedFiles.js';
+import { listBackedUpFiles } from '../transfer/storedFiles.js';
 
 const LINE_BYTES = 500_000;
 const POSTS_AT_ONCE = 200;

@@ -5,6 +5,7 @@ import { breathe } from '../breathe.js';
 import { receivePosts } from '../transfer/receivePosts.js';
 import { clearUnfollowed, mergeMovedSources } from '../transfer/settleSources.js';
 import { keptPostId } from './keptPost.js';
+import { storePhotos } from './notePhotos.js';
 import { decodeSyncFile, isNamedFor, mayBeSyncFile } from './syncFile.js';
 
 /** A file may be older than the deletion of what kept its posts. Those are left out. */
@@ -65,7 +66,10 @@ async function checkOwnFiles(session, files) {
   for (const { id, seq } of files.filter((file) => !file.checked)) {
     const { problem } = await read(session, id);
     if (!problem) await session.app.db.write([ledger.markChecked(seq)]);
-    else if (problem !== 'unavailable') await session.app.db.write(ledger.forgetFiles([seq]));
+    else if (problem !== 'unavailable') {
+await session.app.db.write(ledger.forgetFiles([seq]));
+await session.folder.remove(id);
+}
   }
 }
 
@@ -92,7 +96,8 @@ export async function pull(session) {
     if (session.isStopped()) break;
     const { content, problem } = await read(session, entry.id);
     if (content) {
-      await store(session, entry.id, content);
+      await storePhotos(app, content.photos);
+await store(session, entry.id, content);
       for (const batch of content.batches) tables.add(batch.table);
     } else if (problem === 'foreign') await app.db.write([ledger.putFile({ id: entry.id, checked: 1 })]);
     else if (problem === 'unreadable' && isNamedFor(deviceId, entry)) await folder.remove(entry.id);

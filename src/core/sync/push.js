@@ -4,9 +4,11 @@ import { selectKept, selectWholePosts } from '../../db/wholePosts.js';
 import { breathe } from '../breathe.js';
 import { recordSize, splitBySize } from '../transfer/splitBySize.js';
 import { keptPostId } from './keptPost.js';
+import { loadPhotos, photoPathsOf } from './notePhotos.js';
 import { encodeSyncFile, syncFileName } from './syncFile.js';
 
 const POST_OVERHEAD = 1000;
+const USUAL_PHOTO = 500_000;
 const WITHOUT_TEXT = { html: '', articleHtml: null, fingerprint: null, summaryOnly: 1 };
 
 /** Claimed records as `{ table, record, post }`, where `post` describes the post that the record keeps. */
@@ -47,6 +49,7 @@ async function writeFile({ app, folder, deviceId }, kind, entries, isFull) {
     ...about,
     batches: groups.map((group) => toBatch(...group)),
     posts: await loadPosts(app.db, entries),
+    photos: await loadPhotos(app, entries),
   };
   await breathe();
   const name = syncFileName(deviceId, kind, app.newId().slice(0, 12));
@@ -63,8 +66,10 @@ async function writeFile({ app, folder, deviceId }, kind, entries, isFull) {
   ]);
 }
 
-const entrySize = ({ record, post }) =>
-  recordSize(record) + (post ? POST_OVERHEAD + post.withText * post.size : 0);
+const entrySize = ({ table, record, post }) =>
+  recordSize(record) +
+  (post ? POST_OVERHEAD + post.withText * post.size : 0) +
+  USUAL_PHOTO * photoPathsOf(table, record).length;
 
 async function writeAll(session, holder, kind) {
   const { app, limits } = session;

@@ -1,5 +1,6 @@
 import { DATABASE_VERSION } from '../../db/migrations.js';
 import { areValidPosts, isValidBatch, parseOrNull } from '../transfer/checkContent.js';
+import { areValidPhotos } from './notePhotos.js';
 
 const FORMAT = 'blog-rss-reader-sync';
 const VERSION = 1;
@@ -22,7 +23,8 @@ const isValidContent = (content, shapes) =>
   Number.isFinite(content.writtenAt) &&
   Array.isArray(content.batches) &&
   content.batches.every((batch) => isValidBatch(batch, shapes)) &&
-  areValidPosts(content.posts);
+  areValidPosts(content.posts) &&
+  areValidPhotos(content.photos);
 
 /** Resolves to `{ content }`, or to `{ problem }`: 'foreign', 'newer' or 'unreadable' (perhaps only half here yet). */
 export async function decodeSyncFile(text, digest, shapes) {

@@ -84,7 +84,8 @@ export async function receivePosts(app, posts, { cause, alongside = [] }) {
     present,
   );
   const twinIds = added.filter((post) => post.twinOf).map((post) => post.id);
-  await app.posts.put([...added, ...completed].map(toDraft), {
+  const drafts = [...added.map((post) => ({ ...toDraft(post), isNew: true })), ...completed.map(toDraft)];
+  await app.posts.put(drafts, {
     cause,
     alongside: [stored.keepExcerpts([...added, ...completed]), ...alongside, ...shareMarks(twinIds)],
   });

@@ -15,7 +15,7 @@ const KINDS = [
   ['highlights', 'Highlights'],
   ['post_notes', 'Notes on posts'],
   ['site_posts', 'Notes for your blog'],
-  ['replies', 'Replies'],
+  ['letters', 'Replies and answers'],
   ['rules', 'Rules'],
   ['books', 'Books'],
   ['jobs', 'Jobs'],

@@ -29,7 +29,10 @@ export function SuggestedWriters() {
   const sources = useSources().data ?? [];
   const followed = new Map(
     sources.flatMap((source) =>
-      addressKeys(source.feedUrl, source.url, ...source.aliases).map((key) => [key, source.id]),
+      [source.id, ...addressKeys(source.feedUrl, source.url, ...source.aliases)].map((key) => [
+        key,
+        source.id,
+      ]),
     ),
   );
 
@@ -64,7 +67,7 @@ export function SuggestedWriters() {
       title="Suggested writers"
       footnote="This list ships with the app. No site is contacted until you follow it."
     >
-      <Cluster style={{ paddingHorizontal: GUTTER, paddingVertical: 4, rowGap: 0 }}>
+      <Cluster style={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}>
         <Chip
           icon="pricetag"
           trailingIcon="chevron-down"
@@ -79,13 +82,7 @@ export function SuggestedWriters() {
         />
       </Cluster>
       {writers.slice(0, shown).map((writer) => (
-        <Writer
-          key={writer.feedUrl}
-          writer={writer}
-          sourceId={addressKeys(writer.feedUrl, writer.url)
-            .map((key) => followed.get(key))
-            .find(Boolean)}
-        />
+        <Writer key={writer.feedUrl} writer={writer} followed={followed} />
       ))}
       {writers.length > shown && (
         <Button
@@ -98,9 +95,12 @@ export function SuggestedWriters() {
   );
 }
 
-function Writer({ writer, sourceId }) {
-  const following = useAction(() => followWriter(writer));
+function Writer({ writer, followed }) {
+  // A feed that has moved is followed at an address that the list does not know.
+  const [followedId, setFollowedId] = useState(null);
+  const following = useAction(async () => setFollowedId(await followWriter(writer)));
   const { title, url, feedUrl, topics } = writer;
+  const sourceId = [followedId, ...addressKeys(feedUrl, url)].map((key) => followed.get(key)).find(Boolean);
   const isFollowed = sourceId && !following.busy;
   const button = isFollowed
     ? {
@@ -120,7 +120,7 @@ function Writer({ writer, sourceId }) {
     <View>
       <Row
         title={title}
-        description={`${topics.map(topicName).join(', ')} · ${hostOf(url ?? feedUrl)}`}
+        description={`${topics.map(topicName).join(', ')}\n${hostOf(url ?? feedUrl)}`}
         control={<Button style={{ marginRight: 8, paddingHorizontal: 12 }} {...button} />}
       />
       {following.error && (

@@ -1,5 +1,7 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 /** The folders of `app.files` that hold what the user keeps. The rest can be downloaded again. */
-export const BACKED_UP_FOLDERS = ['pages', 'notes'];
+const BACKED_UP_FOLDERS = ['pages', 'notes'];
 
 const SAFE_PATH = new RegExp(`^(${BACKED_UP_FOLDERS.join('|')})(/[\\w-][\\w.-]{0,200}){1,8}$`);
 
@@ -9,4 +11,12 @@ export const isBackedUpPath = (path) => typeof path === 'string' && SAFE_PATH.te
 export async function listBackedUpFiles(files) {
   const folders = await Promise.all(BACKED_UP_FOLDERS.map((folder) => files.list(folder)));
   return folders.flat().filter((file) => isBackedUpPath(file.path));
+}
+
+export function bytesOrNull(base64) {
+  try {
+    return fromBase64(base64);
+  } catch {
+    return null;
+  }
 }

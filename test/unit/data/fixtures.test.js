@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { createFiles } from '../../../node/files.js';
+import { openSqlite } from '../../../node/sqlite.js';
+import { ROOT } from '../../../scripts/support/project.js';
+import { restoreText } from '../../support/data/contents.js';
+import { PASSAGE, PHOTO, postTitled } from '../../support/data/sampleLife.js';
+import { syncAll, syncingApp, temporaryFolder } from '../../support/data/syncingApps.js';
+import { testApp, titles } from '../../support/testApp.js';
+
+const RELEASES = join(ROOT, 'test/fixtures/releases');
+
+async function assertHoldsWhatSyncs(app) {
+  const [people, ...otherFolders] = (await app.folders.tree()).folders;
+  assert.deepEqual(
+    [people.folders[0].path, people.sourceIds.length, otherFolders],
+    [['People', 'Friends'], 1, []],
+  );
+  assert.deepEqual((await titles(app, { mark: 'saved' })).sort(), ['Sample page', 'Saved']);
+  assert.deepEqual(await titles(app, { mark: 'liked' }), ['Liked']);
+  assert.match((await app.posts.body(await postTitled(app, 'Sample page'))).html, /A sample paragraph/);
+  assert.equal((await app.annotations.highlightsOf(await postTitled(app, 'Highlighted')))[0].text, PASSAGE);
+  assert.equal(await app.annotations.noteOf(await postTitled(app, 'Noted')), 'Sample note');
+  assert.equal((await app.rules.list())[0].term, 'lottery');
+  assert.deepEqual(await app.files.read((await app.sitePosts.list(1))[0].photos[0].path), PHOTO);
+}
+
+async function assertHoldsEverything(app) {
+  await assertHoldsWhatSyncs(app);
+  await app.jobs.runOnly('muted words');
+  assert.deepEqual((await titles(app, { unread: true })).sort(), [
+    'Answered',
+    'Highlighted',
+    'Liked',
+    'Noted',
+    'Saved',
+    'Unread',
+  ]);
+  assert.equal((await app.replies.conversation(await postTitled(app, 'Answered')))[0].body, 'Sample reply');
+  assert.equal((await app.files.list('pages')).length, 1);
+}
+
+for (const release of existsSync(RELEASES) ? readdirSync(RELEASES) : []) {
+  const fixture = (name) => join(RELEASES, release, name);
+
+  test(`the database of release ${release} opens`, async (t) => {
+    const folder = temporaryFolder(t);
+    writeFileSync(join(folder, 'reader.db'), gunzipSync(readFileSync(fixture('database.sqlite.gz'))));
+    cpSync(fixture('files'), join(folder, 'files'), { recursive: true });
+    const app = await testApp(t, {
+      sqlite: openSqlite(join(folder, 'reader.db')),
+      files: createFiles(join(folder, 'files')),
+    });
+    await assertHoldsEverything(app);
+
+    const schemaOf = ({ db }) =>
+      db.all(
+        'SELECT t.name AS tableName, c.name FROM pragma_table_list t, pragma_table_info(t.name) c ORDER BY 1, 2',
+      );
+    assert.deepEqual(
+      await schemaOf(app),
+      await schemaOf(await testApp(t)),
+      'A change of schema needs a migration',
+    );
+  });
+
+  test(`the backup of release ${release} restores`, async (t) => {
+    const app = await testApp(t);
+    await restoreText(app, readFileSync(fixture('backup.jsonl')));
+    await assertHoldsEverything(app);
+    assert.equal(app.settings.get('theme'), 'sepia');
+  });
+
+  test(`the sync folder of release ${release} can be joined`, async (t) => {
+    const folder = temporaryFolder(t);
+    cpSync(fixture('sync'), folder, { recursive: true });
+    const app = await syncingApp(t, folder);
+    await syncAll(app);
+    await assertHoldsWhatSyncs(app);
+  });
+}
