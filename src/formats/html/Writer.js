@@ -1,4 +1,3 @@
-import { collapseSpace } from '../text/collapseSpace.js';
 import { withoutControls } from '../text/withoutControls.js';
 import { Addresses } from './Addresses.js';
 import { Anchors } from './Anchors.js';
@@ -14,7 +13,7 @@ import { Citations } from './Citations.js';
 import { AUTO_DIRECTION, ruleFor } from './elements.js';
 import { OpenElements } from './OpenElements.js';
 import { NO_ATTRIBUTES } from './scanHtml.js';
-import { Words } from './Words.js';
+import { evenlySpaced, Words } from './Words.js';
 
 // Deeper elements lose their tags and keep their words. Browsers stop nesting at 512.
 const DEEPEST = 200;
@@ -52,7 +51,7 @@ export class Writer {
     if (NOT_PLAIN.test(source)) {
       const text = withoutControls(decode ? decode(source) : source);
       this.pieces.push(hasMarkup(text) ? text.replace(MARKUP, escapeOne) : text);
-      words = collapseSpace(text);
+      words = evenlySpaced(text);
     } else this.pieces.push(source);
     this.words.add(words);
     if (words === '' || words === ' ') return;

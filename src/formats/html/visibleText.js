@@ -1,12 +1,12 @@
-import { collapseSpace } from '../text/collapseSpace.js';
 import { BLOCK_TAGS } from './blockTags.js';
+import { evenlySpaced } from './Words.js';
 
 const BLOCK_TAG = new RegExp(`</?(?:${BLOCK_TAGS.join('|')})\\b[^<>]*>`, 'g');
 const CHARACTERS = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
 
 /** The words of HTML that cleanHtml or textToHtml wrote, on one line. It needs no parser, so it loads fast. */
 export function visibleText(cleanedHtml) {
-  return collapseSpace(
+  return evenlySpaced(
     (cleanedHtml ?? '')
       .replace(BLOCK_TAG, ' ')
       .replace(/<[^<>]*>/g, '')

@@ -1,6 +1,4 @@
-const UNEVEN_SPACE = /[ \t\n\r\xa0]{2,}|[\t\n\r\xa0]/g;
-
-/** Makes each run of spaces and line breaks a single space. */
+/** One line, with a single space between words and none at the ends. */
 export function collapseSpace(text) {
-  return text.replace(UNEVEN_SPACE, ' ');
+  return text.replace(/\s+/g, ' ').trim();
 }

@@ -1,3 +1,4 @@
+import { collapseSpace } from './collapseSpace.js';
 import { decodeEntities } from './decodeEntities.js';
 import { withoutControls } from './withoutControls.js';
 
@@ -25,5 +26,5 @@ export function plainLine(text, mayHoldTags = true) {
   if (text.length <= LONGEST_LINE && !UNEVEN.test(text)) return text.trim();
   const line = text.slice(0, LONGEST_LINE);
   const decoded = decodeEntities(mayHoldTags && line.includes('<') ? withoutFormatting(line) : line);
-  return withoutControls(decoded).replace(/\s+/g, ' ').trim();
+  return collapseSpace(withoutControls(decoded));
 }
