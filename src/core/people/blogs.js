@@ -1,4 +1,10 @@
-import { BLOG_HOSTS, NOT_BLOGS, NOT_BLOGS_ANYWHERE, SHARED_HOSTS } from '../../data/notBlogs.js';
+import {
+  BLOG_HOSTS,
+  NOT_BLOGS,
+  NOT_BLOGS_ANYWHERE,
+  SERVICE_NAMES,
+  SHARED_HOSTS,
+} from '../../data/notBlogs.js';
 import { hostOf, siteOf } from '../../formats/address.js';
 import { isLargeMedia } from '../sources/classify.js';
 
@@ -8,8 +14,9 @@ const platforms = new Set([...BLOG_HOSTS, ...SHARED_HOSTS]);
 
 const ORIGIN_AND_FOLDER = /^(https?:\/\/)(?:[^/?#]*@)?([^/?#]+)\/?([^/?#]*)/i;
 const ANY_COUNTRY = new RegExp(`(?:^|\\.)(?:${NOT_BLOGS_ANYWHERE.join('|')})(?:\\.com?)?\\.[a-z]{2,3}$`);
-const SERVICE_HOST =
-  /^(?:shop|store|cdn|static|api|docs|git|mastodon|social)\.[^.]+\.|\.(?:gov|mil)(?:\.\w\w)?$/;
+const SERVICE_HOST = new RegExp(
+  `^(?:${SERVICE_NAMES.join('|')})\\.[^.]{4,}\\.|\\.(?:gov|mil)(?:\\.\\w\\w)?$`,
+);
 // A profile or status on any federated server, a shop's product, or a file.
 const SERVICE_PATH =
   /\/\/[^/]+\/(?:@[^/]+(?:\/\d+)?\/?$|users\/[^/]+\/statuses\/|products\/|cart$)|\/[^/]+\/[^/]*\.(?:jpe?g|png|gif|webp|svg|pdf|zip|gz|dmg|mp[34])$/i;

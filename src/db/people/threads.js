@@ -10,7 +10,11 @@ const NAMES_THE_POST = `(
     SELECT 1 FROM items other
     WHERE other.urlKey = target.urlKey AND +other.sourceId = target.sourceId AND other.id != target.id))))`;
 
-const IS_ANSWER = `answer.sourceId IS NOT target.sourceId AND ${NAMES_THE_POST}`;
+// A link blog's posts carry the addresses of other sites, so its two feeds can seem to answer each other.
+const IS_ONE_SITE = `(answer.sourceId IS target.sourceId OR EXISTS (
+  SELECT 1 FROM source_status a, source_status b WHERE a.id = answer.sourceId AND b.id = target.sourceId AND a.url = b.url))`;
+
+const IS_ANSWER = `NOT ${IS_ONE_SITE} AND ${NAMES_THE_POST}`;
 
 // A post that two sources carry counts once.
 const ONCE = (item) => `COALESCE(${item}.url, ${item}.id)`;

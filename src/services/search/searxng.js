@@ -10,9 +10,7 @@ export function createSearxng(http, service) {
   return {
     async query(text, { newsOnly, signal } = {}) {
       const suffix = `&categories=${newsOnly ? 'news' : 'general,news'}`;
-      // A word that starts with one of these is a command to SearXNG, such as a jump to another site.
-      const words = text.replace(/(^|\s)[!:<]+/g, '$1');
-      const response = await askService(http, service, words, { signal, suffix });
+      const response = await askService(http, service, text, { signal, suffix });
       const answer = await response.json().catch(() => null);
       if (!Array.isArray(answer?.results)) {
         throw serviceError(service.address, 'did not answer with search results.', 'not-results');

@@ -68,9 +68,9 @@ test('two feeds of one site are one person', async (t) => {
 test('code hosts, shops, social sites, large media and files are no blogs', () => {
   const no = `github.com/ann/x gist.github.com/ann amazon.co.uk/dp/1 www.amazon.com/x shop.ann.test/ x.com/ann
     town.test/@ann/1093 en.wikipedia.org/wiki/Tide youtu.be/x nytimes.com/2026/a medium.com/ substack.com/home
-    maps.google.de/ ann.test/paper.pdf nasa.gov/moon`;
+    maps.google.de/ ann.test/paper.pdf nasa.gov/moon wiki.archlinux.org/x`;
   const yes = `ann.github.io/a ann.substack.com/p/a medium.com/@ann/a-1 box.com.test/ amazonia.test/ ann.md/
-    social.blog/a uni.edu/~ann/a ann.wordpress.com/ googler.test/ ann.zip/`;
+    social.blog/a uni.edu/~ann/a ann.wordpress.com/ googler.test/ ann.zip/ mail.co.uk/`;
   for (const address of no.split(/\s+/)) assert.equal(mayBeBlog(`https://${address}`), false, address);
   for (const address of yes.split(/\s+/)) assert.equal(mayBeBlog(`https://${address}`), true, address);
   assert.deepEqual(blogOf('https://medium.com/@Ann/a-1?x'), {

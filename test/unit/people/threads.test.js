@@ -66,6 +66,14 @@ test('a site that links to itself is not replying, from any of its feeds or subd
   assert.deepEqual(await replies(), []);
 });
 
+test("a link blog's two feeds do not answer each other", async (t) => {
+  const { app, person, join, bea, replies } = await withOriginal(t);
+  const second = person('second', [{ title: 'The same item', html: linkTo(POST) }]);
+  await join(bea, second);
+  await app.sources.learn(second.id, { url: bea.url });
+  assert.deepEqual(await replies(), []);
+});
+
 test('two writers on one shared host can answer each other', async (t) => {
   const url = 'https://medium.com/@bea/tides-1a2b';
   const { person, join, bea, replies } = await withOriginal(t, { url });
