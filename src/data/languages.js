@@ -1,15 +1,15 @@
 /** The languages of the bundled list. Phones have no Intl.DisplayNames. */
 export const LANGUAGE_NAMES = {
-  de: 'German',
   en: 'English',
-  es: 'Spanish',
+  zh: 'Chinese',
+  nl: 'Dutch',
   fr: 'French',
+  de: 'German',
   it: 'Italian',
   ja: 'Japanese',
-  nl: 'Dutch',
   pl: 'Polish',
   pt: 'Portuguese',
   ru: 'Russian',
+  es: 'Spanish',
   uk: 'Ukrainian',
-  zh: 'Chinese',
 };

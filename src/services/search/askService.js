@@ -17,8 +17,8 @@ export const serviceError = (address, fault, code) => new UserError(`${hostOf(ad
 
 /** Sends the words to a service that the user entered: `{ address, template }`. Resolves to a 2xx answer. */
 export async function askService(http, { address, template }, text, { signal, suffix = '' }) {
-      // A word that starts with one of these is a command to SearXNG, such as a jump to another site.
-      const words = text.replace(/(^|\s)[!:<]+/g, '$1');
+  // A word that starts with one of these is a command to SearXNG, such as a jump to another site.
+  const words = text.replace(/(^|\s)[!:<]+/g, '$1');
   const url = template.replaceAll('{searchTerms}', encodeURIComponent(words)) + suffix;
   const response = await requestService(http, url, { from: address, signal });
   if (response.ok) return response;
