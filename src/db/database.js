@@ -1,4 +1,5 @@
 import { UserError } from '../formats/UserError.js';
+import { createGroupWriter } from './groupWriter.js';
 import { alsoChanges } from './schema/index.js';
 
 const WRITTEN_TABLE = /\b(?:INSERT(?: OR \w+)? INTO|DELETE FROM|(?<!DO )UPDATE(?: OR \w+)?)\s+"?(\w+)/i;
@@ -43,15 +44,18 @@ export function createDatabase(driver) {
     return result;
   }
 
+  /** Runs the statements as one transaction, and returns the rows of each. */
+  async function write(statements) {
+    if (statements.length === 0) return [];
+    const results = await atomically((execute) => execute([['BEGIN', []], ...statements, ['COMMIT', []]]));
+    return results.slice(1, -1);
+  }
+
   return {
     ...readers((statements) => inTurn(() => driver.execute(statements))),
 
-    /** Runs the statements as one transaction, and returns the rows of each. */
-    async write(statements) {
-      if (statements.length === 0) return [];
-      const results = await atomically((execute) => execute([['BEGIN', []], ...statements, ['COMMIT', []]]));
-      return results.slice(1, -1);
-    },
+    write,
+    writeTogether: createGroupWriter(write),
 
     /** For writes that depend on reads. `work` gets `all`, `get` and `write`. */
     transaction: (work) =>

@@ -1,2 +1,15 @@
-// With a write-ahead log, NORMAL survives a killed app whole, and a power cut costs only the last commits.
-export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL';
+export const CONNECTION_PRAGMAS = [
+  // Only a new, empty file takes these two. The second lets clearing posts give space back.
+  'page_size = 8192',
+  'auto_vacuum = INCREMENTAL',
+  // With a write-ahead log, NORMAL survives a killed app whole, and a power cut costs only the last commits.
+  'journal_mode = WAL',
+  'synchronous = NORMAL',
+  // A refresh rewrites the same index pages many times; a longer log copies each back once.
+  'wal_autocheckpoint = 5000',
+  'journal_size_limit = 8388608',
+  'cache_size = -16384',
+  'temp_store = MEMORY',
+]
+  .map((pragma) => `PRAGMA ${pragma}`)
+  .join('; ');

@@ -17,8 +17,10 @@ export function attachPosts(app) {
    * `{ id, sourceId, guid, url, title, author, siteName, imageUrl, language, publishedAt, firstSeenAt, rawHtml,
    * articleHtml, baseUrl, paywalled, summaryOnly, fingerprint, twinOf, twinSourceId, extra }`; only `id` is needed.
    * Putting an id again rewrites the post and keeps its marks. Emits 'posts' with `{ posts, cause }`.
+   * `oneOfMany` lets it share a commit with other calls made at about the same time, and `onCleaned` is
+   * called when only that commit is left.
    */
-  async function put(drafts, { alongside = [], cause } = {}) {
+  async function put(drafts, { alongside = [], cause, oneOfMany, onCleaned } = {}) {
     const { preparePost } = await import('./preparePost.js');
     const posts = [];
     for (const draft of drafts) {
@@ -30,7 +32,8 @@ export function attachPosts(app) {
     );
     const stepStatements =
       posts.length > 0 ? await Promise.all(intakeSteps.map((step) => step(posts, cause))) : [];
-    await db.write(statements.concat(...stepStatements, alongside));
+    onCleaned?.();
+    await (oneOfMany ? db.writeTogether : db.write)(statements.concat(...stepStatements, alongside));
     if (posts.length > 0) events.emit('posts', { posts, cause });
     return posts;
   }

@@ -3,14 +3,14 @@ import { cleanHtml } from '../../formats/html/cleanHtml.js';
 import { readingMinutes } from './readingTime.js';
 
 const EXCERPT_LENGTH = 280;
+const LONGEST_WORD = 20;
 
+/** The start of one line of text, cut at a space where there is one near. */
 export function excerptOf(text) {
-  const start = text
-    .slice(0, 2 * EXCERPT_LENGTH)
-    .replace(/\s+/g, ' ')
-    .trim();
-  if (start.length <= EXCERPT_LENGTH) return start;
-  return `${start.slice(0, EXCERPT_LENGTH).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`;
+  if (text.length <= EXCERPT_LENGTH) return text;
+  const space = text.lastIndexOf(' ', EXCERPT_LENGTH);
+  const splitsPair = text.codePointAt(EXCERPT_LENGTH - 1) > 0xffff;
+  return `${text.slice(0, space >= EXCERPT_LENGTH - LONGEST_WORD ? space : EXCERPT_LENGTH - splitsPair)}…`;
 }
 
 /** A draft as it will be stored, with what cleaning found: `text`, `links`, `likeOf` and `inReplyTo`. */
@@ -22,13 +22,24 @@ export function preparePost(draft, now) {
   // A post dated in the future would otherwise stay on top until then.
   const undated = draft.keepDate || !(draft.publishedAt <= now) || draft.publishedAt === null;
   const extra = cleaned.mailto ? { ...draft.extra, mailto: cleaned.mailto } : draft.extra;
+  // Spelled out, because spreading the draft here took a tenth of a refresh.
   return {
-    ...draft,
-    title: draft.title ?? '',
+    id: draft.id,
+    isNew: draft.isNew,
+    sourceId: draft.sourceId,
+    guid: draft.guid,
+    url: draft.url,
     urlKey: draft.urlKey ?? (draft.url ? addressKey(draft.url) : null),
+    title: draft.title ?? '',
+    author: draft.author,
+    siteName: draft.siteName,
+    language: draft.language,
+    fingerprint: draft.fingerprint,
+    twinOf: draft.twinOf,
+    twinSourceId: draft.twinSourceId,
     html: cleaned.html,
     articleHtml: article?.html,
-    text: article ? `${cleaned.text}\n${article.text}` : cleaned.text,
+    text: article ? `${cleaned.text} ${article.text}` : cleaned.text,
     links: draft.extra?.externalUrl ? [draft.extra.externalUrl, ...cleaned.links] : cleaned.links,
     likeOf: cleaned.likeOf,
     inReplyTo: draft.extra?.inReplyTo ? [...draft.extra.inReplyTo, ...cleaned.inReplyTo] : cleaned.inReplyTo,

@@ -1,6 +1,6 @@
 const WORDS_A_MINUTE = 230;
 const CHARACTERS_A_MINUTE = 400;
-const SAMPLE_LENGTH = 600;
+const SAMPLE_LENGTH = 400;
 
 /** Thai, Lao, Myanmar, Khmer, kana and Han: scripts written without spaces between words. */
 export const UNSPACED =
@@ -12,8 +12,9 @@ export function readingMinutes(text) {
   if (!text) return 0;
   const sample = text.length <= 3 * SAMPLE_LENGTH ? text : sampleOf(text);
   const spaced = sample.replace(UNSPACED_RUNS, '');
-  const minutes =
-    spaced.split(' ').length / WORDS_A_MINUTE + (sample.length - spaced.length) / CHARACTERS_A_MINUTE;
+  let words = 1;
+  for (let at = spaced.indexOf(' '); at >= 0; at = spaced.indexOf(' ', at + 1)) words += 1;
+  const minutes = words / WORDS_A_MINUTE + (sample.length - spaced.length) / CHARACTERS_A_MINUTE;
   return Math.max(1, Math.round((minutes * text.length) / sample.length));
 }
 

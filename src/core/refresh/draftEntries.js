@@ -53,12 +53,10 @@ async function fingerprinted(entry, digest) {
   let extra;
   for (const field of EXTRA_FIELDS) if (entry[field]?.length) extra = { ...extra, [field]: entry[field] };
   const content = extra ? entry.rawHtml + JSON.stringify(extra) : entry.rawHtml;
-  return {
-    ...entry,
-    extra,
-    urlKey: entry.url ? addressKey(entry.url) : null,
-    fingerprint: shortId(await digest(content)),
-  };
+  entry.extra = extra;
+  entry.urlKey = entry.url ? addressKey(entry.url) : null;
+  entry.fingerprint = shortId(await digest(content));
+  return entry;
 }
 
 const isChanged = ({ entry, guid, item }) =>

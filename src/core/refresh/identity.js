@@ -18,7 +18,9 @@ export function nameEntries(entries) {
     const shortGuid = entry.guid ? plain(entry.guid) : address || label;
     const longGuid = `${shortGuid}\n${address}\n${label}`;
     if (named.has(longGuid)) continue;
-    named.set(longGuid, Object.assign(entry, { shortGuid, longGuid }));
+    entry.shortGuid = shortGuid;
+    entry.longGuid = longGuid;
+    named.set(longGuid, entry);
     uses.set(shortGuid, (uses.get(shortGuid) ?? 0) + 1);
   }
   for (const entry of named.values()) entry.sharesGuid = uses.get(entry.shortGuid) > 1;

@@ -1,8 +1,12 @@
 import { noteLatestPost, putStatus } from '../../db/sources.js';
 import { breathe } from '../breathe.js';
+import { createTurns } from '../net/turns.js';
 import { kindOf, soleAuthor, typeOf } from '../sources/classify.js';
 import { draftEntries } from './draftEntries.js';
 import { freshUntil, parseResponse, refusalOf, requestFeed } from './fetchFeed.js';
+
+// A few at a time: the first posts then show early, and few parsed feeds are in memory at once.
+const takeParsingTurn = createTurns(6, 5000);
 
 /** Fetches one source and stores what is new. Resolves to the statements that are still to be written. */
 export async function refreshSource(app, source) {
@@ -21,17 +25,32 @@ export async function refreshSource(app, source) {
     return [putStatus(source.id, status), ...move];
   }
 
-  await breathe();
-  const feed = await parseResponse(response).catch(async (error) => {
-    const refusal = await refusalOf(response, app.clock.now());
-    throw refusal.code === 'walled' ? refusal : error;
-  });
-  await storeFeed(app, source, { feed, response, bodyHash }, move);
+  const leave = await takeParsingTurn();
+  try {
+    await breathe();
+    const feed = await parseResponse(response).catch(async (error) => {
+      const refusal = await refusalOf(response, app.clock.now());
+      throw refusal.code === 'walled' ? refusal : error;
+    });
+    const { total, done } = app.refresh.progress();
+    await storeFeed(app, source, { feed, response, bodyHash }, move, {
+      oneOfMany: total - done > 1,
+      onCleaned: leave,
+    });
+  } finally {
+    leave();
+  }
   return [];
 }
 
 /** Posts and validators are stored together, so a kill cannot leave a feed marked as seen but unread. */
-export async function storeFeed(app, source, { feed, response, bodyHash, iconUrl }, statements = []) {
+export async function storeFeed(
+  app,
+  source,
+  { feed, response, bodyHash, iconUrl },
+  statements = [],
+  options,
+) {
   const status = {
     ...succeeded(app, response, feed.ttlMinutes),
     ...validators(response, bodyHash),
@@ -50,6 +69,7 @@ export async function storeFeed(app, source, { feed, response, bodyHash, iconUrl
   };
   await app.posts.put(await draftEntries(app, source, feed), {
     alongside: [...statements, putStatus(source.id, status), noteLatestPost(source.id)],
+    ...options,
     cause: source.lastFetched ? 'refresh' : 'first-fetch',
   });
 }
