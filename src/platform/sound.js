@@ -6,9 +6,10 @@ export const claimSoundOutput = () =>
 
 /** Starts playing one recording. `onStatus` gets `{ playing, loading, seconds, duration, ended, failed }`. */
 export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }, onStatus) {
-  const player = createAudioPlayer({ uri });
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   let stage = 'loading';
   let wanted = true;
+  let onLockScreen = false;
 
   async function begin() {
     stage = 'seeking';
@@ -17,11 +18,10 @@ export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }
     if (stage === 'closed') return;
     stage = 'ready';
     player.setPlaybackRate(rate, 'high');
-    player.setActiveForLockScreen(
-      true,
-      { title, artist: subtitle, artworkUrl: imageUrl ?? undefined },
-      { showSeekForward: true, showSeekBackward: true },
-    );
+    const metadata = { title, artist: subtitle, artworkUrl: imageUrl ?? undefined };
+    if (onLockScreen) player.updateLockScreenMetadata(metadata);
+    else player.setActiveForLockScreen(true, metadata, { showSeekForward: true, showSeekBackward: true });
+    onLockScreen = true;
     if (wanted) player.play();
   }
 
@@ -44,6 +44,12 @@ export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }
   if (player.isLoaded) report(player.currentStatus);
 
   return {
+    replace(next) {
+      ({ title, startSeconds } = next);
+      stage = 'loading';
+      wanted = true;
+      player.replace({ uri: next.uri });
+    },
     play() {
       wanted = true;
       if (stage === 'ready') player.play();

@@ -3,8 +3,8 @@ const STATUS_EVENTS = ['play', 'playing', 'pause', 'waiting', 'timeupdate', 'dur
 export const claimSoundOutput = async () => {};
 
 // expo-audio's browser player leaves a failed `play()` unhandled and never reports buffering.
-export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }, onStatus) {
-  const audio = Object.assign(new Audio(uri), { playbackRate: rate, currentTime: startSeconds });
+export function openSound(recording, onStatus) {
+  const audio = new Audio();
   const stop = new AbortController();
   const on = (type, listener) => audio.addEventListener(type, listener, { signal: stop.signal });
   const report = (event) =>
@@ -20,13 +20,23 @@ export function openSound({ uri, title, subtitle, imageUrl, startSeconds, rate }
 
   // A recording that cannot load raises `error`; a start that the browser refuses leaves it paused.
   const play = () => audio.play().catch(() => stop.signal.aborted || audio.error || report());
-  play();
-  if (navigator.mediaSession) {
+
+  function replace({ uri, title, subtitle, imageUrl, startSeconds, rate }) {
+    Object.assign(audio, {
+      src: uri,
+      defaultPlaybackRate: rate,
+      playbackRate: rate,
+      currentTime: startSeconds,
+    });
+    play();
+    if (!navigator.mediaSession) return;
     const artwork = imageUrl ? [{ src: imageUrl }] : [];
     navigator.mediaSession.metadata = new MediaMetadata({ title, artist: subtitle, artwork });
   }
+  replace(recording);
 
   return {
+    replace,
     play,
     pause: () => audio.pause(),
     seek: (seconds) => (audio.currentTime = seconds),

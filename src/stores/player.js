@@ -46,13 +46,12 @@ export async function playQueue(queue) {
   const { openSound, createQueuePlayback } = await import('./playbacks');
   const { key, subtitle, route, tracks } = queue;
   const imageUrl = getApp().settings.get('remoteImages') ? queue.imageUrl : null;
-  function openListed(recording, onStatus) {
-    const host = /^https?:/i.test(recording.uri) && hostnameOf(recording.uri);
-    if (host) getApp().events.emit('request', { host, purpose: 'Audio and video' });
-    return openSound(recording, onStatus);
+  function onLoad(uri) {
+    if (/^https?:/i.test(uri))
+      getApp().events.emit('request', { host: hostnameOf(uri), purpose: 'Audio and video' });
   }
   await startPlaying({ kind: 'audio', key, subtitle, route, tracks }, (rate, onChange) =>
-    createQueuePlayback({ ...queue, imageUrl, openSound: openListed, rate }, onChange),
+    createQueuePlayback({ ...queue, imageUrl, openSound, onLoad, rate }, onChange),
   );
 }
 

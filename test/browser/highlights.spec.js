@@ -1,14 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import {
-  articleOf,
-  button,
-  followInBrowser,
-  highlight,
-  openPost,
-  readSample,
-  selectText,
-} from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { articleOf, highlight, readPost, readSample, selectText } from '../support/reading.js';
 
 const WIND = 'They leave out the wind, which can hold the tide back for an hour.';
 const REEDS = 'When the reeds lean inland, I take the long way home.';
@@ -23,8 +16,8 @@ test('acceptance 9: two highlights export as Markdown under their articles’ ti
     { title: 'Reeds', html: `<p>So I watch. ${REEDS}</p>` },
   ];
   const blog = web.addBlog({ name: 'ann', posts });
-  await followInBrowser(page, blog.url);
-  await openPost(page, 'Tides');
+  await follow(page, blog.url);
+  await readPost(page, 'Tides');
   await highlight(page, WIND);
   await button(page, 'Next post').click();
   await expect(articleOf(page)).toContainText(REEDS);
@@ -105,4 +98,18 @@ test('notes are saved as they are typed, and a highlight opens at its passage', 
   await expect(articleOf(page).locator('mark')).toHaveCount(0);
   await button(page, 'Undo').click();
   await expect(articleOf(page).locator('mark[data-noted]')).toHaveText(WIND);
+});
+
+test('Saved hides the highlights of a muted post until asked, and says so', async ({ page, web }) => {
+  await readSample(page, web, { html: `<p>${WIND}</p>` });
+  await highlight(page, WIND);
+  await page.goto('/rules');
+  await page.getByRole('textbox', { name: /mute/i }).fill('wind');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(/1 post/)).toBeVisible();
+  await page.goto('/saved?tab=highlights');
+  await expect(page.getByText('Muted words hide 1 post')).toBeVisible();
+  await expect(page.getByText(WIND)).toHaveCount(0);
+  await button(page, 'Show').click();
+  await expect(page.getByText(WIND)).toBeVisible();
 });

@@ -1,14 +1,8 @@
 import { footnoteMark, footnotes } from '../../demo/samples/parts.js';
 import { addPodcast, addVideoChannel } from '../../demo/services/reading.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import {
-  articleOf,
-  button,
-  followInBrowser,
-  installVoices,
-  openPost,
-  readSample,
-} from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { articleOf, installVoices, readPost, readSample } from '../support/reading.js';
 
 const lastSpoken = (page) =>
   page.evaluate(() => window.spoken.map(({ text, voice, rate }) => [text, voice.name, rate]).at(-1));
@@ -53,8 +47,8 @@ test('Listen starts in the post’s language, tints its paragraph, and goes on i
 });
 
 test('a podcast plays, seeks, and starts where it was left', async ({ page, web }) => {
-  await followInBrowser(page, addPodcast(web).url);
-  await openPost(page, 'The bells');
+  await follow(page, addPodcast(web).url);
+  await readPost(page, 'The bells');
   expect(web.requests.filter(({ path }) => path.endsWith('.wav'))).toEqual([]);
   await button(page, 'Play episode').click();
   const player = page.getByRole('region', { name: 'Player' });
@@ -79,8 +73,8 @@ test('an episode that cannot load says so, and plays on the next try', async ({
 }) => {
   consoleErrors.allow(/503/);
   const podcast = addPodcast(web);
-  await followInBrowser(page, podcast.url);
-  await openPost(page, 'The bells');
+  await follow(page, podcast.url);
+  await readPost(page, 'The bells');
   await page.route('**/chimes.wav', (route) => route.fulfill({ status: 503 }), { times: 1 });
   await button(page, 'Play episode').click();
   await expect(page.getByRole('alert')).toContainText('Couldn’t play this');
@@ -89,8 +83,8 @@ test('an episode that cannot load says so, and plays on the next try', async ({
 });
 
 test('Settings shows the Videos tab, where nothing plays before a tap', async ({ page, web }) => {
-  await followInBrowser(page, web.blogs.marsh.url);
-  await followInBrowser(page, addVideoChannel(web).url);
+  await follow(page, web.blogs.marsh.url);
+  await follow(page, addVideoChannel(web).url);
   await page.goto('/settings');
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Videos' })).toHaveCount(0);
@@ -99,7 +93,7 @@ test('Settings shows the Videos tab, where nothing plays before a tap', async ({
   await expect(page.getByRole('article').locator('img')).toHaveCount(3);
   await expectAccessible(page);
 
-  await openPost(page, 'The tide comes');
+  await readPost(page, 'The tide comes');
   expect(web.requests.filter(({ path }) => path.endsWith('.webm'))).toEqual([]);
   const video = articleOf(page).locator('video');
   await video.press('Space');

@@ -1,7 +1,8 @@
 import { expect, expectAccessible, TABLET, test } from '../support/browser.js';
 import { figure, footnoteMark, footnotes } from '../../demo/samples/parts.js';
 import { PICTURE_FILES } from '../../demo/pictures/index.js';
-import { articleOf, button, followInBrowser, openPost, readSample, scrollerOf } from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { articleOf, readPost, readSample, scrollerOf } from '../support/reading.js';
 
 const numbered = (count, words = 'The tide comes in over the flats, and goes out again by the creek.') =>
   Array.from({ length: count }, (_, index) => `<p>Paragraph ${index + 1}. ${words}</p>`).join('');
@@ -145,8 +146,8 @@ test('a summary becomes the full article; the switch is remembered, and a refusa
   const posts = ['First', 'Second', 'Third'].map((title) => ({ title, summary, html: numbered(12) }));
   const blog = web.addBlog({ name: 'brief', summaryOnly: true, posts });
   web.override('brief', '/posts/post-2', { status: 403, body: 'Forbidden' });
-  await followInBrowser(page, blog.url);
-  await openPost(page, 'First');
+  await follow(page, blog.url);
+  await readPost(page, 'First');
   await expect(paragraph(page, 12)).toBeAttached();
 
   await button(page, 'Next post').click();
@@ -160,10 +161,32 @@ test('a summary becomes the full article; the switch is remembered, and a refusa
   expect(web.requests.filter(({ path }) => path === '/posts/post-3')).toEqual([]);
 });
 
+test('Space scrolls a post as soon as it opens', async ({ page, web }) => {
+  await readSample(page, web, { html: numbered(40) });
+  await page.keyboard.press('Space');
+  await expect(paragraph(page, 1)).not.toBeInViewport();
+});
+
+test('a paywall found on the post’s page shows as a lock in the reader and the list', async ({
+  page,
+  web,
+}) => {
+  const lock = page.getByRole('img', { name: 'Paywalled' });
+  await readSample(
+    page,
+    web,
+    { paywalled: true, summary: 'The tide comes in […]', html: numbered(12) },
+    { summaryOnly: true },
+  );
+  await expect(lock).toHaveCount(1);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('article').getByRole('img', { name: 'Paywalled' })).toBeVisible();
+});
+
 test('on a tablet the keys walk the list beside the reader', async ({ page, web }) => {
   await page.setViewportSize(TABLET);
   const blog = web.addBlog({ name: 'keys', posts: [{ title: 'First' }, { title: 'Second' }] });
-  await followInBrowser(page, blog.url);
+  await follow(page, blog.url);
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(2);
   for (const [key, title] of [
     ['j', 'First'],
@@ -196,8 +219,8 @@ test('the o key opens the original, and Back from the next post returns to the l
 }) => {
   consoleErrors.allow(/favicon/);
   const blog = web.addBlog({ name: 'keys', posts: [{ title: 'First' }, { title: 'Second' }] });
-  await followInBrowser(page, blog.url);
-  await openPost(page, 'First');
+  await follow(page, blog.url);
+  await readPost(page, 'First');
   await page.getByRole('button', { name: /Up next/ }).click();
   await expect(page.getByRole('heading', { name: 'Second' })).toBeVisible();
   const opened = context.waitForEvent('page');
@@ -209,8 +232,8 @@ test('the o key opens the original, and Back from the next post returns to the l
 
 test('Recent lists the posts opened, not those marked read', async ({ page, web }) => {
   const blog = web.addBlog({ name: 'two', posts: [{ title: 'First' }, { title: 'Second' }] });
-  await followInBrowser(page, blog.url);
-  await openPost(page, 'Second');
+  await follow(page, blog.url);
+  await readPost(page, 'Second');
   await button(page, 'Back').click();
   await button(page, 'Mark all read').click();
   await page.goto('/saved?tab=recent');
@@ -227,8 +250,8 @@ for (const theme of ['light', 'sepia', 'dark']) {
       [web.blogs.marsh, 'tide tables'],
       [web.blogs.workbench, 'tide clock'],
     ]) {
-      await followInBrowser(page, blog.url);
-      await openPost(page, title);
+      await follow(page, blog.url);
+      await readPost(page, title);
       await expectAccessible(page);
     }
     await button(page, 'More').click();

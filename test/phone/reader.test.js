@@ -25,7 +25,14 @@ function callFromPage(actionId, ...args) {
 }
 const fromPage = (event) => callFromPage('onEvent', event);
 const sentToPage = () => WebView.injectJavaScript.mock.calls.map(([script]) => script);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name) {
+  const control = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(control);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  });
+}
 
 afterEach(() => act(async () => stopPlaying()));
 
@@ -86,7 +93,9 @@ test('an episode plays in the background, from where it was left', async () => {
   });
   await act(() => getApp().reading.rememberPlace('episode', { seconds: 90 }));
   await press('Resume episode');
-  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalledWith({ uri: 'https://cast.example/1.mp3' }));
+  await waitFor(() =>
+    expect(createAudioPlayer.mock.lastCall[0]).toEqual({ uri: 'https://cast.example/1.mp3' }),
+  );
   const player = createAudioPlayer.mock.results[0].value;
   await act(async () => player.report({ isLoaded: true, playing: false, currentTime: 0, duration: 600 }));
 

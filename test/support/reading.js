@@ -1,18 +1,12 @@
 import { expect } from '@playwright/test';
-
-export async function followInBrowser(page, address) {
-  await page.goto(`/add?url=${encodeURIComponent(address)}`);
-  await page.getByRole('button', { name: 'Find feed' }).click();
-  await page.getByRole('button', { name: /^Follow/ }).click();
-  await page.waitForURL(/\/feeds/);
-}
+import { button, cards, follow } from './flows.js';
 
 export const articleOf = (page) => page.locator('.article:visible');
 export const scrollerOf = (page) => page.getByTestId('article').filter({ visible: true });
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-export async function openPost(page, title) {
-  await page.getByRole('article').getByRole('link').filter({ hasText: title }).first().click();
+/** Opens a post and waits for its text. */
+export async function readPost(page, title) {
+  await cards(page).filter({ hasText: title }).getByRole('link').first().click();
   await expect(articleOf(page).locator('.words:not(:empty)')).toBeAttached();
 }
 
@@ -52,7 +46,7 @@ export function installVoices(page, voices) {
 /** Follows a blog of this one post and opens it. */
 export async function readSample(page, web, post, blogFields) {
   const blog = web.addBlog({ name: 'sample', posts: [{ title: 'Sample post', ...post }], ...blogFields });
-  await followInBrowser(page, blog.url);
-  await openPost(page, '');
+  await follow(page, blog.url);
+  await readPost(page, '');
   return blog;
 }

@@ -21,7 +21,7 @@ const NO_HIGHLIGHTS = [];
  *   onLink({ href, label }), onLinkHeld({ href, label }), onSelection(quote or null), onHighlightPress(id),
  *   onHighlightRevealed(), onMissingHighlights(ids)
  *
- * Its ref has `currentPlace()` and `clearSelection()`.
+ * Its ref has `currentPlace()`, `showEnd()` and `clearSelection()`.
  */
 export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIGHTS, ...props }) {
   const { allowPrivate = false, localImages = {}, initialPlace = 0, onPlace } = props;
@@ -36,6 +36,7 @@ export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIG
 
   useImperativeHandle(ref, () => ({
     currentPlace: scroll.currentPlace,
+    showEnd: () => scroll.show(bodyHeight ?? 0),
     clearSelection: () => setSelectionsCleared((count) => count + 1),
   }));
 

@@ -29,6 +29,10 @@ export function useArticleScroll({ initialPlace, onPlace }) {
   const [bodyHeight, setBodyHeight] = useState(null);
   const [windowTop, setWindowTop] = useState(0);
 
+  useEffect(() => {
+    // So that Space and the arrow keys scroll the article as soon as it opens.
+    if (Platform.OS === 'web') scroller.current.focus({ preventScroll: true });
+  }, []);
   useEffect(() => () => pendingReport.current?.flush(), []);
 
   function scrollTo(y, animated = false) {

@@ -3,12 +3,12 @@ const PROGRESS_EVERY_SECONDS = 5;
 
 /** Plays recordings one after another. Its `position` and `length` count seconds; see `playQueue` for the rest. */
 export function createQueuePlayback(queue, onChange) {
-  const { openSound, tracks, subtitle, imageUrl, onProgress } = queue;
+  const { openSound, tracks, subtitle, imageUrl, onProgress, onLoad } = queue;
   let { index = 0, startSeconds: seconds = 0, rate } = queue;
   let duration = 0;
   let reportedSeconds = seconds;
   let sound = null;
-  let failed = false;
+  let changingTrack = false;
   let opening = 0;
 
   function reportProgress(ended = false) {
@@ -19,13 +19,13 @@ export function createQueuePlayback(queue, onChange) {
 
   function release() {
     opening++;
+    changingTrack = false;
     sound?.close();
     sound = null;
   }
 
   function fail() {
     release();
-    failed = true;
     reportProgress();
     onChange({
       playing: false,
@@ -35,6 +35,7 @@ export function createQueuePlayback(queue, onChange) {
   }
 
   function onStatus(status) {
+    if (changingTrack) return;
     if (status.failed) return fail();
     seconds = status.seconds;
     duration = status.duration || duration;
@@ -47,10 +48,11 @@ export function createQueuePlayback(queue, onChange) {
   }
 
   async function open(trackIndex, startSeconds) {
-    release();
-    const mine = opening;
+    const mine = ++opening;
+    changingTrack = true;
+    sound?.pause();
     const track = tracks[trackIndex];
-    [index, seconds, reportedSeconds, failed] = [trackIndex, startSeconds, startSeconds, false];
+    [index, seconds, reportedSeconds] = [trackIndex, startSeconds, startSeconds];
     duration = track.seconds ?? 0;
     const { title } = track;
     onChange({
@@ -66,7 +68,11 @@ export function createQueuePlayback(queue, onChange) {
       const uri = typeof track.uri === 'function' ? await track.uri() : track.uri;
       if (mine !== opening) return;
       const recording = { uri, title, subtitle, imageUrl, startSeconds: seconds, rate };
-      sound = openSound(recording, (status) => mine === opening && onStatus(status));
+      changingTrack = false;
+      onLoad?.(uri);
+      // One player serves the whole queue: a phone lets an app in the background keep its sound, but not start one.
+      if (sound) sound.replace(recording);
+      else sound = openSound(recording, onStatus);
     } catch {
       if (mine === opening) fail();
     }
@@ -80,13 +86,13 @@ export function createQueuePlayback(queue, onChange) {
 
   return {
     play() {
-      if (!sound || failed) return open(index, seconds);
+      if (!sound) return open(index, seconds);
       onChange({ playing: true });
       sound.play();
     },
     pause() {
-      if (sound) sound.pause();
-      else release();
+      if (changingTrack) release();
+      else sound?.pause();
       onChange({ playing: false, loading: false });
     },
     seek,

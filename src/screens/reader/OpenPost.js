@@ -90,7 +90,14 @@ export function OpenPost({ post, article, onClose, onOpenPost, onStep }) {
           onHighlightPress={(id) => showHighlightMenu(highlights.find((highlight) => highlight.id === id))}
           onLink={({ href }) => visitLink(href)}
           onLinkHeld={setHeldLink}
-          header={<PostHeading {...{ post, onOpenPost }} fullText={article.fullText} isEmpty={!html} />}
+          header={
+            <PostHeading
+              {...{ post, onOpenPost }}
+              fullText={article.fullText}
+              isEmpty={!html}
+              onShowEnd={() => view.current.showEnd()}
+            />
+          }
           footer={
             <>
               <PostNotes post={post} highlights={highlights ?? []} missingIds={missingIds} />

@@ -14,7 +14,7 @@ import { EpisodeCard } from './EpisodeCard';
 import { FullTextSwitch } from './FullTextSwitch';
 import { VideoPoster } from './VideoPoster';
 
-export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
+export function PostHeading({ post, fullText, isEmpty, onOpenPost, onShowEnd }) {
   const styles = useStyles();
   const source = post.sourceTitle ?? hostOf(post.url ?? '');
   const [episode, video] = [episodeOf(post), videoOf(post)];
@@ -67,7 +67,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
       {episode && <EpisodeCard post={post} episode={episode} />}
       {video?.pageUrl && <VideoPoster post={post} url={video.pageUrl} />}
       <FullTextSwitch post={post} fullText={fullText} bannerStyle={styles.banner} />
-      <Slot name="readerBanners" post={post} onOpenPost={onOpenPost} />
+      <Slot name="readerBanners" post={post} onShowEnd={onShowEnd} onOpenPost={onOpenPost} />
       {isEmpty && Boolean(post.sourceId) && !episode && !video && !fullText.fetching && (
         <Text color="quiet">The feed gives no text for this post.</Text>
       )}
@@ -76,7 +76,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost }) {
 }
 
 const useStyles = makeStyles(() => ({
-  heading: { gap: 14, paddingTop: 20, paddingBottom: 20 },
+  heading: { gap: 14, paddingTop: 20, paddingBottom: 12 },
   masthead: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
   ltr: { textAlign: 'left' },

@@ -11,7 +11,7 @@ import { OpenPost } from './OpenPost';
  * Areas add to the reader through src/features. Each entry has a `component`, and `post` is kept up to date:
  *   readerActions      with `place`, 'toolbar' or 'more'; gets `{ post, passage, Action }`
  *   readerLinkActions  in the sheet for a held link; gets `{ post, url, label, Action }`
- *   readerBanners      above the text; gets `{ post, onOpenPost }`
+ *   readerBanners      above the text; gets `{ post, onOpenPost, onShowEnd }`, which scrolls to the sections
  *   readerSections     below the text; gets `{ post, onOpenPost }`
  * An action renders `<Action icon label active onPress />`, or nothing. `passage` is the selected text.
  */

@@ -8,6 +8,7 @@ import { serifFaces } from './serif';
 // On a phone this is a page of its own, which the app's scroll view moves. It runs no script but ours.
 const OWN_PAGE_STYLES = `
   html, body { margin: 0; height: 100%; overflow: hidden; }
+  body { overflow: clip; }
   .article a { -webkit-touch-callout: none; }`;
 const OWN_PAGE_POLICY =
   "script-src-attr 'none'; script-src-elem 'none'; frame-src 'none'; object-src 'none'; base-uri 'none'; form-action 'none'";

@@ -12,7 +12,7 @@ export const articleStyles = `
   -webkit-tap-highlight-color: transparent; overflow-anchor: none;
 }
 .article:is(:lang(zh), :lang(ja), :lang(ko), :lang(th), :lang(ar), :lang(fa), :lang(ur)) { line-height: 1.8; }
-.article .words { display: flow-root; }
+.article .words { display: flow-root; padding-top: 8px; }
 .article ::selection { background: var(--selection); }
 .article :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 .article :is(p, ul, ol, dl, details, address) { margin: 0 0 var(--gap); }

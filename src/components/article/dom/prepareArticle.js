@@ -63,6 +63,8 @@ function prepareImage(image, { localImages, remoteImages, mayLoad, loadLocalImag
   image.setAttribute('alt', image.getAttribute('alt') ?? '');
   image.setAttribute('referrerpolicy', 'no-referrer');
   image.setAttribute('loading', 'lazy');
+  // A picture of known size takes its place now, so that the text does not shift when it arrives.
+  makeZoomable(image);
   image.addEventListener('load', () => makeZoomable(image));
   image.addEventListener('error', () => image.replaceWith(missingImage(image)));
 

@@ -15,7 +15,8 @@ jest.mock('expo-speech', () => ({
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => {
-    const methods = 'play pause seekTo setPlaybackRate setActiveForLockScreen clearLockScreenControls remove';
+    const methods =
+      'play pause replace seekTo setPlaybackRate setActiveForLockScreen updateLockScreenMetadata clearLockScreenControls remove';
     const player = Object.fromEntries(methods.split(' ').map((name) => [name, jest.fn()]));
     player.addListener = (_, listener) => {
       player.report = listener;

@@ -1,0 +1,37 @@
+import { renderHook } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { useReadingTimer } from '../../src/stores/useReadingTimer';
+
+let mockSeconds;
+jest.mock('../../src/stores/app', () => ({
+  getApp: () => ({ readingDays: { add: ({ articleSeconds }) => (mockSeconds += articleSeconds) } }),
+}));
+
+const pass = (seconds) => jest.advanceTimersByTime(seconds * 1000);
+const becomeState = (state) => AppState.addEventListener.mock.lastCall[1](state);
+
+beforeEach(() => {
+  mockSeconds = 0;
+  jest.useFakeTimers();
+});
+
+test('time counts until the reader is left, and not while the app is in the background', () => {
+  const { unmount } = renderHook(() => useReadingTimer('articleSeconds', true));
+  pass(40);
+  becomeState('background');
+  pass(100);
+  becomeState('active');
+  pass(25);
+  unmount();
+  pass(100);
+  expect(mockSeconds).toBe(65);
+});
+
+test('a post left open counts for three minutes, and again after a scroll', () => {
+  const { result } = renderHook(() => useReadingTimer('articleSeconds', true));
+  pass(3600);
+  expect(mockSeconds).toBe(180);
+  result.current();
+  pass(60);
+  expect(mockSeconds).toBe(240);
+});
