@@ -1,1 +1,17 @@
-export function attachLibrary() {}
+import once from 'lodash/once.js';
+import { selectStreakDays } from '../../db/streakDays.js';
+import { currentStreak } from '../review/streaks.js';
+
+/** Stands for what `parts.js` makes under this name. Its code loads at the first call, so every method is async. */
+function onFirstUse(app, maker) {
+  const make = once((parts) => parts[maker](app));
+  const method = (_, name) =>
+    name === 'then' ? undefined : async (...inputs) => make(await import('./parts.js'))[name](...inputs);
+  return new Proxy({}, { get: method });
+}
+
+export function attachLibrary(app) {
+  app.streak = async () => currentStreak(await selectStreakDays(app.db), app.clock.now());
+  app.paper = onFirstUse(app, 'createPaper');
+  app.yearReview = onFirstUse(app, 'createYearReview');
+}

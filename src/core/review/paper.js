@@ -1,0 +1,73 @@
+import moment from 'moment';
+import { resolveAddress } from '../../formats/address.js';
+import { visibleText } from '../../formats/html/visibleText.js';
+import { counted } from '../../formats/wording.js';
+import { comparable, termMatcher } from '../rules/matchTerm.js';
+import { addDays, editionAt } from './calendar.js';
+import { paperToPrint } from './paperToPrint.js';
+
+const LEAD_LENGTH = 900;
+
+/** A person's post with a picture leads, if there is one. Among equals, the first that was read. */
+const claimToLead = (post) => 2 * Boolean(post.imageUrl) + (post.sourceKind === 'person');
+
+function toStory({ itemId, stored, title, url, author, sourceTitle, imageUrl, excerpt }) {
+  // An untitled post already goes by its opening words.
+  const isAllInTitle = excerpt === title;
+  return {
+    itemId,
+    title,
+    url,
+    stored: Boolean(stored),
+    byline: [...new Set([author, sourceTitle])].filter(Boolean).join(' · '),
+    imageUrl: resolveAddress(imageUrl ?? ''),
+    text: isAllInTitle ? '' : excerpt,
+  };
+}
+
+/**
+ * An edition follows from the clock and the records of reading. It is therefore ready at 06:00 whether or not
+ * the system woke the app, and takes in reading that another device syncs late.
+ */
+export function createPaper(app) {
+  async function unmutedPostsOf(date) {
+    const rules = (await app.rules.list()).filter(({ action }) => action === 'mute');
+    const matchers = rules.map(({ term }) => termMatcher(term));
+    // A cleared post is judged by the words that its record kept.
+    const isMuted = ({ muted, title, excerpt }) =>
+      muted || matchers.some(({ matches }) => matches(comparable(`${title}. ${excerpt}`)));
+    return (await app.readingDays.openedPosts({ from: date, to: date })).filter((post) => !isMuted(post));
+  }
+
+  async function withOpening(story) {
+    const body = story.stored && story.text && (await app.posts.body(story.itemId));
+    if (!body) return story;
+    const prose = (body.articleHtml ?? body.html).match(/<p[ >].*?<\/p>/gs) ?? [];
+    // A footnote's number means nothing without its note.
+    const text = visibleText(prose.join('').replace(/<sup\b[^>]*><a\b.*?<\/sup>/gs, ''));
+    const opening =
+      text.length > LEAD_LENGTH
+        ? text.slice(0, LEAD_LENGTH).replace(/ \S{0,30}$|[\uD800-\uDBFF]?$/, '…')
+        : text;
+    return opening.length > story.text.length ? { ...story, text: opening } : story;
+  }
+
+  return {
+    /** `{ dateline, readOn, summary, lead, stories }`. `lead` is null after a day with no reading. */
+    async edition(date = editionAt(app.clock.now())) {
+      const readDate = addDays(date, -1);
+      const readOn = moment(readDate).format('dddd D MMMM');
+      const posts = await unmutedPostsOf(readDate);
+      const [lead] = [...posts].sort((a, b) => claimToLead(b) - claimToLead(a));
+      return {
+        dateline: moment(date).format('dddd D MMMM YYYY'),
+        readOn,
+        summary: `${counted(posts.length, 'article')} read on ${readOn}`,
+        lead: lead ? await withOpening(toStory(lead)) : null,
+        stories: posts.filter((post) => post !== lead).map(toStory),
+      };
+    },
+
+    toPrint: (paper) => paperToPrint(paper, { pictures: app.settings.get('remoteImages') }),
+  };
+}
