@@ -1,6 +1,7 @@
-import { patchRecord, storable } from './statements.js';
+import { LIST, list, patchRecord, storable } from './statements.js';
 
 const UNFINISHED = `('waiting', 'sending', 'paused', 'unknown')`;
+export const UNSENT = `('waiting', 'sending', 'paused', 'unknown', 'failed')`;
 const cleared = (job) => `${job}.id IN (SELECT id FROM outbox_cleared)`;
 
 // It is a job's turn when what it depends on was sent, and nothing before it in its lane is still to go.
@@ -27,8 +28,14 @@ export const selectJob = (db, id) => selectOne(db, 'WHERE id = ?', [id]);
 
 export const selectLastInLane = (db, lane) => selectOne(db, 'WHERE lane = ? ORDER BY position DESC', [lane]);
 
-export const selectUnsent = (db) =>
-  selectJobs(db, `WHERE state IN ('waiting', 'sending', 'paused', 'unknown', 'failed') ORDER BY position`);
+export const selectUnsent = (db) => selectJobs(db, `WHERE state IN ${UNSENT} ORDER BY position`);
+
+export async function countUnsent(db) {
+  const sql = `SELECT COUNT(*) AS unsent,
+    COUNT(*) FILTER (WHERE account != '' AND (state NOT IN ('waiting', 'sending') OR NOT ${cleared('o')})) AS stopped
+    FROM outbox o WHERE state IN ${UNSENT}`;
+  return db.get(sql);
+}
 
 export const selectNext = (db, account, now) =>
   selectOne(db, `WHERE ${IN_TURN} AND account = ? AND MAX(retryAt, notBefore) <= ? ORDER BY position`, [
@@ -36,14 +43,18 @@ export const selectNext = (db, account, now) =>
     now,
   ]);
 
-export const selectInTurn = (db, kind, limit) =>
-  selectJobs(db, `WHERE ${IN_TURN} AND kind = ? ORDER BY position LIMIT ?`, [kind, limit]);
+export const selectInTurn = (db, account, kind, limit) =>
+  selectJobs(db, `WHERE ${IN_TURN} AND account = ? AND kind = ? ORDER BY position LIMIT ?`, [
+    account,
+    kind,
+    limit,
+  ]);
 
-/** For each account with work to do, when its next job is due. */
-export const selectDueTimes = (db) =>
-  db.all(
-    `SELECT account, MIN(MAX(retryAt, notBefore)) AS dueAt FROM outbox o WHERE ${IN_TURN} GROUP BY account`,
-  );
+/** When the account's next job is due, or null. */
+export async function selectDueTime(db, account) {
+  const sql = `SELECT MIN(MAX(retryAt, notBefore)) AS dueAt FROM outbox o WHERE ${IN_TURN} AND account = ?`;
+  return (await db.get(sql, [account])).dueAt;
+}
 
 export const selectPausedAccounts = (db) =>
   db.all(`SELECT DISTINCT account FROM outbox WHERE state = 'paused'`);
@@ -105,7 +116,10 @@ export const resumeAccount = (account) => [
 
 export const endBackOff = () => [`UPDATE outbox SET retryAt = 0 WHERE state = 'waiting' AND retryAt > 0`, []];
 
-export const requeueInterrupted = () => [`UPDATE outbox SET state = 'waiting' WHERE state = 'sending'`, []];
+export const requeueInterrupted = (busyAccounts) => [
+  `UPDATE outbox SET state = 'waiting' WHERE state = 'sending' AND account NOT IN ${LIST}`,
+  [list(busyAccounts)],
+];
 
 export const deleteFinished = (before) => [
   [`DELETE FROM outbox WHERE state IN ('sent', 'discarded') AND changedAt < ?`, [before]],

@@ -1,3 +1,4 @@
+import { UNSENT } from './outbox.js';
 import { POST_COLUMNS, POST_TABLES, toPost } from './posts.js';
 import { LIST, list } from './statements.js';
 
@@ -31,7 +32,7 @@ export async function selectLiked(db) {
 export async function selectHandledIds(db, site) {
   const rows = await db.all(
     `SELECT id FROM site_likes l WHERE site = ? AND ${ON_SITE}
-     UNION SELECT lane FROM outbox WHERE kind = 'like' AND state NOT IN ('sent', 'discarded')`,
+     UNION SELECT lane FROM outbox WHERE kind = 'like' AND state IN ${UNSENT}`,
     [site],
   );
   return new Set(rows.map((row) => row.id));
@@ -50,7 +51,7 @@ export async function isKnownEntry(db, url) {
 export const selectLikeStates = (db, itemIds) =>
   db.all(
     `SELECT json_extract(payload, '$.itemId') AS itemId, state FROM outbox
-     WHERE state IN ('waiting', 'sending', 'paused', 'unknown', 'failed') AND kind = 'like' AND itemId IN ${LIST}
+     WHERE state IN ${UNSENT} AND kind = 'like' AND itemId IN ${LIST}
      UNION ALL SELECT itemId, 'sent' FROM site_likes l WHERE itemId IN ${LIST} AND ${ON_SITE}
      AND site = (SELECT json_extract(details, '$.url') FROM accounts WHERE id = 'blog')`,
     [list(itemIds), list(itemIds)],

@@ -6,15 +6,20 @@ import { getApp } from './app';
 import { attempt, confirm } from './feedback';
 import { useQuery } from './useQuery';
 
-/** The blog's account with `earlierLikes`, the number that could still be published, or null. */
+/** The blog's account with `earlierLikes`, the number still to ask about, or null. */
 export const useBlog = () =>
   useQuery(
     async ({ blog, likes }) => {
       const account = await blog.account();
-      return account && { ...account, earlierLikes: await likes.countEarlier() };
+      return (
+        account && {
+          ...account,
+          earlierLikes: account.options.askedAboutEarlier ? 0 : await likes.countEarlier(),
+        }
+      );
     },
     [],
-    [...ACCOUNT_TABLES, 'site_likes', 'outbox_cleared'],
+    ACCOUNT_TABLES,
   );
 
 /** Resolves to true once connected, and to false if the site shows a password to paste, or the user gave up. */

@@ -8,6 +8,7 @@ export const useAccount = (kind) => useQuery((app) => app.accounts.get(kind), [k
 
 export const useJob = (id) => useQuery((app) => app.outbox.get(id), [id], OUTBOX_TABLES);
 export const useUnsent = () => useQuery((app) => app.outbox.unsent(), [], OUTBOX_TABLES);
+export const useOutboxCount = () => useQuery((app) => app.outbox.count(), [], OUTBOX_TABLES).data ?? {};
 
 export const retryJob = ({ id }) => attempt(() => getApp().outbox.retry(id));
 export const discardJob = ({ id }) => attempt(() => getApp().outbox.discard(id));

@@ -4,7 +4,7 @@ import { parseHTML } from 'linkedom';
 import { PNG } from 'pngjs';
 import { acceptMentions } from '../../demo/micropub/mentions.js';
 import { loopbackTransport } from '../../node/loopbackTransport.js';
-import { compose, followWriter, sendLater } from '../support/blogHelpers.js';
+import { compose, followWriter, like, sendLater } from '../support/blogHelpers.js';
 import { sendThroughFaults } from '../support/sendThroughFaults.js';
 import { testApp, testWeb } from '../support/testApp.js';
 import { startWordPress } from '../support/wordpress/startWordPress.js';
@@ -25,11 +25,6 @@ async function setting(t, { writer, ...platform } = {}) {
   const [web, app] = await Promise.all([testWeb(t), testApp(t, platform)]);
   await connect(app);
   return { web, app, ...(await followWriter(app, web, writer)), ...(await app.blog.account()).options };
-}
-
-async function like(app, post, liked = true) {
-  await app.likes.set(post.id, liked);
-  await app.outbox.drain();
 }
 
 const likesAt = async (url) =>

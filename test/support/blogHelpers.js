@@ -39,6 +39,11 @@ export async function micropubSetting(t, { connected = true, ...siteOptions } = 
   return { web, app, network, site, ...(await followWriter(app, web)) };
 }
 
+export async function like(app, post, liked = true) {
+  await app.likes.set(post.id, liked);
+  await app.outbox.drain();
+}
+
 export const likedOn = (site) => site.published().flatMap((post) => post.properties['like-of'] ?? []);
 
 /** Posts a note or reply as Compose does. Resolves with what `publish` gives. */

@@ -28,10 +28,10 @@ export async function createOutbox(app) {
     stored.clearJob(id),
   ];
 
-  await db.write([stored.requeueInterrupted(), ...stored.deleteFinished(clock.now() - KEEP_FINISHED_MS)]);
+  await db.write([worker.recover(), ...stored.deleteFinished(clock.now() - KEEP_FINISHED_MS)]);
   db.subscribe(['outbox_cleared', ...ACCOUNT_TABLES], worker.wake);
   app.jobs.add('outbox', async ({ reason }) => {
-    if (reason !== 'timer') await db.write([stored.endBackOff()]);
+    await db.write([worker.recover(), ...(reason === 'timer' ? [] : [stored.endBackOff()])]);
     await worker.drain();
   });
 
@@ -65,8 +65,10 @@ export async function createOutbox(app) {
     get,
     lastInLane: (lane) => stored.selectLastInLane(db, lane),
     /** The waiting jobs of a kind whose turn it is, for a handler that can do several at once. */
-    inTurn: (kind, limit) => stored.selectInTurn(db, kind, limit),
+    inTurn: (kind, limit) => stored.selectInTurn(db, handlers.get(kind).account ?? '', kind, limit),
     unsent,
+    /** `{ unsent, stopped }`: the second counts those of an account that will not go on without the user. */
+    count: () => stored.countUnsent(db),
     drain: worker.drain,
 
     /** Tries now. A job that may have arrived is still looked for first. */

@@ -27,11 +27,11 @@ export function createWorker(app, handlers) {
   }
 
   function start(account) {
-    if (running.has(account)) return;
-    running.set(
-      account,
-      sendAll(account).finally(() => running.delete(account)),
-    );
+    const run = running.get(account) ?? sendAll(account).finally(() => running.delete(account));
+    running.set(account, run);
+    // It may fail before `drain` gets to await it, and `drain` reports the failure.
+    run.catch(() => {});
+    return run;
   }
 
   async function resumeSignedIn() {
@@ -50,14 +50,18 @@ export function createWorker(app, handlers) {
 
   /** Resolves when nothing more can be sent for now. */
   async function drain() {
-    if (!closed) await resumeSignedIn();
     while (!closed) {
-      const pending = await stored.selectDueTimes(db);
-      const now = clock.now();
-      for (const { account, dueAt } of pending) if (dueAt <= now) start(account);
-      wakeAt(pending.map(({ dueAt }) => dueAt).filter((dueAt) => dueAt > now));
-      if (running.size === 0) return;
-      await Promise.race(running.values());
+      const runs = new Map(running);
+      const later = [];
+      await resumeSignedIn();
+      for (const account of new Set([...handlers.values()].map((handler) => handler.account ?? ''))) {
+        const dueAt = runs.has(account) ? null : await stored.selectDueTime(db, account);
+        if (dueAt > clock.now()) later.push(dueAt);
+        else if (dueAt !== null) runs.set(account, start(account));
+      }
+      wakeAt(later);
+      if (runs.size === 0) return;
+      await Promise.race(runs.values());
     }
   }
 
@@ -71,5 +75,8 @@ export function createWorker(app, handlers) {
     await drain().catch((error) => closed || app.events.emit('fault', error));
   }
 
-  return { drain, wake };
+  /** A job is left as 'sending' by a kill, or by storage that was too full to record what became of it. */
+  const recover = () => stored.requeueInterrupted(running.keys());
+
+  return { drain, wake, recover };
 }

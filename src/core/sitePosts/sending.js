@@ -79,6 +79,10 @@ export function registerSitePostSending(app) {
         if (pending && !(await (await loadBlogServices()).visit(app, link, site)).ok) {
           throw tryLater('Waiting for the note to appear on your blog.');
         }
+        // A note restored from a backup may have been copied since, by the device that made the backup.
+        const existing = await look(job);
+        if (existing) return existing;
+
         const { text, photos, links, about } = await withPhotos(await load(id));
         await job.pointOfNoReturn();
         return (await connected()).post({

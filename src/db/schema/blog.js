@@ -32,7 +32,7 @@ CREATE TABLE outbox (
   changedAt INTEGER NOT NULL
 );
 CREATE INDEX outbox_by_position ON outbox (position);
-CREATE INDEX outbox_by_state ON outbox (state, position);
+CREATE INDEX outbox_by_state ON outbox (state, account, position);
 CREATE INDEX outbox_by_lane ON outbox (lane, position);
 
 -- The jobs that the user asked this device to send. No backup holds it, so a restored job waits for consent.

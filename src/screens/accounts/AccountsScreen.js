@@ -7,14 +7,14 @@ import { Text } from '../../components/Text';
 import { contributions } from '../../features';
 import { linking } from '../../navigation/links';
 import { isTab, open } from '../../stores/navigation';
-import { useUnsent } from '../../stores/outbox';
+import { useOutboxCount } from '../../stores/outbox';
 
 /** `need` shows only the section with that key, and `then` is where to go once it is connected: a path, or 'back'. */
 export function AccountsScreen({ route, navigation }) {
   const { need, then } = route.params ?? {};
   const sections = contributions('accountSections');
   const needed = sections.filter(({ key }) => need && key === need);
-  const unsent = useUnsent().data?.length;
+  const { unsent } = useOutboxCount();
 
   function onConnected() {
     if (!then || !navigation.isFocused()) return undefined;

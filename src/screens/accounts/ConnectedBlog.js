@@ -36,7 +36,7 @@ export function ConnectedBlog({ account }) {
           onPress={() => disconnectBlog(account)}
         />
       </Section>
-      {earlierLikes > 0 && !options.askedAboutEarlier && <EarlierLikes count={earlierLikes} />}
+      {earlierLikes > 0 && <EarlierLikes count={earlierLikes} />}
     </>
   );
 }

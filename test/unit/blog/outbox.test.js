@@ -187,3 +187,15 @@ test('finished jobs are forgotten after a month, and unsent ones never', async (
   assert.equal(await app.outbox.get('sent'), null);
   assert.equal(await stateOf(app, 'failed'), 'failed');
 });
+
+test('a job whose outcome could not be stored is taken up again without a restart', async (t) => {
+  const app = await testApp(t);
+  const server = register(app, undefined, { look: async () => ({ found: true }) });
+  await app.db.script(`CREATE TRIGGER full BEFORE UPDATE ON outbox
+    WHEN OLD.inDoubt AND OLD.state = 'sending' BEGIN SELECT RAISE(FAIL, 'disk is full'); END`);
+  await assert.rejects(queue(app, 'a'), /out of storage/);
+  await app.db.script('DROP TRIGGER full');
+  await app.jobs.run('timer');
+  await sendLater(app);
+  assert.deepEqual([await stateOf(app, 'a'), server.got], ['sent', ['a']]);
+});
