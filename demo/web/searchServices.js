@@ -7,6 +7,7 @@ const NOT_FOUND = { status: 404, body: 'No such page' };
 
 const textOf = (html) =>
   html
+    .replace(/<\/?(?:a|i|em|strong|code)\b[^>]*>/g, '')
     .replace(/<[^>]*>/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();

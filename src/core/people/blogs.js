@@ -15,7 +15,7 @@ const platforms = new Set([...BLOG_HOSTS, ...SHARED_HOSTS]);
 const ORIGIN_AND_FOLDER = /^(https?:\/\/)(?:[^/?#]*@)?([^/?#]+)\/?([^/?#]*)/i;
 const ANY_COUNTRY = new RegExp(`(?:^|\\.)(?:${NOT_BLOGS_ANYWHERE.join('|')})(?:\\.com?)?\\.[a-z]{2,3}$`);
 const SERVICE_HOST = new RegExp(
-  `^(?:${SERVICE_NAMES.join('|')})\\.[^.]{4,}\\.|\\.(?:gov|mil)(?:\\.\\w\\w)?$`,
+  `^(?:${SERVICE_NAMES.join('|')})\\.(?!com?\\.)[^.]+\\.|\\.(?:gov|mil)(?:\\.\\w\\w)?$`,
 );
 // A profile or status on any federated server, a shop's product, or a file.
 const SERVICE_PATH =

@@ -43,13 +43,16 @@ export async function blogsLinkedBy(app, source) {
 export async function blogrollOf(app, source) {
   const followedId = followedAmong(await app.sources.list());
   const rows = await selectBlogrolls(app.db, [source.id]);
+  const feedsAt = new Map();
+  for (const { url } of rows) feedsAt.set(url, 1 + (feedsAt.get(url) ?? 0));
   const visit = await selectVisit(app.db, source.id);
   return {
     entries: rows.map((row) => ({
       ...listedBlog(row, source.feedUrl),
       key: String(row.position),
       folder: row.folder,
-      followedId: followedId(row),
+      // Following one of a site's several listed feeds is not following the others.
+      followedId: followedId(feedsAt.get(row.url) > 1 ? { feedUrl: row.feedUrl } : row),
     })),
     visited: Boolean(visit),
     failure: visit?.failure ?? null,

@@ -1,12 +1,24 @@
+import upperFirst from 'lodash/upperFirst.js';
 import { selectRecentLinks } from '../../db/people/links.js';
+import { percentDecoded } from '../../formats/text/percentDecoded.js';
 import { DAY } from '../clock.js';
+import { nameOf } from '../reading/citation.js';
 import { blogKeysOf } from './blogs.js';
 import { indexLinks } from './linkIndex.js';
 import { peopleYouRead } from './recommendations.js';
 
-export const RECENT_DAYS = 7;
+const RECENT_DAYS = 7;
 const MOST_POSTS = 300;
 const FEWEST_PEOPLE = 2;
+
+const isSerial = (word) => word.length > 5 && /\d/.test(word);
+
+/** What to call a page that has not been fetched: the words in its address, or else the address. */
+function nameInAddress(key) {
+  const slug = percentDecoded(/\/([^/?]*)$/.exec(key)?.[1] ?? '').replace(/\.\w{2,5}$/, '');
+  const words = slug.split(/[-_]+/).filter((word) => word && !isSerial(word));
+  return words.length > 1 ? upperFirst(words.join(' ')) : percentDecoded(key);
+}
 
 /** The pages that most followed people linked to lately. `sharers` are their posts; `post` is the page, if it is on this device. */
 export async function sharedLinks(app, { limit = 5 } = {}) {
@@ -37,7 +49,14 @@ export async function sharedLinks(app, { limit = 5 } = {}) {
     const [post = null] = await app.posts.findByAddress(url);
     if (post?.muted || post?.hiddenAt) continue;
     const sharers = await app.posts.page({ ids: [...postIds] });
-    shared.push({ key, url, post, sharers, reason: `Shared by ${peopleYouRead(who.size)}` });
+    shared.push({
+      key,
+      url,
+      title: post ? nameOf(post) : nameInAddress(key),
+      post,
+      sharers,
+      reason: `Shared by ${peopleYouRead(who.size)}`,
+    });
   }
   return shared;
 }

@@ -7,8 +7,8 @@ export const putVisit = (visit) => upsert('site_visits', visit);
 export const replaceBlogroll = (sourceId, entries) => [
   ['DELETE FROM blogrolls WHERE sourceId = ?', [sourceId]],
   ...entries.map(({ blog, title, url, feedUrl, folder }, position) => [
-    'INSERT INTO blogrolls VALUES (?, ?, ?, ?, ?, ?, ?)',
-    [sourceId, position, blog, title, url, feedUrl, folder],
+    'INSERT INTO blogrolls VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
+    [sourceId, position, blog, title, url, feedUrl, folder, entries.length],
   ]),
 ];
 

@@ -1,9 +1,12 @@
 import { LIST, list } from '../statements.js';
 
+// Ties go to the shorter blogroll, which says more about each blog in it. A link says as much as one this long.
+const LINK_IS_AMONG = 200;
+
 // However many of a blog's feeds a blogroll holds, it lists the blog once.
 const mentionsOf = (blogs) => `
-  SELECT blog, sourceId, times, 0 AS listed FROM blog_links WHERE blog IN ${blogs}
-  UNION ALL SELECT DISTINCT blog, sourceId, 1, 1 FROM blogrolls WHERE blog IN ${blogs}`;
+  SELECT blog, sourceId, times, 0 AS listed, ${LINK_IS_AMONG} AS among FROM blog_links WHERE blog IN ${blogs}
+  UNION ALL SELECT DISTINCT blog, sourceId, 1, 1, among FROM blogrolls WHERE blog IN ${blogs}`;
 
 /** Ranks again the blogs whose links or recommenders changed. `people` maps source ids to person keys. */
 export const updateRanks = (people) => [
@@ -18,7 +21,7 @@ export const updateRanks = (people) => [
   ['DELETE FROM blog_ranks WHERE blog IN stale_blogs', []],
   [
     `INSERT INTO blog_ranks
-     SELECT m.blog, COUNT(DISTINCT r.person), SUM(m.times)
+     SELECT m.blog, COUNT(DISTINCT r.person), SUM(m.times), MIN(m.among)
      FROM (${mentionsOf('stale_blogs')}) m CROSS JOIN recommenders r ON r.id = m.sourceId GROUP BY m.blog`,
     [],
   ],
@@ -28,7 +31,7 @@ export const updateRanks = (people) => [
 export const selectTopBlogs = (db, { except, limit }) =>
   db.all(
     `SELECT blog, people, times FROM blog_ranks WHERE blog NOT IN ${LIST}
-     ORDER BY people DESC, times DESC, blog LIMIT ?`,
+     ORDER BY people DESC, times DESC, among, blog LIMIT ?`,
     [list(except), limit],
   );
 

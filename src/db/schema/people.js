@@ -72,6 +72,7 @@ CREATE TABLE blogrolls (
   url TEXT,
   feedUrl TEXT NOT NULL,
   folder TEXT NOT NULL,
+  among INTEGER NOT NULL, -- the length of the blogroll
   PRIMARY KEY (sourceId, position)
 ) WITHOUT ROWID;
 CREATE INDEX blogrolls_by_blog ON blogrolls (blog);
@@ -84,8 +85,13 @@ CREATE TRIGGER recommender_added AFTER INSERT ON recommenders BEGIN ${outdateBlo
 CREATE TRIGGER recommender_removed AFTER DELETE ON recommenders BEGIN ${outdateBlogsOf('OLD')} END;
 
 CREATE TABLE stale_blogs (blog TEXT PRIMARY KEY) WITHOUT ROWID;
-CREATE TABLE blog_ranks (blog TEXT PRIMARY KEY, people INTEGER NOT NULL, times INTEGER NOT NULL) WITHOUT ROWID;
-CREATE INDEX blogs_by_rank ON blog_ranks (people DESC, times DESC, blog);
+CREATE TABLE blog_ranks (
+  blog TEXT PRIMARY KEY,
+  people INTEGER NOT NULL,
+  times INTEGER NOT NULL,
+  among INTEGER NOT NULL -- the length of the shortest blogroll that lists it
+) WITHOUT ROWID;
+CREATE INDEX blogs_by_rank ON blog_ranks (people DESC, times DESC, among, blog);
 `;
 
 export const tables = {

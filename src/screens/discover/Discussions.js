@@ -10,7 +10,6 @@ import { DAY } from '../../core/clock';
 import { mingle } from '../../core/people/mingle';
 import { nameOf } from '../../core/reading/citation';
 import { siteOf } from '../../formats/address';
-import { percentDecoded } from '../../formats/text/percentDecoded';
 import { getApp } from '../../stores/app';
 import { messageOf, showMenu } from '../../stores/feedback';
 import { visitLink } from '../../stores/links';
@@ -55,8 +54,7 @@ export function Discussed() {
   );
 }
 
-function SharedLink({ link: { key, url, post, sharers, reason } }) {
-  const title = post ? nameOf(post) : percentDecoded(key);
+function SharedLink({ link: { url, title, post, sharers, reason } }) {
   const showWays = () =>
     showMenu(title, [
       { label: 'Open the page', description: siteOf(url), icon: 'open', onPress: () => visitLink(url) },
@@ -70,7 +68,7 @@ function SharedLink({ link: { key, url, post, sharers, reason } }) {
   return (
     <Row
       title={title}
-      description={post ? `${writerOf(post)} · ${reason}` : reason}
+      description={`${post ? writerOf(post) : siteOf(url)}\n${reason}`}
       icon={post ? 'chatbubbles' : 'link'}
       opens
       onPress={post ? () => openPost(post.id) : showWays}

@@ -1,11 +1,15 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Section } from '../../components/Card';
+import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Row';
 import { Loaded } from '../../components/States';
-import { dismissSuggestion } from '../../stores/discover';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { dismissSuggestion, openSuggestion } from '../../stores/discover';
 import { personName, useLatest, usePeopleQuery } from '../../stores/people';
-import { SuggestionRow } from './SuggestionRow';
+import { GUTTER, makeStyles } from '../../theme';
 
 const FIRST = 6;
 const MORE = 20;
@@ -35,18 +39,7 @@ export function Recommendations({ followsPeople }) {
             />
           )}
           {blogs.slice(0, limit).map((blog) => (
-            <SuggestionRow
-              key={blog.key}
-              site={blog}
-              description={`${blog.reason}\n${whoRecommends(blog)}`}
-              control={
-                <IconButton
-                  icon="close"
-                  label={`Dismiss ${blog.title}`}
-                  onPress={() => dismissSuggestion(blog)}
-                />
-              }
-            />
+            <Recommendation key={blog.key} blog={blog} />
           ))}
           {blogs.length > limit && (
             <Row title="Show more" icon="chevron-down" onPress={() => setLimit(limit + MORE)} />
@@ -56,3 +49,39 @@ export function Recommendations({ followsPeople }) {
     </Loaded>
   );
 }
+
+function Recommendation({ blog }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Tappable role="link" onPress={() => openSuggestion(blog)} style={styles.body}>
+        <Text type="title">{blog.title}</Text>
+        {blog.title !== blog.key && (
+          <Text type="meta" color="quiet" numberOfLines={1}>
+            {blog.key}
+          </Text>
+        )}
+        <Text type="small" color="primary" strong style={styles.reason}>
+          {blog.reason}
+        </Text>
+        <View style={styles.who}>
+          {blog.recommenders.map((person) => (
+            <Avatar key={person.id} uri={person.avatarUrl} name={personName(person)} size={22} />
+          ))}
+          <Text type="meta" color="quiet" numberOfLines={2} style={styles.names}>
+            {whoRecommends(blog)}
+          </Text>
+        </View>
+      </Tappable>
+      <IconButton icon="close" label={`Dismiss ${blog.title}`} onPress={() => dismissSuggestion(blog)} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 2, paddingRight: 4 },
+  body: { flex: 1, alignItems: 'flex-start', paddingLeft: GUTTER, paddingTop: 10, paddingBottom: 12 },
+  reason: { marginTop: 6 },
+  who: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 4 },
+  names: { flexShrink: 1, marginLeft: 4 },
+}));

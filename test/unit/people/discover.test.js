@@ -26,8 +26,8 @@ test('blogs rank by how many people link to or list them, then by how often, and
     'three.test: Linked by three people you read',
     'Mixed: Linked or listed by two people you read',
     'often.test: Linked by one person you read',
-    'once.test: Linked by one person you read',
     'Roll: Listed by one person you read',
+    'once.test: Linked by one person you read',
   ]);
   const [{ recommenders }] = await app.discover.recommendations();
   assert.deepEqual(titlesOf(recommenders), ['ann', 'bea', 'cy']);
@@ -54,6 +54,17 @@ test('what is followed or dismissed is left out, and only unblocked people recom
     await bringBack();
   }
   assert.deepEqual(await suggested(app), expected);
+});
+
+test('one very long blogroll does not crowd out a short one', async (t) => {
+  const { app, person, join } = await neighbours(t);
+  const directory = Array.from({ length: 300 }, (_, n) => listed(`a${n}.test`));
+  await join(
+    person('ann', undefined, { blogroll: directory }),
+    person('bea', undefined, { blogroll: [listed('z.test')] }),
+  );
+  await app.people.visit();
+  assert.equal((await app.discover.recommendations())[0].title, 'z.test');
 });
 
 test('two feeds of one site are one person', async (t) => {
@@ -163,7 +174,9 @@ test('after any run of changes, the kept ranks equal a count from scratch', asyn
 
 test('discussed pages are those that two or more people linked to this week, most people first', async (t) => {
   const { app, person, join } = await neighbours(t);
-  const [two, three, old, home] = ['two', 'three', 'old', ''].map((path) => `https://news.test/${path}`);
+  const [two, three, old, home] = ['two', 'high-tide-2026-9f3a1c.html', 'old', ''].map(
+    (path) => `https://news.test/${path}`,
+  );
   await join(
     person('ann', [
       ...linking(two, three, home, 'https://a.test/1', 'https://a.test/1'),
@@ -174,10 +187,10 @@ test('discussed pages are those that two or more people linked to this week, mos
   );
   const shared = await app.discover.sharedLinks();
   assert.deepEqual(
-    shared.map(({ url, reason, sharers }) => [url, reason, sharers.length]),
+    shared.map(({ title, reason, sharers }) => [title, reason, sharers.length]),
     [
-      [three, 'Shared by three people you read', 3],
-      [two, 'Shared by two people you read', 2],
+      ['High tide 2026', 'Shared by three people you read', 3],
+      ['news.test/two', 'Shared by two people you read', 2],
     ],
   );
 });

@@ -84,6 +84,19 @@ test("an avatar and a blogroll come from the site's own page, which is read once
   assert.equal(reads(), 2);
 });
 
+test("following one of a site's listed feeds leaves Follow on its others", async (t) => {
+  const { app, person, join } = await neighbours(t);
+  const bea = person('bea');
+  const ann = person('ann', undefined, { blogroll: [bea, { ...bea, feedUrl: `${bea.url}comics.xml` }] });
+  await join(ann, bea);
+  await app.people.visit();
+  const { entries } = await app.people.blogrollOf(await app.sources.get(ann.id));
+  assert.deepEqual(
+    entries.map((entry) => entry.followedId),
+    [bea.id, null],
+  );
+});
+
 test('a blogroll that cannot be read keeps its earlier copy and says why; one that is withdrawn goes', async (t) => {
   const { app, web, person, join } = await neighbours(t);
   const ann = person('ann', undefined, { format: 'atom', blogroll: [FAR] });
