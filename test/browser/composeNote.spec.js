@@ -8,9 +8,9 @@ import {
   shown,
 } from '../support/blogInBrowser.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { button } from '../support/reading.js';
+import { button } from '../support/flows.js';
 
-const noteField = (page) => page.getByLabel('Note', { exact: true });
+const noteField = (page) => page.getByRole('textbox', { name: 'Note', exact: true });
 const post = (page) => page.getByRole('button', { name: /^Post( to|$)/ }).click();
 
 test('a draft survives a reload, and a detour to connect the blog', async ({ page, web }) => {

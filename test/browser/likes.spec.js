@@ -3,15 +3,16 @@ import { addMicropubBlog } from '../../demo/micropub/site.js';
 import { likedOn } from '../support/blogHelpers.js';
 import { connectMicropub, findBlog, shown } from '../support/blogInBrowser.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { button, followInBrowser, openPost, selectText } from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { readPost, selectText } from '../support/reading.js';
 
 async function openHerons(page, web) {
   const writer = web.addBlog({
     name: 'ann',
     posts: [{ title: 'On herons', html: '<p>They stand very still.</p>' }],
   });
-  await followInBrowser(page, writer.url);
-  await openPost(page, 'On herons');
+  await follow(page, writer.url);
+  await readPost(page, 'On herons');
   return writer.posts[0];
 }
 

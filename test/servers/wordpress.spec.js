@@ -7,7 +7,8 @@ import {
   shown,
 } from '../support/blogInBrowser.js';
 import { test as base, expect } from '../support/browser.js';
-import { button, followInBrowser, openPost } from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { readPost } from '../support/reading.js';
 import { startWordPress } from '../support/wordpress/startWordPress.js';
 
 const test = base.extend({
@@ -40,8 +41,8 @@ test('a like tapped in the reader appears on the public Likes page, and unlike r
   await expect(page.getByRole('link', { name: /Likes page/ })).toContainText(`${wordpress.url}/likes/`);
 
   const [post] = web.addBlog({ name: 'ann', posts: [{ title: 'On herons' }] }).posts;
-  await followInBrowser(page, web.address('ann'));
-  await openPost(page, 'On herons');
+  await follow(page, web.address('ann'));
+  await readPost(page, 'On herons');
   await button(page, 'Like').click();
   await expect(page.getByRole('link', { name: 'On your site', exact: true })).toBeVisible();
   expect(await publicHtml(`${wordpress.url}/likes/`)).toContain(`class="u-like-of" href="${post.url}"`);
@@ -63,7 +64,7 @@ test('a note with a photo reaches WordPress, upright, small and without its loca
 
   const photo = await cameraPhoto(page);
   expect(photo.buffer.length).toBeGreaterThan(2_000_000);
-  await page.getByLabel('Note', { exact: true }).fill('Gravel, close up.');
+  await page.getByRole('textbox', { name: 'Note', exact: true }).fill('Gravel, close up.');
   await addPhotos(page, photo);
   await page.getByLabel('Describe photo 1').fill('Blue "gravel"');
   await page.getByRole('button', { name: /^Post to/ }).click();

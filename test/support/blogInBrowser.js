@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button } from './reading.js';
+import { button } from './flows.js';
 
 export const blogCard = (page) => page.getByRole('heading', { name: 'Your blog' }).locator('..');
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });

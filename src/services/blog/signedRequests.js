@@ -41,7 +41,7 @@ export function withQuery(address, parameters) {
  * For requests that carry a credential: https or loopback only, and never on to another origin.
  * Resolves with any answer, its JSON (or null) being in `data`.
  */
-export function createSignedRequests({ http }, siteUrl) {
+export function createSignedRequests({ http }, siteUrl, { name = 'Your blog', purpose = PURPOSE } = {}) {
   return async function request(address, options = {}) {
     const headers = { accept: 'application/json', ...options.headers };
     let url = requireSecure(address);
@@ -49,7 +49,7 @@ export function createSignedRequests({ http }, siteUrl) {
       const response = await http.request(url, {
         ...options,
         headers,
-        purpose: PURPOSE,
+        purpose,
         from: siteUrl,
         redirect: 'manual',
       });
@@ -57,7 +57,7 @@ export function createSignedRequests({ http }, siteUrl) {
         response.status >= 300 && response.status < 400 && resolveAddress(response.headers.location, url);
       if (next && new URL(next).origin !== new URL(url).origin) {
         throw refused(
-          `Your blog redirected to ${new URL(next).origin}, where your sign-in is not sent. If it has moved, connect it again.`,
+          `${name} redirected to ${new URL(next).origin}, where your sign-in is not sent. If it has moved, connect it again.`,
         );
       }
       if (!next || !SAME_REQUEST_REDIRECTS.includes(response.status) || hops === MOST_REDIRECTS) {
@@ -76,13 +76,13 @@ function serversWords({ data, status }) {
 }
 
 /** The error for an answer that is no success. A server fault is not definite: the post may exist all the same. */
-export function failureOf(response, now) {
+export function failureOf(response, now, name = 'Your blog') {
   const { status, headers, data } = response;
   const said = serversWords(response);
   const retryAt = retryAfterTime(headers['retry-after'], now);
   if (status === 401 && data?.error !== 'insufficient_scope')
-    return signInNeeded(`Your blog refused the sign-in${said}`);
-  if (status === 429 || (status === 503 && retryAt)) return tryLater(`Your blog is busy${said}`, { retryAt });
-  if ((status >= 400 && status < 500) || status === 501) return refused(`Your blog refused this${said}`);
-  return new UserError(`Your blog gave an unexpected answer${said}`);
+    return signInNeeded(`${name} refused the sign-in${said}`);
+  if (status === 429 || (status === 503 && retryAt)) return tryLater(`${name} is busy${said}`, { retryAt });
+  if ((status >= 400 && status < 500) || status === 501) return refused(`${name} refused this${said}`);
+  return new UserError(`${name} gave an unexpected answer${said}`);
 }
