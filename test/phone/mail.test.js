@@ -28,6 +28,10 @@ test('a mailbox is connected from Reply, the reply is sent, and its answer shows
   };
   await act(() => getApp().posts.put([post]));
   act(() => open('Post', { id: post.id }));
+  // What follows the article is drawn once its web view has told its height.
+  const layout = { uid: 'call', actionId: 'onEvent', args: [{ type: 'layout', height: 200, marks: [] }] };
+  const data = JSON.stringify({ type: '$$native_action', data: layout });
+  fireEvent(await screen.findByTestId('webview'), 'message', { nativeEvent: { data } });
   await press('Reply');
 
   await type('Email address', mailbox.address);
