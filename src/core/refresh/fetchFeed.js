@@ -2,6 +2,7 @@ import { retryAfterTime } from '../../formats/retryAfter.js';
 import { UserError } from '../../formats/UserError.js';
 import { DAY, HOUR, MINUTE } from '../clock.js';
 import { describeStatus, MEGABYTE } from '../net/failures.js';
+import { signedIn } from './feedPasswords.js';
 
 const LONGEST_CACHE = 12 * HOUR;
 const LONGEST_RETRY_AFTER = 7 * DAY;
@@ -10,11 +11,13 @@ const ACCEPT =
 
 export const LARGEST_FEED = 32 * MEGABYTE;
 
-export function requestFeed(app, url, { etag, lastModified, ...options } = {}) {
+export async function requestFeed(app, url, { etag, lastModified, ...options } = {}) {
+  const { address, authorization } = await signedIn(app, url);
   const headers = { accept: ACCEPT };
+  if (authorization) headers.authorization = authorization;
   if (etag) headers['if-none-match'] = etag;
   if (lastModified) headers['if-modified-since'] = lastModified;
-  return app.http.request(url, {
+  return app.http.request(address, {
     purpose: 'Followed feed',
     from: url,
     maxBytes: LARGEST_FEED,

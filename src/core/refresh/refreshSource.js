@@ -3,6 +3,7 @@ import { breathe } from '../breathe.js';
 import { createTurns } from '../net/turns.js';
 import { kindOf, soleAuthor, typeOf } from '../sources/classify.js';
 import { draftEntries } from './draftEntries.js';
+import { hasSignIn } from './feedPasswords.js';
 import { freshUntil, parseResponse, refusalOf, requestFeed } from './fetchFeed.js';
 
 // A few at a time: the first posts then show early, and few parsed feeds are in memory at once.
@@ -19,7 +20,8 @@ export async function refreshSource(app, source) {
   if (!response.ok) throw await refusalOf(response, app.clock.now());
 
   const bodyHash = await app.platform.digest(response.bytes);
-  const move = response.permanentUrl ? await app.sources.moveStatements(source, response.permanentUrl) : [];
+  const moved = response.permanentUrl && !hasSignIn(source.feedUrl);
+  const move = moved ? await app.sources.moveStatements(source, response.permanentUrl) : [];
   if (bodyHash === source.bodyHash) {
     const status = { ...succeeded(app, response, source.ttlMinutes), ...validators(response, bodyHash) };
     return [putStatus(source.id, status), ...move];

@@ -5,6 +5,7 @@ import { UserError } from '../../formats/UserError.js';
 import { videoChannelFeed } from '../../formats/videoChannel.js';
 import { failures, MEGABYTE } from '../net/failures.js';
 import { preparePost } from '../posts/preparePost.js';
+import { hasSignIn } from '../refresh/feedPasswords.js';
 import { parseResponse, refusalOf, requestFeed } from '../refresh/fetchFeed.js';
 import { feedKey } from './sourceId.js';
 
@@ -76,7 +77,8 @@ async function toCandidate(response, askedUrl, text) {
   const feed = await parseResponse(response, text);
   // After a temporary redirect the lasting address is the one that was asked for, with the scheme that answered.
   const answeredAsAsked = feedKey(response.url) === feedKey(askedUrl);
-  const feedUrl = answeredAsAsked ? response.url : (response.permanentUrl ?? askedUrl);
+  const landed = answeredAsAsked ? response.url : response.permanentUrl;
+  const feedUrl = landed && !hasSignIn(askedUrl) ? landed : askedUrl;
   const title = feed.title || siteOf(feedUrl);
   return { feedUrl, title, iconUrl: feed.iconUrl, latest: latestPosts(feed), feed, response };
 }

@@ -3,6 +3,7 @@ import { deleteUnfollowed } from '../../db/posts.js';
 import { forgetValidators, putStatus, selectSource, selectSources } from '../../db/sources.js';
 import { deleteRecord, patchRecord, saveRecord } from '../../db/statements.js';
 import { UserError } from '../../formats/UserError.js';
+import { withoutPassword } from '../refresh/feedPasswords.js';
 import { storeFeed } from '../refresh/refreshSource.js';
 import { createFolders } from './folders.js';
 import { feedKey, newSourceId } from './sourceId.js';
@@ -18,7 +19,8 @@ export function attachSources(app) {
     return (await list()).find((source) => feedKey(source.feedUrl) === key) ?? null;
   }
 
-  async function newSource(fields) {
+  async function newSource(given) {
+    const fields = { ...given, feedUrl: await withoutPassword(app, given.feedUrl) };
     const id = newSourceId(fields.feedUrl, new Set((await list()).map((source) => source.id)));
     return { source: { ...fields, id }, statement: saveRecord('sources', { ...fields, id }, clock.stamp()) };
   }
@@ -93,7 +95,8 @@ export function attachSources(app) {
       if (holder && holder.id !== id)
         throw new UserError(`You already follow that feed, as ${holder.title}.`);
       const source = await get(id);
-      await store(source, candidate, await moveStatements(source, candidate.feedUrl, clock.stamp()));
+      const feedUrl = await withoutPassword(app, candidate.feedUrl);
+      await store(source, candidate, await moveStatements(source, feedUrl, clock.stamp()));
     },
 
     /** Posts that were liked, highlighted, noted or replied to always stay; saved ones unless `deleteSaved`. */

@@ -3,6 +3,7 @@ import { saveRecord } from '../../db/statements.js';
 import { UserError } from '../../formats/UserError.js';
 import { MEGABYTE } from '../net/failures.js';
 import { toText } from '../net/http.js';
+import { withoutPassword } from '../refresh/feedPasswords.js';
 import { newFolderId, nextPosition } from './folders.js';
 import { foldersUnder } from './folderTree.js';
 import { feedKey, newSourceId } from './sourceId.js';
@@ -29,7 +30,13 @@ export async function importOpml(app, file) {
     if (known.has(feedKey(feedUrl))) continue;
     known.add(feedKey(feedUrl));
     const id = newSourceId(feedUrl, taken);
-    const source = { id, feedUrl, url: siteUrl, title, folderId: folderAt(folder).id };
+    const source = {
+      id,
+      feedUrl: await withoutPassword(app, feedUrl),
+      url: siteUrl,
+      title,
+      folderId: folderAt(folder).id,
+    };
     statements.push(saveRecord('sources', source, stamp), forgetValidators(id));
     added.push(id);
   }

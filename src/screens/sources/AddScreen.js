@@ -24,6 +24,9 @@ function AddForm({ initial, leave }) {
   const [text, setText] = useState(initial);
   const { busy, found, error, find, cancel } = useFeedSearch();
 
+  const isAddress = Boolean(typedAddress(text));
+  const isTopic = !isAddress && text.trim().length > 1;
+
   function showPosts(id) {
     leave();
     open('Feeds', { source: id });
@@ -34,7 +37,7 @@ function AddForm({ initial, leave }) {
       <Card>
         <Field
           label="Address or topic"
-          help="A blog, one of its posts, a feed, a podcast or a video channel."
+          help="A blog, one of its posts, a feed, a podcast, a video channel or a topic."
           placeholder="example.com"
           kind="address"
           enterKeyHint="search"
@@ -42,13 +45,14 @@ function AddForm({ initial, leave }) {
           value={text}
           error={error}
           onChangeText={(typed) => (cancel(), setText(typed))}
-          onSubmitEditing={() => find(text)}
+          onSubmitEditing={() => isTopic || find(text)}
         />
         <Button
           label="Find feed"
           icon="search"
           look={found ? 'outlined' : 'filled'}
           busy={busy}
+          disabled={isTopic}
           onPress={() => find(text)}
         />
       </Card>
@@ -63,7 +67,7 @@ function AddForm({ initial, leave }) {
       ))}
       {found?.feeds.length === 0 && <WatchInstead url={found.pageUrl} onDecline={cancel} />}
 
-      <Slot name="addSourceKinds" text={text.trim()} isAddress={Boolean(typedAddress(text))} />
+      <Slot name="addSourceKinds" text={text.trim()} isAddress={isAddress} />
 
       {!found && (
         <Section title="Other ways in">

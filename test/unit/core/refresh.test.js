@@ -156,6 +156,21 @@ test("a broken feed's home page can name its successor", async (t) => {
   assert.deepEqual([await titles(app), await titles(app, { unread: true })], [['Hello'], []]);
 });
 
+test("a private feed's password goes to the keychain, and is stored nowhere else", async (t) => {
+  const [app, web] = [await testApp(t), await testWeb(t)];
+  const wanted = `Basic ${btoa('ann:p@ss')}`;
+  web.addSite('private', ({ headers }) => (headers.authorization === wanted ? feedReply() : { status: 401 }));
+  const id = await follow(app, web.address('private', '/feed').replace('//', '//ann:p%40ss@'));
+  assert.equal((await app.refresh.run({ byHand: true })).failed.length, 0);
+  const stored = JSON.stringify([
+    await app.sources.get(id),
+    await app.posts.page({}),
+    await app.sources.exportOpml(),
+  ]);
+  assert.match(stored, /ann@private/);
+  assert.doesNotMatch(stored, /p%40ss|p@ss/);
+});
+
 function withResolvers() {
   let resolve;
   return { promise: new Promise((done) => (resolve = done)), resolve };
