@@ -5,6 +5,8 @@ import { UserError } from '../../formats/UserError.js';
 import { isSameStory } from './isSameStory.js';
 import { readAddress } from './readAddress.js';
 
+const FULLER = 1.25;
+
 /** Stores a post again with changes, through the one intake, so that search and muting see its new text. */
 export async function rewritePost(app, id, changes, alongside = []) {
   const [post, body] = await Promise.all([app.posts.get(id), app.posts.body(id)]);
@@ -19,7 +21,7 @@ export async function rewritePost(app, id, changes, alongside = []) {
 }
 
 /** Fetches a post's own page and stores its article. On any failure it throws, and what was there stays. */
-export async function fetchFullText(app, id, { signal } = {}) {
+export async function fetchFullText(app, id, { signal, onlyIfFuller } = {}) {
   const post = await app.posts.get(id);
   if (!post?.url) throw new UserError('This post has no page of its own.', { code: 'no-page' });
   const from = await selectOrigin(app.db, id);
@@ -42,6 +44,7 @@ export async function fetchFullText(app, id, { signal } = {}) {
       code: 'wrong-article',
     });
   }
+  if (onlyIfFuller && article.text.length < text.length * FULLER) return {};
   await rewritePost(app, id, { articleHtml: article.html, paywalled: article.paywalled });
   return { shortcoming };
 }

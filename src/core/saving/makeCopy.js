@@ -13,7 +13,9 @@ const WHOLE_IN_FEED = new Set(['newsletter', 'watch', 'podcast', 'video']);
 async function fetchText(app, post, copy, options) {
   if (!post.url || WHOLE_IN_FEED.has(post.sourceType)) return {};
   try {
-    return await (post.sourceId ? fetchFullText(app, post.id, options) : copyPage(app, post, copy, options));
+    if (!post.sourceId) return await copyPage(app, post, copy, options);
+    // The author's own feed text is the better copy, unless the page shows that it was cut short.
+    return await fetchFullText(app, post.id, { ...options, onlyIfFuller: !post.summaryOnly });
   } catch (error) {
     if (error instanceof UserError) return { error };
     app.events.emit('fault', error);

@@ -55,7 +55,7 @@ export function attachWatching(app) {
     };
     await app.posts.put([{ ...change, title: `${title} has changed` }], {
       alongside: [...statements, noteLatestPost(id)],
-      cause: 'refresh',
+      cause: 'watch',
     });
   }
 

@@ -4,7 +4,7 @@ import { Button, IconButton } from '../../components/Button';
 import { SearchField } from '../../components/Field';
 import { PostList } from '../../components/posts/PostList';
 import { Chip } from '../../components/Segments';
-import { Banner, EmptyState } from '../../components/States';
+import { EmptyState } from '../../components/States';
 import { counted } from '../../formats/wording';
 import { changeSettings, getApp, useSetting } from '../../stores/app';
 import { showMenu } from '../../stores/feedback';
@@ -58,19 +58,12 @@ export function ReadLater({ onOpenPost, openPostId }) {
   const styles = useStyles();
   const [shelf, setShelf] = useState('later');
   const [typed, setTyped] = useState('');
-  const [withMuted, setWithMuted] = useState(false);
   const oldestFirst = useSetting('savedOldestFirst');
   const search = typed.trim();
   const shelved = SHELVES[shelf].scope();
   // Someone searching has usually forgotten whether they archived it.
   const scope = search ? { ...shelved, without: undefined, search } : shelved;
-  const [count, muted] =
-    useQuery(
-      ({ posts }) =>
-        Promise.all([posts.count({ ...shelved, withMuted }), posts.count({ ...shelved, onlyMuted: true })]),
-      [shelf, withMuted],
-      ['items', 'offline_copies'],
-    ).data ?? [];
+  const count = useQuery(({ posts }) => posts.count(shelved), [shelf], ['items', 'offline_copies']).data;
 
   const { label } = SHELVES[shelf];
   const chooseShelf = () =>
@@ -107,15 +100,8 @@ export function ReadLater({ onOpenPost, openPostId }) {
         <SearchField label="Search saved pages" value={typed} onChangeText={setTyped} style={styles.search} />
       </View>
       <DownloadStatus />
-      {muted > 0 && (
-        <Banner
-          icon="volume-mute"
-          message={`${counted(muted, 'saved post')} ${withMuted ? 'shown despite' : 'hidden by'} muted words`}
-          action={{ label: withMuted ? 'Hide' : 'Show', onPress: () => setWithMuted(!withMuted) }}
-        />
-      )}
       <PostList
-        scope={{ ...scope, oldestFirst, withMuted }}
+        scope={{ ...scope, oldestFirst }}
         card={SavedCard}
         menu={savedActions}
         onOpenPost={onOpenPost}

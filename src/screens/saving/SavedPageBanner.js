@@ -8,9 +8,9 @@ import { Banner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { sizeOf } from '../../formats/wording';
 import { openStoredFile } from '../../platform/documents';
-import { openLink } from '../../platform/links';
 import { getApp, useOnline } from '../../stores/app';
 import { attempt } from '../../stores/feedback';
+import { visitLink } from '../../stores/links';
 import { useOfflineCopy } from '../../stores/readLater';
 import { useAction } from '../../stores/useAction';
 import { useQuery } from '../../stores/useQuery';
@@ -79,7 +79,7 @@ function LinkCard({ post, copy }) {
             {post.url}
           </Text>
           <Cluster>
-            <Button label="Open page" icon="open" onPress={() => attempt(() => openLink(post.url))} />
+            <Button label="Open page" icon="open" onPress={() => visitLink(post.url)} />
             {Boolean(post.savedAt) && (
               <Button label="Retry" look="outlined" busy={retrying.busy} onPress={retrying.run} />
             )}
@@ -110,12 +110,12 @@ function StoredFile({ post, file: { path, type, size } }) {
 const useStyles = makeStyles(({ colors }) => ({
   panel: {
     gap: 10,
-    marginVertical: 8,
+
     padding: GUTTER,
     borderRadius: RADIUS.card,
     backgroundColor: colors.tint,
   },
-  note: { marginVertical: 8, borderRadius: RADIUS.card },
+  note: { borderRadius: RADIUS.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   grow: { flex: 1 },
   preview: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADIUS.control },

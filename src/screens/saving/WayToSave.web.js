@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { copyText } from '../../platform/links';
-import { attempt, toast } from '../../stores/feedback';
+import { toast } from '../../stores/feedback';
+import { copy } from '../../stores/links';
 import { GUTTER, RADIUS, TARGET, useTheme } from '../../theme';
 
 const bookmarklet = () =>
@@ -15,8 +15,7 @@ function explain(event) {
   toast('Drag this to your bookmarks bar, then click it on any page');
 }
 
-const copy = () =>
-  attempt(() => copyText(bookmarklet()).then(() => toast('Copied. Paste it as a bookmark’s address')));
+const copyBookmarklet = () => copy(bookmarklet(), 'Copied. Paste it as a bookmark’s address');
 
 export function WayToSave() {
   const { colors, type } = useTheme();
@@ -44,7 +43,7 @@ export function WayToSave() {
         <a ref={(link) => link?.setAttribute('href', bookmarklet())} onClick={explain} style={look}>
           Save to Reader
         </a>
-        <Button label="Copy" hint="Copy the bookmarklet" look="plain" onPress={copy} />
+        <Button label="Copy" hint="Copy the bookmarklet" look="plain" onPress={copyBookmarklet} />
       </Cluster>
     </View>
   );

@@ -3,13 +3,11 @@ import { savedActions } from '../../stores/readLater';
 import { saveShare } from '../../stores/saving';
 
 export function SavedPostActions({ post, Action }) {
-  return savedActions(post).map(({ icon, ...action }) => (
-    <Action key={icon} icon={`${icon}-outline`} {...action} />
-  ));
+  return savedActions(post).map((action) => <Action key={action.icon} {...action} />);
 }
 
 export function SaveLinkAction({ post, url, Action }) {
   if (!/^https?:/i.test(url)) return null;
   const save = () => attempt(() => saveShare({ url, foundIn: post.id }));
-  return <Action icon="bookmark-outline" label="Save for later" onPress={save} />;
+  return <Action icon="bookmark" label="Save for later" onPress={save} />;
 }

@@ -92,3 +92,16 @@ test('stories in a language without spaces are told apart too', () => {
     false,
   );
 });
+
+test('a saved post whose feed has all of it keeps the feed’s text, even when its page is down', async (t) => {
+  const { app, web } = await device(t);
+  const posts = ['Up', 'Down'].map((title) => ({ title, slug: title, html: prose(title).repeat(3) }));
+  await follow(app, web.addBlog({ name: 'ann', posts }).url);
+  web.override('ann', '/posts/Down', { status: 503 });
+  for (const { id } of await app.posts.page({})) {
+    await app.posts.mark([id], 'saved');
+    await settle(app);
+    const { articleHtml, copy } = await stored(app, id);
+    assert.deepEqual([articleHtml, copy.state], [null, 'ready']);
+  }
+});
