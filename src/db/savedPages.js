@@ -14,12 +14,12 @@ export const putCopy = (id, changes) => upsert('offline_copies', { id, ...change
 
 export const deleteCopy = (id) => ['DELETE FROM offline_copies WHERE id = ?', [id]];
 
-/** Where an item's address was found, which decides if it may be a private one. */
+/** Where an item's address was found, which decides if it may be a private one. A topic's is its search service. */
 export const selectOrigin = async (db, id) =>
   (
     await db.get(
-      `SELECT COALESCE(s.feedUrl, l.foundAt, i.url) AS origin FROM items i
-       LEFT JOIN sources s ON s.id = i.sourceId LEFT JOIN saved_links l ON l.id = i.id WHERE i.id = ?`,
+      `SELECT COALESCE(IIF(s.type = 'topic', s.url, NULL), s.feedUrl, l.foundAt, i.url) AS origin FROM items i
+       LEFT JOIN source_details s ON s.id = i.sourceId LEFT JOIN saved_links l ON l.id = i.id WHERE i.id = ?`,
       [id],
     )
   )?.origin;

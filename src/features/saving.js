@@ -6,7 +6,7 @@ const part = (name) => lazyPart(() => import('../screens/saving'), name);
 
 const BADGES = {
   ready: { icon: 'checkmark-circle', label: 'Available offline' },
-  link: { icon: 'link', label: 'Needs a connection' },
+  link: { icon: 'link', label: 'Link only' },
   waiting: { icon: 'time', label: 'Waiting to download' },
 };
 const OFFLINE_PDF = { icon: 'document', label: 'PDF, available offline' };

@@ -1,10 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 import { addEventListener, getLinkingURL } from 'expo-linking';
-import { getScheme, getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
+import { ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';
 
 // The library's hook keeps only the first of several addresses and forgets a share when the app loses
 // focus, so its native module is read directly.
+
+// The iOS extension's link names where it left the share. Any site can open a link too, and the native side
+// takes one of another kind as shared text, so only this form is passed on.
+const WAKE_UP_LINK = /^[\w.+-]+:\/\/dataUrl=([\w.+-]+ShareKey)(\?nonce=[\w-]+)?#(weburl|text|media|file)$/;
 
 function fileOf({ path, filePath, contentUri, fileName, mimeType, fileSize }) {
   // On Android, a path outside the cache needs a storage permission; the content address does not.
@@ -48,7 +52,7 @@ function shareOf(value) {
  */
 export function listenForShares(onShare) {
   if (!ShareIntentModule) return () => {};
-  const forget = () => ShareIntentModule.clearShareIntent(getShareExtensionKey());
+  let storageKey = '';
   let inHand = null;
 
   async function receive({ value }) {
@@ -63,17 +67,15 @@ export function listenForShares(onShare) {
     } finally {
       if (inHand === key) {
         inHand = null;
-        forget();
+        ShareIntentModule.clearShareIntent(storageKey);
       }
     }
   }
 
   function collect(link) {
-    if (Platform.OS === 'android') ShareIntentModule.getShareIntent('');
-    // The native side crashes on a link of this form that names no kind.
-    else if (link?.startsWith(`${getScheme()}://dataUrl=`) && /#(weburl|text|media|file)$/.test(link)) {
-      ShareIntentModule.getShareIntent(link);
-    }
+    const wakeUp = WAKE_UP_LINK.exec(link);
+    if (wakeUp) storageKey = wakeUp[1];
+    if (wakeUp || Platform.OS === 'android') ShareIntentModule.getShareIntent(link ?? '');
   }
 
   const subscriptions = [

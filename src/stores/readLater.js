@@ -48,7 +48,7 @@ export function savedActions(post) {
 const rowsOf = (rows) =>
   `${rows.length === 1 ? 'row' : 'rows'} ${rows.slice(0, 5).join(', ')}${rows.length > 5 ? ' and more' : ''}`;
 
-function reportImport({ added, alreadySaved, skipped, undated }) {
+function reportImport({ added, alreadySaved, skipped, undated, garbled }) {
   const title = `Imported ${counted(added, 'page')}`;
   const notes = [
     alreadySaved > 0 && `Already saved: ${counted(alreadySaved, 'page')}.`,
@@ -56,6 +56,8 @@ function reportImport({ added, alreadySaved, skipped, undated }) {
       `Left out, with no web address: ${counted(skipped.length, 'entry', 'entries')} (${rowsOf(skipped)}).`,
     undated.length > 0 &&
       `Dated today, as the date was unclear: ${rowsOf(undated)}. Write dates like 2024-03-01.`,
+    garbled.length > 0 &&
+      `Unreadable letters in ${rowsOf(garbled)}: such titles will come from the pages, and such addresses are left out. Saving the file as “CSV UTF-8” avoids this.`,
   ].filter(Boolean);
   if (notes.length === 0) toast(title);
   else ask({ title, message: notes.join('\n'), icon: 'download', choices: [], cancel: 'OK' });

@@ -7,6 +7,8 @@ import { open } from './navigation';
 // A title that arrives later than this would bring back a confirmation that had been read.
 const TITLE_WAIT_MS = 6000;
 
+let unanswered = null;
+
 function confirmationOf({ items, refusals }) {
   const [{ title, wasSaved, highlightId }] = items;
   const name = `“${truncate(title, { length: 60, omission: '…' })}”`;
@@ -28,8 +30,12 @@ export async function saveShare(share) {
   const { saving } = getApp();
   const saved = await saving.save(share);
   const [first] = saved.items;
-  let answerBy = Date.now() + TITLE_WAIT_MS;
-  const action = (label, work) => ({ label, onPress: () => ((answerBy = 0), attempt(() => work(saved))) });
+  const shownAt = Date.now();
+  unanswered = saved;
+  const action = (label, work) => ({
+    label,
+    onPress: () => ((unanswered = null), attempt(() => work(saved))),
+  });
   const isNews = saved.items.some((item) => !item.wasSaved || item.highlightId);
   const actions = [action('Open', openSaved), ...(isNews ? [action('Undo', saving.undo)] : [])];
   toast(confirmationOf(saved), { actions });
@@ -37,8 +43,8 @@ export async function saveShare(share) {
   if (saved.items.length > 1) return;
   attempt(async () => {
     await saved.fetched;
-    const title = Date.now() < answerBy && (await saving.listedItem(first.id))?.title;
-    if (title && title !== first.title)
+    const title = (await saving.listedItem(first.id))?.title ?? first.title;
+    if (title !== first.title && unanswered === saved && Date.now() - shownAt < TITLE_WAIT_MS)
       toast(confirmationOf({ ...saved, items: [{ ...first, title }] }), { actions });
   });
 }

@@ -1,14 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { addAlmanac } from '../../demo/services/saving.js';
 import { test as base, expect, expectAccessible } from '../support/browser.js';
+import { button, card, cards, openPost } from '../support/flows.js';
 import { articlePage, prose, servePages } from '../support/savingWeb.js';
 
 const test = base.extend({ at: ({ web }, use) => use(addAlmanac(web)) });
 
 const TITLE = 'How to read a marsh map';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const cards = (page) => page.getByRole('article').filter({ has: button(page, 'Post actions') });
-const card = (page, text) => cards(page).filter({ hasText: text });
 const toast = (page, text) => page.getByRole('status').filter({ hasText: text });
 const saveLink = (fields) => `/save?${new URLSearchParams(fields)}`;
 
@@ -26,7 +24,7 @@ async function importList(page, text) {
 }
 
 async function expectArticle(page) {
-  await card(page, TITLE).getByRole('link').click();
+  await openPost(page, TITLE);
   await expect(page.getByText('Treat everything drawn in blue as a rumour')).toBeVisible();
   await expect(page.getByAltText('Creeks winding through a marsh')).toHaveJSProperty('naturalWidth', 960);
 }
@@ -42,6 +40,7 @@ test('a saved page opens with its text and images after its server has stopped',
   await paste(page, at('/marsh-map'));
   await expect(toast(page, `Saved “${TITLE}”`)).toBeVisible();
   await expect(card(page, TITLE)).toContainText('Available offline');
+  await expect(card(page, TITLE).locator('img')).toBeVisible();
 
   await web.stop();
   await page.reload();
@@ -83,7 +82,7 @@ test('a page saved offline fills in when the connection returns', async ({
   await paste(page, `A map ${at('/marsh-map')}`);
   await expect(card(page, 'A map')).toContainText('Waiting to download');
   await page.reload();
-  await card(page, 'A map').getByRole('link').click();
+  await openPost(page, 'A map');
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
   expect(relayNetwork.requests).toEqual([]);
 
@@ -143,7 +142,7 @@ test('a 404 is a link card whose Retry fills it in, and a PDF opens', async ({ p
   await page.goto('/saved');
   await paste(page, `${at('/lost')} ${at('/tide-table.pdf')}`);
   await expect(toast(page, 'Saved 2 pages')).toBeVisible();
-  await card(page, 'Needs a connection').getByRole('link').click();
+  await openPost(page, 'Link only');
   await expect(page.getByText('Nothing is at this address (404).')).toBeVisible();
   await expectAccessible(page);
   web.override('almanac', '/lost', articlePage('Found'));
@@ -153,7 +152,7 @@ test('a 404 is a link card whose Retry fills it in, and a PDF opens', async ({ p
 
   await web.stop();
   await button(page, 'Back').click();
-  await card(page, 'PDF, available offline').getByRole('link').click();
+  await openPost(page, 'PDF, available offline');
   const opened = page.context().waitForEvent('page');
   await button(page, 'Open PDF').click();
   await expect(await opened).toHaveURL(/^blob:/);
@@ -164,7 +163,7 @@ test('a saved page offers its site’s feed, and its links can be saved in turn'
   const blog = web.addBlog({ name: 'ann', title: 'Ann writes', posts: [{ title: 'Tides', html }] });
   await page.goto('/saved');
   await paste(page, blog.posts[0].url);
-  await card(page, 'Tides').getByRole('link').click();
+  await openPost(page, 'Tides');
   await button(page, 'Follow').click();
   await expect(toast(page, 'Following Ann writes')).toBeVisible();
 
@@ -191,7 +190,7 @@ test('an imported list can be sorted, searched, archived and exported', async ({
   await expect(cards(page)).toHaveText([
     /=Apples.*Available offline/,
     /Bread.*Available offline/,
-    /Gone.*Needs/,
+    /Gone.*Link only/,
   ]);
 
   await button(page, 'Sort').click();
@@ -250,7 +249,7 @@ test('a watched page is listed in Rules, and its change opens as a post', async 
   pages['/'] = pages['/'].replace('two', 'three');
   await page.goto('/feeds');
   await button(page, 'Refresh').click();
-  await card(page, 'Notices has changed').getByRole('link').click();
+  await openPost(page, 'Notices has changed');
   await expect(page.locator('ins')).toHaveText('The fair is at three.');
   await expect(page.locator('del')).toHaveText('The fair is at two.');
 

@@ -13,7 +13,9 @@ import { highlightIfPresent } from './passages.js';
 import { readAddress } from './readAddress.js';
 import { pathOf } from './storedFiles.js';
 
+// By the code of the page's shortcoming, if it has one.
 const KEEPS_IDENTITY = new Set([undefined, 'paywall', 'video']);
+const KEEPS_TEXT = new Set([undefined, 'paywall', 'thin']);
 
 const fileName = (url) => percentDecoded(new URL(url).pathname.split('/').pop());
 
@@ -39,7 +41,7 @@ async function articleChanges(post, { url, source, article, shortcoming }) {
   if (shortcoming?.code === 'gone') return { item: {}, copy: {} };
   const { readPage } = await import('../../formats/discovery/readPage.js');
   const { author, publishedAt, imageUrl, language, paywalled } = article;
-  const hasText = !shortcoming || shortcoming.code === 'paywall';
+  const hasText = KEEPS_TEXT.has(shortcoming?.code);
   const item = { author, publishedAt, imageUrl, language, paywalled, rawHtml: hasText ? article.html : '' };
   return {
     item: { ...item, title: article.title || post.title, siteName: article.siteName || hostOf(url) },

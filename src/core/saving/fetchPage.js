@@ -1,5 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import once from 'lodash/once.js';
+import { joinBytes } from '../../formats/joinBytes.js';
 import { UserError } from '../../formats/UserError.js';
 import { MINUTE } from '../clock.js';
 import { describeStatus } from '../net/failures.js';
@@ -71,6 +71,6 @@ export async function fetchPage(app, url, { from, purpose, signal }) {
   if (SIGN_IN_PAGE.test(response.url) && !SIGN_IN_PAGE.test(url)) {
     throw refuse('sign-in', 'The site asks for a sign-in or consent before it shows this page.');
   }
-  const bytes = concatBytes(...chunks);
+  const bytes = joinBytes(chunks);
   return { ...response, bytes, fileType, text: once(() => toText(bytes, response.headers['content-type'])) };
 }

@@ -93,7 +93,7 @@ export function attachSaving(app) {
     listedItem,
     copyOf,
     offlineImages: (id) => offlineImages(app, id),
-    thumbnailOf: (post) => thumbnailOf(app, post),
+    thumbnailOf: (id) => thumbnailOf(app, id),
     followsSite: (pageUrl, feedUrl) => followsSite(app, pageUrl, feedUrl),
     followSite: (id) => followSite(app, id),
     copyStates: (ids) => selectCopyStates(db, ids),

@@ -10,8 +10,8 @@ export async function offlineImages(app, id) {
 }
 
 /** A saved item's lead image as it is stored on the device, or null while it is not. */
-export async function thumbnailOf(app, { id, imageUrl }) {
-  const copy = await selectCopy(app.db, id);
-  const image = copy?.file?.type.startsWith('image/') ? copy.file : copy?.images[imageUrl];
+export async function thumbnailOf(app, id) {
+  const [post, copy] = await Promise.all([app.posts.get(id), selectCopy(app.db, id)]);
+  const image = copy?.file?.type.startsWith('image/') ? copy.file : copy?.images[post?.imageUrl];
   return image ? app.files.uri(image.path, image.type) : null;
 }

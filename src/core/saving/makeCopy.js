@@ -27,7 +27,7 @@ async function fetchText(app, post, copy, options) {
 async function hasWholeText(app, post, copy) {
   if (copy?.state === 'ready') return true;
   const body = await app.posts.body(post.id);
-  if (post.paywalled) return false;
+  if (post.paywalled || (copy?.state === 'link' && !post.sourceId)) return false;
   return Boolean(body?.articleHtml || (body?.html && !post.summaryOnly));
 }
 

@@ -14,7 +14,7 @@ const pathOf = (url) => new URL(url).pathname.replace(/\/(index\.\w+)?$/, '');
 const isHome = (url) => pathOf(url) === '' && !url.includes('?');
 
 /** Why what was extracted is no copy of the page, or null if it is one. */
-function shortcomingOf(article, askedUrl, url) {
+function shortcomingOf(article, { askedUrl, url, source }) {
   const isShort = article.text.length < SHORT_TEXT;
   if (article.paywalled && article.text.length < 10 * SHORT_TEXT) {
     return {
@@ -30,9 +30,18 @@ function shortcomingOf(article, askedUrl, url) {
   if (isShort && NOT_FOUND_TITLE.test(article.title)) {
     return { code: 'gone', message: 'The site says that this page was not found.' };
   }
-  const isEmpty = !article.text.trim() && !article.html.includes('<img');
-  if (!isEmpty && !(isShort && NEEDS_SCRIPT.test(article.text.trim()))) return null;
-  return { code: 'app', message: 'This page has no article to keep. It may be an app that needs a browser.' };
+  const hasPicture = article.html.includes('<img');
+  if ((!article.text && !hasPicture) || (isShort && NEEDS_SCRIPT.test(article.text))) {
+    return {
+      code: 'app',
+      message: 'This page has no article to keep. It may be an app that needs a browser.',
+    };
+  }
+  // A few words out of a great deal of markup are more often an app's trimmings than a short note.
+  const isThin = !hasPicture && article.text.length < Math.min(SHORT_TEXT / 2, source.length / 500);
+  return isThin
+    ? { code: 'thin', message: 'Only a few words were found, so this may not be the whole page.' }
+    : null;
 }
 
 /**
@@ -59,7 +68,7 @@ export async function readAddress(app, askedUrl, options, forwards = MOST_FORWAR
       return readAddress(app, article.forwardsTo, { ...options, from: url }, forwards - 1);
     }
   }
-  return { url, source, article, shortcoming: shortcomingOf(article, askedUrl, url) };
+  return { url, source, article, shortcoming: shortcomingOf(article, { askedUrl, url, source }) };
 }
 
 /** Old addresses often all redirect to one index further up, which says nothing of which page this is. */

@@ -11,19 +11,19 @@ const loadFormats = () => import('../../formats/readingList/index.js');
 
 /**
  * Adds the pages of a reading list; their copies follow in the background. `file` has `size` and `read()`.
- * Resolves to `{ added, alreadySaved, skipped, undated }`, the last two being row numbers.
+ * Resolves to `{ added, alreadySaved, skipped, undated, garbled }`, the last three being row numbers.
  */
 export async function importReadingList(app, file, onProgress = () => {}) {
   if (file.size > LARGEST_READING_LIST) throw new UserError('This file is larger than the limit of 50 MB.');
   const { parseReadingList } = await loadFormats();
-  const { pages, skipped, undated } = parseReadingList(await toText(await file.read()));
+  const { pages, ...faultyRows } = parseReadingList(await toText(await file.read()));
   const counts = { added: 0, alreadySaved: 0 };
   // Among pages of one date, lists show the last stored first.
   for (const batch of chunk(pages.reverse(), AT_ONCE)) {
     for (const { wasSaved } of await addPages(app, batch)) counts[wasSaved ? 'alreadySaved' : 'added'] += 1;
     onProgress({ done: counts.added + counts.alreadySaved, total: pages.length });
   }
-  return { ...counts, skipped, undated };
+  return { ...counts, ...faultyRows };
 }
 
 export async function exportReadingList(app) {

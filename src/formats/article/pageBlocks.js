@@ -32,7 +32,7 @@ export function pageBlocks(page) {
   };
 
   visit(page, page, null);
-  for (const block of blocks) block.text = collapseSpace(block.text);
+  for (const block of blocks) block.text = collapseSpace(block.text).trim();
   return blocks;
 }
 

@@ -1,9 +1,10 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomHandler, DomUtils, Parser } from 'htmlparser2';
 import { collapseSpace } from '../text/collapseSpace.js';
 import { UserError } from '../UserError.js';
 
 const MAX_DEPTH = 400;
 const MAX_ELEMENTS = 100_000;
+const LONGEST_NAMES = 500;
 
 const INLINE_TAGS = new Set(
   `a abbr acronym b bdi bdo big br cite code data del dfn em font i img input ins kbd label mark nobr picture q
@@ -16,7 +17,7 @@ export const isInline = (element) => INLINE_TAGS.has(element.name);
 export const isMedia = (node) => MEDIA_TAGS.has(node.name);
 export const childElements = (node) => node.children.filter((child) => child.attribs);
 export const elementsIn = (node, test) => DomUtils.findAll(test, node.children);
-export const textOf = (node) => collapseSpace(DomUtils.textContent(node));
+export const textOf = (node) => collapseSpace(DomUtils.textContent(node)).trim();
 
 /** The node itself or its nearest ancestor that passes `test`, or null. */
 export function closest(node, test) {
@@ -24,11 +25,15 @@ export function closest(node, test) {
   return node;
 }
 
-/** An element's class and id as lower-case words: `shareButtons post_meta` gives `share buttons post meta`. */
+/**
+ * An element's class and id as lower-case words: `shareButtons post_meta` gives `share buttons post meta`.
+ * Names that describe a topic or a style, such as `tag-social` and `md:ad`, are left out.
+ */
 export function namesOf({ attribs }) {
   if (!attribs.class && !attribs.id) return '';
   return `${attribs.class ?? ''} ${attribs.id ?? ''}`
-    .replace(/(^|\s)(tag|category|has|with|no)-\S+|\S*[:[]\S*/g, ' ')
+    .slice(0, LONGEST_NAMES)
+    .replace(/(^|\s)(tag|category|has|with|no)-\S+|(^|\s)[^\s:[]*[:[]\S*/g, ' ')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[-_]+/g, ' ')
     .toLowerCase();
@@ -40,17 +45,23 @@ export function removeWhere(parent, isUnwanted) {
   for (const child of parent.children) if (child.children) removeWhere(child, isUnwanted);
 }
 
-/** Parses a page into plain nodes. The limits keep the recursive passes that follow quick and safe. */
-export function parsePage(html) {
-  const page = parseDocument(html);
-  let count = 0;
-  let level = [page];
-  for (let depth = 0; level.length > 0; depth++) {
-    count += level.length;
-    if (depth > MAX_DEPTH || count > MAX_ELEMENTS) {
-      throw new UserError('This page is too complex to read.', { code: 'TOO_LARGE' });
+/** Its limits keep the parser, and the recursive passes that follow, quick and safe. */
+class LimitedTree extends DomHandler {
+  elementCount = 0;
+
+  onopentag(name, attributes) {
+    if (this.tagStack.length > MAX_DEPTH || ++this.elementCount > MAX_ELEMENTS) {
+      throw new UserError('This page is too complex to read.', { code: 'too-large' });
     }
-    level = level.flatMap(childElements);
+    super.onopentag(name, attributes);
   }
-  return page;
+
+  oncomment() {}
+}
+
+/** Parses a page into plain nodes. */
+export function parsePage(html) {
+  const tree = new LimitedTree();
+  new Parser(tree).end(html);
+  return tree.root;
 }

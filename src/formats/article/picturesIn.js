@@ -1,9 +1,8 @@
-import { Parser } from 'htmlparser2';
+import { scanHtml } from '../html/scanHtml.js';
 
-/** The web addresses of the images in cleaned HTML, in reading order. */
+/** The addresses of the images in cleaned HTML, in reading order. */
 export function picturesIn(html) {
   const addresses = [];
-  const onopentag = (name, { src }) => name === 'img' && /^https?:/.test(src) && addresses.push(src);
-  new Parser({ onopentag }).end(html);
+  scanHtml(html, { open: (name, { src }) => name === 'img' && addresses.push(src), close() {}, text() {} });
   return addresses;
 }

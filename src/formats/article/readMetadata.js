@@ -1,7 +1,6 @@
-import { decodeHTML } from 'entities/decode';
 import { resolveAddress } from '../address.js';
 import { parseDate } from '../dates.js';
-import { collapseSpace } from '../text/collapseSpace.js';
+import { plainLine } from '../text/plainLine.js';
 import { hasToken } from './pageFacts.js';
 import { textOf } from './pageTree.js';
 
@@ -10,7 +9,7 @@ const TITLE_SEPARATOR = /\s+[|\-–—·•»:/]{1,2}\s+/;
 const INSTANT_REFRESH = /^[0-2]\s*[;,]\s*url\s*=\s*['"]?([^'"]+)/i;
 const LONGEST_NAME = 100;
 
-const plain = (value) => (typeof value === 'string' ? collapseSpace(decodeHTML(value)) : '');
+const plain = (value) => (typeof value === 'string' ? plainLine(value) : '');
 const firstText = (...values) => values.map(plain).find(Boolean) ?? '';
 const same = (one, other) => one.toLowerCase() === other.toLowerCase();
 

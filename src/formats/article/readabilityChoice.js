@@ -25,7 +25,8 @@ function buildDocument(page, attributes, originals) {
       to.appendChild(copy);
     }
   };
-  copyChildren(page, document.body);
+  // Readability scores no text that lies directly in the body.
+  copyChildren(page, document.body.appendChild(document.createElement('div')));
   return document;
 }
 

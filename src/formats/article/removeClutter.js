@@ -1,4 +1,4 @@
-import { childElements, closest, elementsIn, isMedia, namesOf, removeWhere } from './pageTree.js';
+import { childElements, closest, elementsIn, isMedia, namesOf, removeWhere, textOf } from './pageTree.js';
 
 const NEVER_TEXT = new Set(
   'title noscript style template svg canvas link meta button select textarea dialog nav'.split(' '),
@@ -6,6 +6,7 @@ const NEVER_TEXT = new Set(
 const FURNITURE_ROLES = /^(navigation|menu|menubar|dialog|alertdialog|search|contentinfo|toolbar)$/;
 const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const SIGN_UP_BOX_LENGTH = 350;
+const NOTICE_LENGTH = 600;
 
 const anyOf = (list) => new RegExp(`\\b(${list.trim().replace(/,\s+/g, '|')})\\b`);
 const DISCUSSION = anyOf('comments?, commentlist, disqus, respond, webmentions, pingbacks');
@@ -86,10 +87,14 @@ function soleImage(node) {
   return children.length === 1 ? soleImage(children[0]) : null;
 }
 
-/** Lazy loaders leave a blank image for their script to fill, with the real one in a `noscript` beside it. */
-function revealLazyImages(page) {
+/**
+ * No script runs here, so a `noscript` that holds the writing is shown. So is one that holds the real image
+ * beside a lazy loader's blank one.
+ */
+function revealFallbacks(page) {
   for (const fallback of elementsIn(page, ({ name }) => name === 'noscript')) {
     const image = soleImage(fallback);
+    if (textOf(fallback).length > NOTICE_LENGTH) fallback.name = 'div';
     if (!image) continue;
     const blank = soleImage(elementBefore(fallback));
     if (blank) blank.attribs = image.attribs;
@@ -99,7 +104,7 @@ function revealLazyImages(page) {
 
 /** Removes what the page's own markup shows to be furniture rather than writing. */
 export function removeClutter(page) {
-  revealLazyImages(page);
+  revealFallbacks(page);
   removeWhere(page, isNeverShown);
   const boxes = new Set([...signUpBoxes(page), ...tablesOfContents(page)]);
   removeWhere(page, (node) => boxes.has(node));

@@ -2,11 +2,13 @@ import { resolveAddress, typedAddress } from '../address.js';
 import { parseDate } from '../dates.js';
 import { pageAddress, pageKey } from '../sharing/readShare.js';
 import { collapseSpace } from '../text/collapseSpace.js';
+import { withoutControls } from '../text/withoutControls.js';
 import { UserError } from '../UserError.js';
 import { readBookmarkRows } from './readBookmarkRows.js';
 import { readCsvRows } from './readCsvRows.js';
 
 const MOST_ROWS = 100_000;
+const UNDECODED = '\ufffd';
 const ARCHIVED = /^(read )?archived?$/i;
 const DAY_OR_MONTH_FIRST = /^\d\d?[./-]\d\d?[./-]\d{2,4}\b/;
 
@@ -20,8 +22,8 @@ function readTime(text) {
 
 /**
  * Reads a Pocket or Instapaper CSV, or bookmarks HTML. Gives `pages` as `{ url, title, savedAt, archived,
- * passage }` without repeats, and the numbers of the rows that had no web address (`skipped`) or a date that
- * could not be read for certain (`undated`).
+ * passage }` without repeats, and the numbers of the rows that had no web address (`skipped`), a date that
+ * could not be read for certain (`undated`), or letters in an encoding that the file does not name (`garbled`).
  */
 export function parseReadingList(text) {
   if (text.startsWith('PK\x03\x04')) {
@@ -36,7 +38,11 @@ export function parseReadingList(text) {
   const pages = new Map();
   const skipped = [];
   const undated = [];
+  const garbled = [];
   for (const { row, url: written, title, added, status, passage } of rows) {
+    const isGarbled = `${written}${title}${passage}`.includes(UNDECODED);
+    if (isGarbled) garbled.push(row);
+    if (written.includes(UNDECODED)) continue;
     const address =
       resolveAddress(written) ?? (/^[\w.-]+(\/\S*)?$/.test(written) ? typedAddress(written) : null);
     if (!address) {
@@ -46,11 +52,11 @@ export function parseReadingList(text) {
     const url = pageAddress(address);
     const savedAt = added ? readTime(added) : null;
     if (!savedAt && added && added !== '0') undated.push(row);
-    const name = title === written ? '' : collapseSpace(title);
+    const name = title === written || isGarbled ? '' : collapseSpace(withoutControls(title)).trim();
     const key = pageKey(url);
     if (!pages.has(key))
       pages.set(key, { url, title: name, savedAt, archived: ARCHIVED.test(status.trim()), passage });
   }
   if (pages.size === 0) throw new UserError('There are no web addresses in this file.');
-  return { pages: [...pages.values()], skipped, undated };
+  return { pages: [...pages.values()], skipped, undated, garbled };
 }

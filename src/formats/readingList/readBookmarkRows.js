@@ -1,4 +1,5 @@
-import { Parser } from 'htmlparser2';
+import { scanHtml } from '../html/scanHtml.js';
+import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 
 /** The links of a browser's bookmarks file or Pocket's HTML export, in the shape of `readCsvRows`. */
@@ -9,8 +10,8 @@ export function readBookmarkRows(html) {
   const rows = [];
   const section = { title: '' };
   let reading = null;
-  const parser = new Parser({
-    onopentag(name, attributes) {
+  scanHtml(html, {
+    open(name, attributes) {
       // Pocket lists its archive under a heading of its own.
       if (name === 'h1') reading = Object.assign(section, { title: '' });
       if (name !== 'a') return;
@@ -25,13 +26,12 @@ export function readBookmarkRows(html) {
       };
       rows.push(reading);
     },
-    ontext(text) {
-      if (reading) reading.title += text;
+    text(source) {
+      if (reading) reading.title += decodeEntities(source);
     },
-    onclosetag(name) {
+    close(name) {
       if (name === 'a' || name === 'h1') reading = null;
     },
   });
-  parser.end(html);
   return rows;
 }

@@ -11,7 +11,11 @@ const COLUMNS = {
   passage: ['selection'],
 };
 
-const columnName = (cell) => cell.toLowerCase().replace(/\(.*\)|[^a-z]/g, '');
+const columnName = (cell) =>
+  cell
+    .slice(0, 60)
+    .toLowerCase()
+    .replace(/\(.*\)|[^a-z]/g, '');
 const isHeader = (row) => row.some((cell) => COLUMNS.url.includes(columnName(cell)));
 
 // Undoes the apostrophe that our export, like a spreadsheet, puts before what could be a formula.

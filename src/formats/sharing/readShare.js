@@ -1,5 +1,5 @@
 import { addressesIn, addressKey, resolveAddress, typedAddress, withoutTracking } from '../address.js';
-import { collapseSpace } from '../text/collapseSpace.js';
+import { plainLine } from '../text/plainLine.js';
 import { UserError } from '../UserError.js';
 import { unwrapRedirect } from './unwrapRedirect.js';
 
@@ -39,13 +39,13 @@ export const pageKey = (address) => addressKey(address) + (/#[!/].+/.exec(addres
 
 function onePage({ address, title, words, isSelection }) {
   const repeatsTitle =
-    Boolean(title) && collapseSpace(words).startsWith(title) && words.length < title.length + 60;
+    Boolean(title) && plainLine(words).startsWith(title) && words.length < title.length + 60;
   const passage = repeatsTitle ? '' : words;
   const isQuote =
     Boolean(passage) && (isSelection || TEXT_FRAGMENT.test(address) || words.length > LONGEST_TITLE);
   return {
     url: pageAddress(address),
-    title: title || (isQuote ? '' : collapseSpace(words)),
+    title: title || (isQuote ? '' : plainLine(words)),
     passage,
     isQuote,
   };
@@ -57,7 +57,7 @@ function severalPages(text, addresses) {
   for (const written of addresses) {
     const line = lines.find((candidate) => addressesIn(candidate).join(' ') === written);
     const url = pageAddress(resolveAddress(written));
-    const title = line ? collapseSpace(wordsAround(line, written)).replace(/^(\d+[.)]|[*•]) ?/, '') : '';
+    const title = line ? plainLine(wordsAround(line, written)).replace(/^(\d+[.)]|[*•]) ?/, '') : '';
     if (!pages.has(pageKey(url))) {
       pages.set(pageKey(url), { url, title: title.slice(0, LONGEST_TITLE), passage: '', isQuote: false });
     }
@@ -75,7 +75,7 @@ export function readShare(share) {
   if (url.length + title.length + text.length > LONGEST_SHARE) {
     throw new UserError('That is too much text to save. Share the address by itself.');
   }
-  const hint = addressesIn(title).length ? '' : collapseSpace(title).slice(0, LONGEST_TITLE);
+  const hint = addressesIn(title).length ? '' : plainLine(title).slice(0, LONGEST_TITLE);
   const quoted = QUOTED.exec(text);
   const given =
     addressesIn(url).length > 1 || /\s/.test(url) ? null : (resolveAddress(url) ?? typedAddress(url));

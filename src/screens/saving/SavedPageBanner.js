@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Card';
@@ -65,7 +66,7 @@ function LinkCard({ post, copy }) {
   const styles = useStyles();
   const [icon, title, reason] = wordsFor(post, copy, useOnline());
   const retrying = useAction(() => getApp().saving.retry(post.id));
-  const thumbnail = useQuery((app) => app.saving.thumbnailOf(post), [post.id, copy?.images]).data;
+  const thumbnail = useQuery((app) => app.saving.thumbnailOf(post.id), [post.id, copy?.images]).data;
   const hasText = post.minutes > 0;
   if (hasText && !copy?.reason) return null;
   return (
@@ -92,12 +93,18 @@ function LinkCard({ post, copy }) {
 }
 
 function StoredFile({ post, file: { path, type, size } }) {
-  const styles = useStyles();
+  const [aspectRatio, setAspectRatio] = useState(1);
   const isPdf = type === 'application/pdf';
   const uri = useQuery((app) => (isPdf ? null : app.files.uri(path, type)), [path, size]).data;
   return (
     <Panel icon={isPdf ? 'document' : 'image'} title={`${isPdf ? 'PDF' : 'Image'}, ${sizeOf(size)}`}>
-      <Picture uri={uri} alt={post.title} contentFit="contain" style={styles.whole} />
+      <Picture
+        uri={uri}
+        alt={post.title}
+        contentFit="contain"
+        style={{ aspectRatio }}
+        onLoad={({ source }) => setAspectRatio(source.width / source.height || 1)}
+      />
       <Button
         label={isPdf ? 'Open PDF' : 'Open image'}
         icon="open"
@@ -119,5 +126,4 @@ const useStyles = makeStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   grow: { flex: 1 },
   preview: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADIUS.control },
-  whole: { width: '100%', aspectRatio: 1 },
 }));

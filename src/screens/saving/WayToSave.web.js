@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { toast } from '../../stores/feedback';
 import { copy } from '../../stores/links';
 import { GUTTER, RADIUS, TARGET, useTheme } from '../../theme';
@@ -18,7 +19,7 @@ function explain(event) {
 const copyBookmarklet = () => copy(bookmarklet(), 'Copied. Paste it as a bookmark’s address');
 
 export function WayToSave() {
-  const { colors, type } = useTheme();
+  const { colors } = useTheme();
   const look = {
     display: 'flex',
     alignItems: 'center',
@@ -26,8 +27,6 @@ export function WayToSave() {
     padding: `0 ${GUTTER}px`,
     border: `1px dashed ${colors.primary}`,
     borderRadius: RADIUS.control,
-    color: colors.primary,
-    font: `600 ${type.cardTitle.fontSize}px system-ui, sans-serif`,
     textDecoration: 'none',
     cursor: 'grab',
   };
@@ -41,7 +40,9 @@ export function WayToSave() {
       <Cluster style={{ paddingHorizontal: GUTTER, paddingBottom: 12 }}>
         {/* React refuses a javascript: address as a prop. */}
         <a ref={(link) => link?.setAttribute('href', bookmarklet())} onClick={explain} style={look}>
-          Save to Reader
+          <Text type="cardTitle" color="primary">
+            Save to Reader
+          </Text>
         </a>
         <Button label="Copy" hint="Copy the bookmarklet" look="plain" onPress={copyBookmarklet} />
       </Cluster>

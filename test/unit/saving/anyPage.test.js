@@ -30,6 +30,10 @@ const LINK_CARDS = {
     '<title>Maps</title><noscript>Enable JavaScript</noscript><div id="root">Loading…</div>',
     /no article/,
   ],
+  'an app with a tagline': [
+    `<script>${'x();'.repeat(20_000)}</script><p>Plan your walks with us.</p>`,
+    /few words/,
+  ],
   'an empty answer': [{ status: 200, body: '' }, /no article/],
   'a video page': ['<title>Clip</title><meta property="og:type" content="video.other">', /video/],
   'a video file': [endless('video/mp4'), /video/],

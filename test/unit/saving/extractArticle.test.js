@@ -163,3 +163,18 @@ test('any soup of tags gives an article with no script in it', () => {
     { seed: 4, numRuns: 400 },
   );
 });
+
+test('text that lies directly in the body is an article too', () => {
+  assert.equal(
+    extractArticle('<body>Fog again,<br>and no boats out.</body>', { url }).text,
+    'Fog again, and no boats out.',
+  );
+});
+
+test('an article that a script would draw is taken from its noscript copy, and a mere notice is not', () => {
+  const { text } = extractArticle(
+    page(`<noscript>Turn on JavaScript.</noscript><noscript>${prose('ebb').repeat(3)}</noscript>`),
+    { url },
+  );
+  assert.match(text, /^This is about ebb/);
+});

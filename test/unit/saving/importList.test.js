@@ -18,7 +18,7 @@ test('an import keeps dates and the archive, reports progress, and fetches the c
   const list = `title,url,time_added,status\nB,${at('/old')},1600000000,archive\nA,${at('/new')},1700000000,unread
     C,${at('/here')},1500000000,archive\nNo address,,,`;
   const outcome = await app.saving.importList(fileOf(list), (step) => progress.push(step));
-  assert.deepEqual(outcome, { added: 2, alreadySaved: 1, skipped: [5], undated: [] });
+  assert.deepEqual(outcome, { added: 2, alreadySaved: 1, skipped: [5], undated: [], garbled: [] });
   assert.deepEqual(progress, [{ done: 3, total: 3 }]);
   assert.deepEqual(await readLater(app), ['Here', 'A', 'B']);
   assert.deepEqual(await titles(app, { mark: 'archived' }), ['B']);

@@ -96,9 +96,14 @@ test('no exported cell is a formula, and an export imports as it was', () => {
           .data.flat()
           .every((cell) => !/^\s*[=+\-@]/.test(cell)),
       );
-      const expected = text.replace(/\s+/g, ' ').trim();
+      const expected = text.replace(/[ \t\n\xa0]+/g, ' ').trim();
       assert.deepEqual(pagesIn(Buffer.from(csv)), [{ ...PAGES[0], title: expected, archived }]);
     }),
     { seed: 4, numRuns: 300 },
   );
+});
+
+test('letters in an unnamed legacy encoding are reported, and never stored garbled', () => {
+  const { pages, garbled } = parseReadingList(decodeText(Buffer.from(POCKET, 'latin1')));
+  assert.deepEqual([pages, garbled], [[{ ...PAGES[0], title: '' }, PAGES[1]], [2]]);
 });
