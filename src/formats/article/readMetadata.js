@@ -9,7 +9,7 @@ const TITLE_SEPARATOR = /\s+[|\-–—·•»:/]{1,2}\s+/;
 const INSTANT_REFRESH = /^[0-2]\s*[;,]\s*url\s*=\s*['"]?([^'"]+)/i;
 const LONGEST_NAME = 100;
 
-const plain = (value) => (typeof value === 'string' ? plainLine(value) : '');
+const plain = (value) => (typeof value === 'string' ? plainLine(value, false) : '');
 const firstText = (...values) => values.map(plain).find(Boolean) ?? '';
 const same = (one, other) => one.toLowerCase() === other.toLowerCase();
 

@@ -11,6 +11,8 @@ const QUOTED = /^["“«„「]([^]+)["”»“」][\s—–-]{0,6}(https?:\/\/\
 const TEXT_FRAGMENT = /#?:~:text=.*$/;
 const JOINERS = ' \t\n\r-–—|:,;';
 
+const oneLine = (text) => plainLine(text, false);
+
 function withoutJoiners(text) {
   let [start, end] = [0, text.length];
   while (start < end && JOINERS.includes(text[start])) start++;
@@ -38,14 +40,13 @@ export const pageAddress = (address) => withoutTracking(unwrapRedirect(address))
 export const pageKey = (address) => addressKey(address) + (/#[!/].+/.exec(address)?.[0] ?? '');
 
 function onePage({ address, title, words, isSelection }) {
-  const repeatsTitle =
-    Boolean(title) && plainLine(words).startsWith(title) && words.length < title.length + 60;
+  const repeatsTitle = Boolean(title) && oneLine(words).startsWith(title) && words.length < title.length + 60;
   const passage = repeatsTitle ? '' : words;
   const isQuote =
     Boolean(passage) && (isSelection || TEXT_FRAGMENT.test(address) || words.length > LONGEST_TITLE);
   return {
     url: pageAddress(address),
-    title: title || (isQuote ? '' : plainLine(words)),
+    title: title || (isQuote ? '' : oneLine(words)),
     passage,
     isQuote,
   };
@@ -57,7 +58,7 @@ function severalPages(text, addresses) {
   for (const written of addresses) {
     const line = lines.find((candidate) => addressesIn(candidate).join(' ') === written);
     const url = pageAddress(resolveAddress(written));
-    const title = line ? plainLine(wordsAround(line, written)).replace(/^(\d+[.)]|[*•]) ?/, '') : '';
+    const title = line ? oneLine(wordsAround(line, written)).replace(/^(\d+[.)]|[*•]) ?/, '') : '';
     if (!pages.has(pageKey(url))) {
       pages.set(pageKey(url), { url, title: title.slice(0, LONGEST_TITLE), passage: '', isQuote: false });
     }
@@ -75,7 +76,7 @@ export function readShare(share) {
   if (url.length + title.length + text.length > LONGEST_SHARE) {
     throw new UserError('That is too much text to save. Share the address by itself.');
   }
-  const hint = addressesIn(title).length ? '' : plainLine(title).slice(0, LONGEST_TITLE);
+  const hint = addressesIn(title).length ? '' : oneLine(title).slice(0, LONGEST_TITLE);
   const quoted = QUOTED.exec(text);
   const given =
     addressesIn(url).length > 1 || /\s/.test(url) ? null : (resolveAddress(url) ?? typedAddress(url));
