@@ -3,7 +3,8 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { RefreshControl } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { start as startWeather } from '../../demo/services/weather';
 import { startSampleWeb } from '../../demo/web';
 import '../../src/backgroundTask';
@@ -58,7 +59,8 @@ test('a pasted address is followed and read, with no permission asked', async ()
 
 test('a swipe saves, a sheet marks read, and a pull refreshes or says that the phone is offline', async () => {
   await openFeeds();
-  await act(async () => screen.UNSAFE_getAllByType(Swipeable).at(-1).props.onSwipeableWillOpen('right'));
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  await act(async () => fireGestureHandler(gesture, [{ translationX: 20 }, { translationX: 120 }]));
   await screen.findByRole('img', { name: 'Saved' });
   await waitFor(async () => expect(await getApp().posts.count({ mark: 'saved' })).toBe(1));
 

@@ -7,6 +7,10 @@ import { useArticle } from '../../stores/useArticle';
 import { useTheme } from '../../theme';
 import { OpenPost } from './OpenPost';
 
+// Books reach these through this module, which keeps them out of the browser's first load.
+export { ArticleView } from '../../components/article/ArticleView';
+export { AppearanceSheet } from './AppearanceSheet';
+
 /*
  * Areas add to the reader through src/features. Each entry has a `component`, and `post` is kept up to date:
  *   readerActions      with `place`, 'toolbar' or 'more'; gets `{ post, passage, Action }`
