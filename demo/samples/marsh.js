@@ -77,7 +77,7 @@ ${footnotes(
     {
       slug: 'liked-wrong-fount',
       hoursAgo: 4 * DAY,
-      html: like(link('letterpress', 'spacing'), 'The spaces are made of metal too'),
+      html: like(link('letterpress', 'spaces-made-of-metal'), 'The spaces are made of metal too'),
     },
     {
       slug: 'one-field',

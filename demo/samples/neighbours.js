@@ -20,7 +20,7 @@ were designed for petrol pumps. A dial is read from across a room by someone loo
 needs a six that could never be an eight.</p>`,
     },
     {
-      slug: 'spacing',
+      slug: 'spaces-made-of-metal',
       title: 'The spaces are made of metal too',
       hoursAgo: 6 * DAY,
       image: '/pictures/type.png',

@@ -72,7 +72,7 @@ standards of my trade it is abandoned. By the standards of the tomatoes it is go
 <li>Keep its data in a file that you could read aloud.</li>
 <li>When you think of a feature, go for a walk. <a href="${link('footpaths', 'the-drove-road')}">This one</a> is
 about the right length.</li></ul>
-<p>Oskar says <a href="${link('letterpress', 'spacing')}">much the same about type</a>: most of the craft is in the
+<p>Oskar says <a href="${link('letterpress', 'spaces-made-of-metal')}">much the same about type</a>: most of the craft is in the
 parts that leave no mark.</p>`,
     },
     {

@@ -15,7 +15,9 @@ const underWay = new WeakMap();
 
 /** Reads the home pages and blogrolls that are due: weekly, and only when a screen that shows them asks. */
 export async function visitPeople(app, { sourceIds, force = false } = {}) {
-  if (!force && !app.connectivity.isOnline()) return;
+  const { connectivity, settings } = app;
+  if (!force && !connectivity.isOnline()) return;
+  if (!sourceIds && settings.get('wifiOnly') && connectivity.isMetered()) return;
   const visits = new Map((await selectVisits(app.db)).map((visit) => [visit.id, visit]));
   const isDue = ({ id }) => {
     const { visitedAt = 0, failure } = visits.get(id) ?? {};

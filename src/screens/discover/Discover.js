@@ -36,7 +36,7 @@ export function Discover({ people }) {
       <View style={styles.bar}>
         <View style={styles.field}>
           <SearchField
-            label="Search blogs, news and discussions"
+            label="Search blogs and news"
             maxLength={LONGEST_QUERY}
             value={text}
             onChangeText={setText}

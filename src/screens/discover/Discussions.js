@@ -108,6 +108,7 @@ export function DiscussionResults({ words, isSubmitted, submit }) {
   const isAsking = hasNetworks && isSubmitted;
   const found = useQuery((app) => (isAsking ? app.social.search(words) : []), isAsking ? [words] : []);
 
+  const failure = found.error ?? found.data?.failure;
   const empty = (
     <EmptyState
       icon="chatbubbles"
@@ -125,8 +126,8 @@ export function DiscussionResults({ words, isSubmitted, submit }) {
         />
       )}
       {isAsking && found.loading && <Banner icon="people" message="Asking your networks…" />}
-      {found.error && (
-        <Banner danger message={messageOf(found.error)} action={{ label: 'Retry', onPress: found.reload }} />
+      {failure && (
+        <Banner danger message={messageOf(failure)} action={{ label: 'Retry', onPress: found.reload }} />
       )}
       <PostListView
         list={list}

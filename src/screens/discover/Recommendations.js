@@ -15,7 +15,8 @@ const FIRST = 6;
 const MORE = 20;
 
 function whoRecommends({ recommenders, people }) {
-  const names = recommenders.map(personName).join(', ');
+  // The mark keeps the line left to right when its first name is not.
+  const names = `\u200e${recommenders.map(personName).join(', ')}`;
   return people > recommenders.length ? `${names} and ${people - recommenders.length} more` : names;
 }
 

@@ -6,7 +6,9 @@ import { messageOf } from '../../stores/feedback';
 
 /** A section filled from another server, whose failure leaves the rest of the screen standing. */
 export function RemoteRows({ title, query, empty, children }) {
-  const { data, error, loading, reload } = query;
+  const { data, loading, reload } = query;
+  // A list from several servers names the one that failed as its `failure`.
+  const error = !loading && (query.error ?? data?.failure);
   return (
     <Section title={title}>
       {loading && <Loading />}
@@ -19,7 +21,7 @@ export function RemoteRows({ title, query, empty, children }) {
           control={<Button look="plain" label="Retry" onPress={reload} />}
         />
       )}
-      {!loading && data?.length === 0 && <Row title={empty} />}
+      {!loading && !error && data?.length === 0 && <Row title={empty} />}
       {!loading && data?.map(children)}
     </Section>
   );

@@ -47,7 +47,7 @@ export function HiddenScreen() {
   );
 }
 
-function Restorable({ title, things, action = 'Restore', restore }) {
+export function Restorable({ title, things, action = 'Restore', restore }) {
   return (
     <Section title={title}>
       {things.length === 0 && <Row title="None" />}

@@ -35,7 +35,7 @@ export const NeighbourCard = memo(function NeighbourCard({ post, isOpen, onOpen 
             active={like.liked}
             onPress={like.toggle}
           />
-          <CardAction icon="mail" label="Reply" onPress={() => startReply({ itemId: post.id })} />
+          <CardAction icon="arrow-undo" label="Reply" onPress={() => startReply({ itemId: post.id })} />
           {post.replyCount > 0 && (
             <CardAction
               icon="chatbubbles"

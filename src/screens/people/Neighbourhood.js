@@ -22,6 +22,7 @@ export function Neighbourhood({ people }) {
 
   async function refresh() {
     await refreshByHand();
+    networks.reload();
     showNewFromNetworks();
   }
 

@@ -1,9 +1,10 @@
 import { resolveAddress } from '../../formats/address.js';
 import { parseDate } from '../../formats/dates.js';
 import { collapseSpace } from '../../formats/text/collapseSpace.js';
+import { withoutControls } from '../../formats/text/withoutControls.js';
 import { askService, serviceError } from './askService.js';
 
-const lineOf = (value) => (typeof value === 'string' ? collapseSpace(value).trim() : '');
+const lineOf = (value) => (typeof value === 'string' ? collapseSpace(withoutControls(value)).trim() : '');
 
 /** A SearchSource over SearXNG's JSON answers. */
 export function createSearxng(http, service) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { blogOf, mayBeBlog } from '../../../src/core/people/blogs.js';
+import { backupText, restoreText } from '../../support/data/contents.js';
 import { linkTo, neighbours, titlesOf } from '../../support/neighbours.js';
 import { testApp } from '../../support/testApp.js';
 
@@ -54,6 +55,20 @@ test('what is followed or dismissed is left out, and only unblocked people recom
     await bringBack();
   }
   assert.deepEqual(await suggested(app), expected);
+});
+
+test('a restored backup has its threads, suggestions and dismissals, with no request', async (t) => {
+  const { app, web, person, join, idOf } = await neighbours(t);
+  const bea = person('bea');
+  await join(bea, person('ann', linking(bea.posts[0].url, 'https://kept.test/', 'https://dismissed.test/')));
+  await app.people.dismissed.add('dismissed.test', 'Dismissed');
+  const requests = web.requests.length;
+
+  const other = await testApp(t);
+  await restoreText(other, await backupText(app));
+  assert.equal((await other.people.around(await idOf('By bea'))).replies.length, 1);
+  assert.deepEqual(await suggested(other), ['kept.test: Linked by one person you read']);
+  assert.equal(web.requests.length, requests);
 });
 
 test('one very long blogroll does not crowd out a short one', async (t) => {
