@@ -1,0 +1,2 @@
+export { addAtproto } from './atproto.js';
+export { addMastodon } from './mastodon.js';

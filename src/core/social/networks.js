@@ -1,0 +1,9 @@
+import { createConnections } from './connections.js';
+import { createModeration } from './moderation.js';
+import { createReading } from './reading.js';
+
+export function createNetworks(app) {
+  const connections = createConnections(app);
+  const moderation = createModeration(app, connections);
+  return { ...connections, ...moderation, ...createReading(app, connections, moderation) };
+}

@@ -1,0 +1,2 @@
+export { SocialPostCard } from './SocialPostCard';
+export { TurnedAway } from './TurnedAway';
