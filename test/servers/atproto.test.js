@@ -84,7 +84,8 @@ test('the timeline has posts, reposts, quotes, link cards and labels, and search
   assert.deepEqual(quote.link, { url: repost.url, title: 'Quotes a post by @stranger.test' });
   assert.deepEqual([card.link.title, card.pictureWarning, card.warning], ['Tides', 'Graphic media', '']);
   assert.deepEqual(textsOf(await app.social.search('Samphire')), ['Samphire season']);
-  assert.deepEqual(await app.social.trends(), []);
+  // The reference AppView has no service for trends, and answers as if that were down.
+  await assert.rejects(app.social.trends(), /^UserError: Bluesky: .*unexpected answer/);
 });
 
 test('a report reaches the moderators, and a block holds on the server until it is lifted', async (t) => {
