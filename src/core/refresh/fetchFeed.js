@@ -27,7 +27,7 @@ export async function requestFeed(app, url, { etag, lastModified, ...options } =
 }
 
 export async function parseResponse(response, text) {
-  const { parseFeed } = await import('../../formats/feed/parseFeed.js');
+  const { parseFeed } = await import('../../formats/syndication.js');
   return parseFeed(text ?? (await response.text()), { url: response.url });
 }
 

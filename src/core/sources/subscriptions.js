@@ -14,7 +14,7 @@ export const LARGEST_OPML = 10 * MEGABYTE;
 export async function importOpml(app, file) {
   if (file.size > LARGEST_OPML)
     throw new UserError("Couldn't read this file: it is larger than the limit of 10 MB.");
-  const { parseOpml } = await import('../../formats/opml/parseOpml.js');
+  const { parseOpml } = await import('../../formats/syndication.js');
   const opml = parseOpml(await toText(await file.read()));
 
   const [tree, sources] = await Promise.all([app.folders.tree(), app.sources.list()]);

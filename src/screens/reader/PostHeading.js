@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { formatDate } from '../../formats/wording';
 import { View } from 'react-native';
 import { Slot } from '../../components/Boundary';
 import { Icon } from '../../components/Icon';
@@ -19,7 +19,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost, onShowEnd }) 
   const source = post.sourceTitle ?? hostOf(post.url ?? '');
   const [episode, video] = [episodeOf(post), videoOf(post)];
   const facts = [
-    moment(post.publishedAt).format('D MMMM YYYY'),
+    formatDate(post.publishedAt, 'long'),
     post.minutes && !episode && !video && `${post.minutes} min read`,
   ];
   const dir = runsRightToLeft(post.title || post.excerpt) ? 'rtl' : 'ltr';

@@ -1,9 +1,9 @@
-import moment from 'moment';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { MINUTE } from '../../core/clock';
+import { formatDate } from '../../formats/wording';
 import { useSetting } from '../../stores/app';
 import { useNow } from '../../stores/useNow';
 import { useQuery } from '../../stores/useQuery';
@@ -34,7 +34,7 @@ export function Briefing() {
           {new Date(now).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}
         </Text>
         <Text type="small" color="quiet">
-          {moment(now).format('dddd D MMMM')}
+          {formatDate(now, 'weekday')}
         </Text>
       </View>
       {weather && <Weather {...weather} />}
