@@ -2,21 +2,6 @@ import { writers } from './writers.js';
 
 const FEWEST_IN_TOPIC = 3;
 
-export const LANGUAGE_NAMES = {
-  en: 'English',
-  zh: 'Chinese',
-  nl: 'Dutch',
-  fr: 'French',
-  de: 'German',
-  it: 'Italian',
-  ja: 'Japanese',
-  pl: 'Polish',
-  pt: 'Portuguese',
-  ru: 'Russian',
-  es: 'Spanish',
-  uk: 'Ukrainian',
-};
-
 /** People before news sites, and one from each topic before a second from any, so the first few show the range. */
 export function writersIn({ language, topic }) {
   const seen = new Map();

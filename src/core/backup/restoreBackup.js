@@ -2,8 +2,11 @@ import { shareMarks } from '../../db/duplicates.js';
 import { mergeRestored, toRecords } from '../../db/records.js';
 import { receivePosts } from '../transfer/receivePosts.js';
 import { mergeMovedSources } from '../transfer/settleSources.js';
+import { recordSize } from '../transfer/splitBySize.js';
 import { readBackup } from './readBackup.js';
 import { listBackedUpFiles } from '../transfer/storedFiles.js';
+
+const POST_BYTES_AT_ONCE = 8_000_000;
 
 /** Reads the whole file and stores nothing. `counts` is by table, by kind of mark, and for 'posts' and 'files'. */
 export async function inspectBackup(app, file, onProgress) {
@@ -48,11 +51,30 @@ function restoreBatch({ db, clock }, batch) {
   return db.write([mergeRestored(batch, clock.stamp()), ...shareMarks(markedIds)]);
 }
 
+/** Every commit rewrites index pages all over the database, so posts are stored several lines at a time. */
+async function* withPostsGathered(parts) {
+  let [gathered, size] = [[], 0];
+  for await (const part of parts) {
+    for (const post of part.posts ?? []) {
+      gathered.push(post);
+      size += recordSize(post);
+    }
+    if (size > (part.posts ? POST_BYTES_AT_ONCE : 0)) {
+      yield { posts: gathered };
+      [gathered, size] = [[], 0];
+    }
+    if (!part.posts) yield part;
+  }
+  yield { posts: gathered };
+}
+
 /** Each step only adds, and doing it twice changes nothing, so a restore that was cut off is finished by another. */
 export async function restoreBackup(app, file, onProgress) {
   const restorer = await createFileRestorer(app.files);
   try {
-    for await (const { piece, posts, batch, settings } of readBackup(app, file, onProgress)) {
+    for await (const { piece, posts, batch, settings } of withPostsGathered(
+      readBackup(app, file, onProgress),
+    )) {
       if (piece) await restorer.take(piece);
       if (posts) await receivePosts(app, posts, { cause: 'restore' });
       if (batch) await restoreBatch(app, batch);

@@ -30,16 +30,18 @@ async function findUnderOtherIds(app, posts) {
     ...pages.map(({ id }, index) => [id, samePages[index]?.id]),
     ...sameEntries.map(({ id, firstId }) => [id, firstId]),
   ];
-  return new Map(pairs.filter(([, firstId]) => firstId));
+  return new Map(pairs.filter(([id, firstId]) => firstId && firstId !== id));
 }
 
 /** A post known by two ids is kept under both, one standing behind the other, so marks from either device reach it. */
-async function placeNewPosts(app, posts) {
+async function placeNewPosts(app, posts, isWholeLibrary) {
   const known = await findUnderOtherIds(app, posts);
   const firsts = byId(await stored.selectPresence(app.db, posts.map((post) => post.twinOf).filter(Boolean)));
   const comingFirsts = new Set(posts.filter((post) => !post.twinOf).map((post) => post.id));
   const firstFor = (id) =>
-    known.get(id) ?? firsts.get(id)?.twinOf ?? (firsts.has(id) || comingFirsts.has(id) ? id : null);
+    known.get(id) ??
+    firsts.get(id)?.twinOf ??
+    (isWholeLibrary || firsts.has(id) || comingFirsts.has(id) ? id : null);
 
   return posts.map((post) => {
     const twinOf = firstFor(post.twinOf);
@@ -74,9 +76,11 @@ export async function receivePosts(app, posts, { cause, alongside = [] }) {
       posts.map((post) => post.id),
     ),
   );
+  // In a backup, the post that a twin stands behind is sure to come, if perhaps later.
   const added = await placeNewPosts(
     app,
     posts.filter((post) => !present.has(post.id)),
+    cause === 'restore',
   );
   const completed = await completePosts(
     app,

@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 /** The folders of `app.files` that hold what the user keeps. The rest can be downloaded again. */
-const BACKED_UP_FOLDERS = ['pages', 'notes'];
+const BACKED_UP_FOLDERS = ['pages', 'notes', 'epubs'];
 
 const SAFE_PATH = new RegExp(`^(${BACKED_UP_FOLDERS.join('|')})(/[\\w-][\\w.-]{0,200}){1,8}$`);
 

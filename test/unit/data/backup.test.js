@@ -175,3 +175,17 @@ test('a file larger than a line, and a post of 3 MB, come back whole', async (t)
   await restoreText(other, await backupText(app));
   assert.deepEqual(await wholeContents(other), await wholeContents(app));
 });
+
+test('a duplicate that was stored long before the item it stands behind is restored as one', async (t) => {
+  const [app, other] = await Promise.all([testApp(t), testApp(t)]);
+  const page = { url: 'https://a.example/essay', title: 'Essay' };
+  await app.posts.put([
+    { ...page, id: 'duplicate', twinOf: 'first' },
+    { id: 'between', rawHtml: `<p>${'long '.repeat(1_700_000)}</p>` },
+    { ...page, id: 'first' },
+  ]);
+  await app.posts.mark(['first'], 'saved', true);
+  await restoreText(other, await backupText(app));
+  assert.deepEqual(await titles(other, { mark: 'saved' }), ['Essay']);
+  assert.deepEqual(await wholeContents(other), await wholeContents(app));
+});
