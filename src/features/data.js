@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { cloudDrive } from '../platform/cloudDrive';
 import { clearCaches, deviceName } from '../platform/device';
 import { attempt, toast } from '../stores/feedback';
@@ -25,6 +26,8 @@ export const data = {
   start(app) {
     // Feeds followed on another device arrive without their posts.
     app.events.on('sync', ({ tables }) => tables?.has('sources') && app.jobs.run('open'));
+    // The system may suspend the app before the usual few seconds' wait is over.
+    AppState.addEventListener('change', (state) => state === 'background' && app.sync.run());
     attempt(async () => {
       if (!(await app.backup.status()).unfinishedRestore) return;
       toast('A restore did not finish', { actions: [{ label: 'Details', onPress: () => open('Backup') }] });

@@ -5,6 +5,7 @@ import { restartApp } from '../platform/device';
 import { exportDocument, pickDocument } from '../platform/documents';
 import { getApp } from './app';
 import { ask, attempt, confirm, messageOf, toast } from './feedback';
+import { open } from './navigation';
 import { useQuery } from './useQuery';
 
 export const useContacts = () => useQuery((app) => app.privacy.contacts(), [], ['contacts']);
@@ -77,7 +78,7 @@ async function askAboutUnsent() {
     title: `Send ${counted(held.length, 'unsent item')}?`,
     message: `${[...labels, ...(held.length > labels.length ? ['…'] : [])].join('\n')}\n\nThis was waiting to go out when the backup was made, and may have gone since.`,
     choices: [
-      { label: 'Send', value: outbox.sendHeld },
+      { label: 'Send', value: () => outbox.sendHeld().then(() => open('Outbox')) },
       { label: 'Don’t send', value: outbox.discardHeld, danger: true },
     ],
     cancel: 'Decide later',

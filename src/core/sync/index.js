@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { DATABASE_VERSION } from '../../db/migrations.js';
 import { SYNCED_TABLES } from '../../db/records.js';
 import { closeLedger, hasUnsent, openLedger, selectDevices } from '../../db/syncLedger.js';
@@ -31,6 +32,7 @@ export async function createSync(app, inTurn) {
   let isRunning = false;
   let isClosed = false;
   let stopRequests = 0;
+  let abandonDrive = () => {};
   let waiting = null;
   let timer = null;
 
@@ -47,7 +49,16 @@ export async function createSync(app, inTurn) {
     isRunning = true;
     events.emit('sync', {});
     try {
-      const folder = await platform.cloudDrive.open(state.folder.reference);
+      // A drive can wait without end for a download, and must not hold up turning sync off.
+      const abandoned = new Promise((_, reject) => (abandonDrive = reject));
+      const unlessAbandoned =
+        (call) =>
+        (...inputs) =>
+          Promise.race([call(...inputs), abandoned]);
+      const folder = mapValues(
+        await unlessAbandoned(platform.cloudDrive.open)(state.folder.reference),
+        unlessAbandoned,
+      );
       const { syncOnce } = await import('../transfer/work.js');
       const received = await syncOnce(app, { folder, deviceId: state.deviceId, isStopped });
       if (!isStopped()) await save({ lastSyncedAt: app.clock.now() });
@@ -65,6 +76,7 @@ export async function createSync(app, inTurn) {
 
   async function switchTo(folder) {
     stopRequests += 1;
+    abandonDrive(new Error('Sync was stopped.'));
     await inTurn(async () => {
       stopRequests -= 1;
       const deviceId = state.deviceId ?? app.newId().slice(0, 12);
@@ -89,6 +101,7 @@ export async function createSync(app, inTurn) {
   });
   events.on('close', () => {
     isClosed = true;
+    abandonDrive(new Error('The app is closing.'));
     clearTimeout(timer);
   });
   app.jobs.add('sync', run);

@@ -162,6 +162,9 @@ test('a like that was waiting in the backup goes out only when the user says so'
   assert.deepEqual(likedOn(site), []);
   await other.outbox.sendHeld();
   await sendLater(other);
+  // The first device may have sent it since, and a site that cannot say so leaves that to the user.
+  for (const { id } of await other.outbox.unsent()) await other.outbox.answer(id, false);
+  await sendLater(other);
   assert.deepEqual(likedOn(site), [posts[0].url]);
 });
 

@@ -194,3 +194,16 @@ test('sync lasts across a restart, and erasing a device deletes nothing elsewher
     [null, 'password'],
   );
 });
+
+test('a drive that never answers does not keep sync from being turned off', async (t) => {
+  let onAsked;
+  const asked = new Promise((resolve) => (onAsked = resolve));
+  const open = async () => ({ list: () => new Promise(() => onAsked()) });
+  const app = await syncingApp(t, '', { cloudDrive: { ...createCloudDrive('Drive'), open } });
+  const running = app.sync.run();
+  await asked;
+  await app.sync.turnOff();
+  await running;
+  const { isOn, isRunning, fault } = await app.sync.status();
+  assert.deepEqual([isOn, isRunning, fault], [false, false, null]);
+});
