@@ -75,5 +75,5 @@ test(`three devices on a faulty drive converge with nothing lost, in ${HISTORIES
       await history.close();
     }
   });
-  await fc.assert(property, { seed: 6, numRuns: HISTORIES });
+  await fc.assert(property, { seed: 6, numRuns: HISTORIES, endOnFailure: true });
 });
