@@ -41,24 +41,27 @@ export async function createSync(app, inTurn) {
     state = { ...state, ...changes };
   }
 
+  const isStopped = () => isClosed || stopRequests > 0;
+
+  // A drive can wait without end for a download, and must not hold up turning sync off.
+  const abandonable =
+    (call) =>
+    (...inputs) =>
+      new Promise((resolve, reject) => {
+        abandonDrive = () => reject(new Error('Sync was stopped.'));
+        if (isStopped()) abandonDrive();
+        else call(...inputs).then(resolve, reject);
+      });
+
   async function round() {
     waiting = null;
-    const isStopped = () => isClosed || stopRequests > 0;
     if (!state.folder || isStopped()) return;
     let tables;
     isRunning = true;
     events.emit('sync', {});
     try {
-      // A drive can wait without end for a download, and must not hold up turning sync off.
-      const abandoned = new Promise((_, reject) => (abandonDrive = reject));
-      const unlessAbandoned =
-        (call) =>
-        (...inputs) =>
-          Promise.race([call(...inputs), abandoned]);
-      const folder = mapValues(
-        await unlessAbandoned(platform.cloudDrive.open)(state.folder.reference),
-        unlessAbandoned,
-      );
+      const open = abandonable(platform.cloudDrive.open);
+      const folder = mapValues(await open(state.folder.reference), abandonable);
       const { syncOnce } = await import('../transfer/work.js');
       const received = await syncOnce(app, { folder, deviceId: state.deviceId, isStopped });
       if (!isStopped()) await save({ lastSyncedAt: app.clock.now() });
@@ -76,7 +79,7 @@ export async function createSync(app, inTurn) {
 
   async function switchTo(folder) {
     stopRequests += 1;
-    abandonDrive(new Error('Sync was stopped.'));
+    abandonDrive();
     await inTurn(async () => {
       stopRequests -= 1;
       const deviceId = state.deviceId ?? app.newId().slice(0, 12);
@@ -101,7 +104,7 @@ export async function createSync(app, inTurn) {
   });
   events.on('close', () => {
     isClosed = true;
-    abandonDrive(new Error('The app is closing.'));
+    abandonDrive();
     clearTimeout(timer);
   });
   app.jobs.add('sync', run);
