@@ -44,7 +44,13 @@ export function registerSitePostSending(app) {
     async record({ id, label }, result) {
       const { site, target, networks, copies } = await load(id);
       const blogUrl = result?.url ?? null;
-      const payload = { id, link: blogUrl ?? site, site, pending: Boolean(blogUrl && result.pending) };
+      // A copy is known by its link, so even a note whose address was never learned has one of its own.
+      const payload = {
+        id,
+        link: blogUrl ?? `${site}#note-${id.slice(0, 8)}`,
+        site,
+        pending: Boolean(blogUrl && result.pending),
+      };
       const copy = (network) =>
         outbox.add({
           id: copyJobId(id, network),
