@@ -86,8 +86,6 @@ async function collectFolder(client, path, since, watch) {
       if (mail) await watch.receive(mail);
     }
   }
-  // Once the connection is gone imapflow fetches nothing, and does not complain.
-  if (!client.usable) throw new Error('closed by the server');
   return cursor;
 }
 
