@@ -131,7 +131,8 @@ test('a reply waits while offline, and its answer is marked on the card and on T
   await expect(page.getByText('New answer')).toBeVisible();
   await page.getByRole('tab', { name: 'Today' }).click();
   await page.getByRole('button', { name: /Ann on “Tides/ }).click();
-  await expect(page.getByText('Ann has answered you, below the post.')).toBeVisible();
+  await button(page, 'Read the answer').click();
+  await expect(conversation(page)).toBeInViewport();
   await expect(conversation(page)).toContainText('Hello to you');
   await button(page, 'Back').click();
   await expect(page.getByText('New answer')).toHaveCount(0);

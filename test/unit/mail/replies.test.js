@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { answerTo, reportOn } from '../../../demo/mail/letters.js';
+import { backupText, restoreText } from '../../support/data/contents.js';
+import { testApp } from '../../support/testApp.js';
 import { addPost, mailApp, POST_URL } from '../../support/mail/mailApp.js';
 
 const statuses = (letters) => letters.map(({ status }) => status);
@@ -135,6 +137,19 @@ describe('answers', { concurrency: 4 }, () => {
     assert.deepEqual(await receive(answerTo(sent, 'Yes')), []);
     await app.db.write([['UPDATE letters SET outgoing = 1, deleted = 0', []]]);
     assert.deepEqual(statuses(await receive()), ['sent', 'received']);
+  });
+
+  test('a backup carries the conversation and its draft, and not the password', async (t) => {
+    const { app, mailbox, target, reply, receive } = await mailApp(t);
+    const letters = await receive(answerTo(await reply('Hello'), 'Yes'));
+    await app.replyDrafts.save(target, { to: '', subject: 'More', body: 'Unfinished' });
+    const backup = await backupText(app);
+    assert.ok(!backup.includes(mailbox.password));
+
+    const other = await testApp(t);
+    await restoreText(other, backup);
+    assert.deepEqual(await other.replies.conversation(target.itemId), letters);
+    assert.equal((await other.replyDrafts.open(target)).draft.body, 'Unfinished');
   });
 
   test('a post that was replied to outlives its source', async (t) => {
