@@ -90,7 +90,7 @@ async function readHomePage(app, source) {
 
 async function readBlogroll(app, url, from) {
   const response = await fetchDocument(app, url, from);
-  const { parseOpml } = await import('../../formats/opml/parseOpml.js');
+  const { parseOpml } = await import('../../formats/syndication.js');
   const { feeds } = parseOpml(await response.text());
   if (feeds.length > LONGEST_BLOGROLL) {
     throw new UserError(`It lists more than the limit of ${LONGEST_BLOGROLL.toLocaleString('en')} sites.`);

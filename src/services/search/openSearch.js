@@ -16,7 +16,7 @@ export function createOpenSearch(http, service) {
   return {
     async query(text, { signal } = {}) {
       const response = await askService(http, service, text, { signal });
-      const { parseFeed } = await import('../../formats/feed/parseFeed.js');
+      const { parseFeed } = await import('../../formats/syndication.js');
       const body = await response.text();
       try {
         return await resultsInFeed(parseFeed(body, { url: response.url }));
