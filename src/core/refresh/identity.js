@@ -60,8 +60,11 @@ function matchByGuid(entry, byGuid) {
 function isAnotherPost(entry, item) {
   if (entry.fingerprint === item.fingerprint) return false;
   const sameDate = entry.publishedAt === item.publishedAt;
-  if (!entry.guid)
+  if (!entry.guid) {
+    // A post's own page and its date say more than a title does. A home page is no post's own.
+    if (sameDate && entry.urlKey?.includes('/')) return false;
     return entry.title !== item.title || (!entry.title && !sameDate && entry.publishedAt !== null);
+  }
   return entry.title !== item.title && entry.urlKey !== item.urlKey && !sameDate;
 }
 

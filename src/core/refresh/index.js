@@ -46,12 +46,16 @@ export function attachRefresh(app) {
     const outcomes = await Promise.all(sources.map(attempt));
     const failures = outcomes.filter(({ error }) => error);
     const outage = outageIn(outcomes, failures, app.connectivity.isOnline());
+    // That only the feeds known to be failing gave no answer says nothing about the connection.
+    const nothingNew = outage === 'portal' && failures.every(({ source }) => source.failCount > 0);
+    const nextTry = outage && !nothingNew ? null : clock.now() + AUTOMATIC_INTERVAL;
     await db.write([
       ...outcomes.flatMap(({ statements }) => statements ?? []),
-      ...failures.flatMap((failure) => failureStatements(failure, !outage)),
+      ...failures.flatMap((failure) => failureStatements(failure, !outage, nextTry)),
     ]);
-    const failed = outage ? [] : failures.map(({ source, error }) => ({ source, message: error.message }));
-    report({ outage, failed: [...progress.failed, ...failed] });
+    const blamed = outage && !nothingNew ? [] : failures;
+    const failed = blamed.map(({ source, error }) => ({ source, message: error.message }));
+    report({ outage: nothingNew ? null : outage, failed: [...progress.failed, ...failed] });
   }
 
   /** Refreshes what is due, or by hand everything. Sources that are being fetched already are waited for. */
@@ -108,11 +112,10 @@ function outageIn(outcomes, failures, online) {
   return hosts.size >= PORTAL_HOSTS ? 'portal' : null;
 }
 
-function failureStatements({ source, error }, counts) {
-  const statements = [];
-  if (error.retryAt || (counts && error.freshUntil)) {
-    statements.push(putStatus(source.id, { retryAt: error.retryAt, freshUntil: error.freshUntil }));
-  }
-  if (counts && !EXCUSED.has(error.code)) statements.push(countFailure(source.id, error.message));
-  return statements;
+// A failing feed is tried no more often than a healthy one, or one bad minute would break it.
+function failureStatements({ source, error }, counts, nextTry) {
+  const freshUntil = nextTry && Math.max(nextTry, error.freshUntil ?? 0);
+  const waits =
+    freshUntil || error.retryAt ? [putStatus(source.id, { retryAt: error.retryAt, freshUntil })] : [];
+  return counts && !EXCUSED.has(error.code) ? [...waits, countFailure(source.id, error.message)] : waits;
 }

@@ -81,9 +81,8 @@ export function attachRules(app) {
     },
 
     /** `action` is 'mute' or 'alert'. */
-    async add(typed, action) {
-      const term = typed.trim().replace(/\s+/g, ' ');
-      if (!term) throw new UserError('Type a word or phrase.');
+    async add(term, action) {
+      if (!term.trim()) throw new UserError('Type a word or phrase.');
       if (term.length > LONGEST_TERM)
         throw new UserError(`A phrase can be ${LONGEST_TERM} characters at most.`);
       const id = idFrom(`${action} ${comparable(term)}`);

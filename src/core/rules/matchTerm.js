@@ -1,15 +1,26 @@
-import { isUnspaced } from '../search/searchWords.js';
+import { fold, isUnspaced } from '../search/searchWords.js';
 
 const LONGEST_WHOLE_WORD = 4;
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
 
-/** Text as terms are compared with it: one case, one kind of space and one kind of apostrophe. */
+/** Text as terms are compared with it: folded as for search, with one kind of space, hyphen and apostrophe. */
 export const comparable = (text) =>
-  text
-    .normalize('NFC')
-    .toLowerCase()
+  fold(text)
     .replace(/’/g, "'")
+    .replace(/‐/g, '-')
     .replace(/\s{2,}|[^\S ]/g, ' ');
+
+/** The terms in what was typed: commas part them, and quotes around one are not part of it. */
+export const typedTerms = (typed) =>
+  (typed.match(/\s*["“][^"”]+["”]|[^,，、]+/g) ?? [])
+    .map((term) =>
+      term
+        .trim()
+        .replace(/^["“](.*)["”]$/, '$1')
+        .trim()
+        .replace(/\s+/g, ' '),
+    )
+    .filter(Boolean);
 
 // A script without spaces has no word starts to look for, and ends any word of another script.
 const continuesWord = (character) =>

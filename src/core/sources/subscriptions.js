@@ -1,5 +1,6 @@
-import { forgetValidators } from '../../db/sources.js';
+import { forgetValidators, putStatus } from '../../db/sources.js';
 import { saveRecord } from '../../db/statements.js';
+import { hostOf } from '../../formats/address.js';
 import { UserError } from '../../formats/UserError.js';
 import { MEGABYTE } from '../net/failures.js';
 import { toText } from '../net/http.js';
@@ -30,14 +31,17 @@ export async function importOpml(app, file) {
     if (known.has(feedKey(feedUrl))) continue;
     known.add(feedKey(feedUrl));
     const id = newSourceId(feedUrl, taken);
+    // An address in a title's place is no name that the user chose, so the feed's own will replace it.
+    const isStandIn = title === hostOf(siteUrl ?? feedUrl) || /^https?:\/\//.test(title);
     const source = {
       id,
       feedUrl: await withoutPassword(app, feedUrl),
       url: siteUrl,
-      title,
+      title: isStandIn ? null : title,
       folderId: folderAt(folder).id,
     };
     statements.push(saveRecord('sources', source, stamp), forgetValidators(id));
+    if (isStandIn) statements.push(putStatus(id, { title: hostOf(siteUrl ?? feedUrl) }));
     added.push(id);
   }
   await app.db.write(statements);

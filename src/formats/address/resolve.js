@@ -1,3 +1,5 @@
+import punycode from 'punycode/punycode.js';
+
 // The URL class is slow on a phone. These patterns match only what it would return unchanged.
 const PLAIN_HOST = String.raw`(?:(?!xn--)[a-z0-9-]+\.)*(?!xn--)[a-z][a-z0-9-]*|127\.0\.0\.1`;
 const PLAIN_PORT = String.raw`:[1-5]\d{4}|:[1-9]\d{3}`;
@@ -33,6 +35,8 @@ export function resolveAddress(href, base) {
   if (PLAIN_ADDRESS.test(joined)) return joined;
   try {
     const url = base ? new URL(trimmed, base) : new URL(trimmed);
+    // A phone's URL class leaves such a host as it is, which would give a feed another id there.
+    if (/[^\0-\x7F]/.test(url.hostname)) url.hostname = punycode.toASCII(url.hostname.toLowerCase());
     return url.protocol === 'https:' || url.protocol === 'http:' ? url.href : null;
   } catch {
     return null;

@@ -1,4 +1,3 @@
-import { formatDate } from '../../formats/wording';
 import { View } from 'react-native';
 import { Slot } from '../../components/Boundary';
 import { Icon } from '../../components/Icon';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { episodeOf, videoOf } from '../../core/reading/media';
 import { hostOf } from '../../formats/address';
 import { runsRightToLeft } from '../../formats/text/direction';
+import { formatDate } from '../../formats/wording';
 import { visitLink } from '../../stores/links';
 import { makeStyles, RADIUS } from '../../theme';
 import { EpisodeCard } from './EpisodeCard';

@@ -7,6 +7,7 @@ import { Field } from '../../components/Field';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
+import { typedTerms } from '../../core/rules/matchTerm';
 import { counted } from '../../formats/wording';
 import { getApp } from '../../stores/app';
 import { attempt, toast, toastWithUndo } from '../../stores/feedback';
@@ -75,7 +76,8 @@ function RuleForm({ action, label, button, help }) {
   const [term, setTerm] = useState('');
   const adding = useAction(async () => {
     const { rules, platform } = getApp();
-    await rules.add(term, action);
+    const [first = '', ...others] = typedTerms(term);
+    for (const each of [first, ...others]) await rules.add(each, action);
     setTerm((current) => (current === term ? '' : current));
     if (action === 'alert') attempt(() => askToNotify(platform.pushGateway));
   });

@@ -57,6 +57,13 @@ test('posts with no guid, one link and one date are all kept', async (t) => {
   assert.deepEqual(await titles(app), ['C', 'B', 'A']);
 });
 
+test('with no guid, a corrected title at the same address and date is an edit', async (t) => {
+  const { app, feed } = await setUp(t);
+  for (const title of ['Teh title', 'The title'])
+    await feed.serve([{ title, html: title, link: 'http://a.test/1', date: day(1) }]);
+  assert.deepEqual(await titles(app), ['The title']);
+});
+
 test('a feed that invents guids on every fetch adds nothing twice', async (t) => {
   const { app, feed } = await setUp(t);
   for (const guid of ['x', 'y']) {

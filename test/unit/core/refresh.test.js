@@ -79,6 +79,30 @@ test('a Wi-Fi portal that redirects every feed counts no failure and moves nothi
   }
 });
 
+test('dead feeds are tried no more often than live ones, and are not taken for a portal', async (t) => {
+  const { app, web, feed } = await setUp(t);
+  web.override('a', '/feed', feedReply());
+  const dead = [await addFeed(app, web, 'b'), await addFeed(app, web, 'c'), await addFeed(app, web, 'd')];
+  for (let opening = 0; opening < 3; opening += 1) await app.refresh.run();
+  assert.deepEqual(
+    [web.requests.length, (await feed.source()).failCount, (await dead[0].source()).failCount],
+    [4, 0, 1],
+  );
+  const { outage, failed } = await app.refresh.run({ byHand: true, sourceIds: dead.map(({ id }) => id) });
+  assert.deepEqual([outage, failed.length], [null, 3]);
+});
+
+test("an imported feed with no name goes by its host, and then by the feed's own title", async (t) => {
+  const [app, web] = [await testApp(t), await testWeb(t)];
+  const opml = Buffer.from(
+    `<opml><body><outline xmlUrl="${web.addSite('a', () => feedReply())}"/></body></opml>`,
+  );
+  await app.sources.importOpml({ size: opml.length, read: async () => opml });
+  assert.equal((await app.sources.list())[0].title, 'a.localhost');
+  await app.refresh.run();
+  assert.equal((await app.sources.list())[0].title, 'Sample');
+});
+
 test('a permanent move is stored once it parses, and a temporary one never', async (t) => {
   const { app, web, feed } = await setUp(t);
   const moved = web.address('new', '/feed');

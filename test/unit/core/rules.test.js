@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { comparable, termMatcher } from '../../../src/core/rules/matchTerm.js';
+import { comparable, termMatcher, typedTerms } from '../../../src/core/rules/matchTerm.js';
 import { saveRecord } from '../../../src/db/statements.js';
 import { addFeed } from '../../support/feedSite.js';
 import { testApp, testWeb, titles } from '../../support/testApp.js';
@@ -18,6 +18,9 @@ const CASES = [
   ['crypto', ['Crypto', 'CRYPTOCURRENCY now', 'anti-crypto', '关于crypto的'], ['encrypto']],
   ['AI', ['AI.', 'two AIs', 'the AI’s turn', '(ai)', '生成AIの'], ['air', 'said', 'Aïda']],
   ['spy', ['spies', "spy's"], ['spyglass', 'spied']],
+  ['pokemon', ['Pokémon Go'], ['poker']],
+  ['istanbul', ['İstanbul'], ['Stanbul']],
+  ['covid-19', ['COVID‑19'], ['covid 20']],
   ['tax', ['Taxes'], ['taxi']],
   ['world cup', ['World\u00A0Cup final', 'world  cups'], ['underworld cup']],
   ['C++', ['about c++17'], ['abc++']],
@@ -32,6 +35,10 @@ test('a term matches from the start of a word, and a short one only as a whole w
     for (const text of hidden) assert.ok(hides(term, text), `${term} should hide ${text}`);
     for (const text of shown) assert.ok(!hides(term, text), `${term} should leave ${text}`);
   }
+});
+
+test('commas part terms, and quotes are not part of one', () => {
+  assert.deepEqual(typedTerms(' elon,  “world  cup”, "a, b",, '), ['elon', 'world cup', 'a, b']);
 });
 
 test('a muted word hides stored and arriving posts from lists, counts and search, until it is removed', async (t) => {
