@@ -58,6 +58,7 @@ function readHeading(text) {
   if (heading.version > VERSION || heading.schema > DATABASE_VERSION) {
     throw refusal('This backup was made by a newer version of the app. Update the app to open it.', 'newer');
   }
+  if (Number.isNaN(new Date(heading.createdAt).getTime())) throw damaged(1);
   return heading;
 }
 

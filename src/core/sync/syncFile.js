@@ -1,5 +1,5 @@
 import { DATABASE_VERSION } from '../../db/migrations.js';
-import { areValidPosts, isValidBatch, parseOrNull } from '../transfer/checkContent.js';
+import { areValidPosts, isValidBatch, LATEST_STAMP, parseOrNull } from '../transfer/checkContent.js';
 import { areValidPhotos } from './notePhotos.js';
 
 const FORMAT = 'blog-rss-reader-sync';
@@ -21,6 +21,7 @@ export async function encodeSyncFile(content, digest) {
 const isValidContent = (content, shapes) =>
   [content?.device, content?.deviceName].every((text) => typeof text === 'string') &&
   Number.isFinite(content.writtenAt) &&
+  Math.abs(content.writtenAt) < LATEST_STAMP &&
   Array.isArray(content.batches) &&
   content.batches.every((batch) => isValidBatch(batch, shapes)) &&
   areValidPosts(content.posts) &&

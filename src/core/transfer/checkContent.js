@@ -1,7 +1,7 @@
 // A checksum shows that a file is whole. These show that what it holds is fit to store.
 import { POST_NUMBER_FIELDS, POST_TEXT_FIELDS } from '../../db/wholePosts.js';
 
-const LATEST_STAMP = 2 ** 52;
+export const LATEST_STAMP = 2 ** 52;
 
 const isText = (value) => typeof value === 'string';
 export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);

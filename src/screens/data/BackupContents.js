@@ -1,7 +1,7 @@
-import moment from 'moment';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { formatDate } from '../../formats/wording';
 import { closeBackup, restore } from '../../stores/yourData';
 
 // What is worth naming, by the counts that inspectBackup gives.
@@ -26,7 +26,7 @@ export function BackupContents({ backup }) {
   return (
     <>
       <Card
-        title={`Backup of ${moment(backup.createdAt).format('D MMM YYYY, HH:mm')}`}
+        title={`Backup of ${formatDate(backup.createdAt, 'withTime')}`}
         help={`${backup.name} is whole and can be restored.`}
       />
       <Section
