@@ -3,7 +3,8 @@ import { likedOn } from '../support/blogHelpers.js';
 import { connectMicropub } from '../support/blogInBrowser.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { chooseBackup, downloadBackup, savePage, shown } from '../support/data/dataInBrowser.js';
-import { articleOf, button, followInBrowser, highlight, openPost, readSample } from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { articleOf, highlight, readPost, readSample } from '../support/reading.js';
 
 const entriesOf = (backup) =>
   backup
@@ -34,7 +35,7 @@ test('back up, erase and restore with no connection: a second backup is the same
   await readSample(page, web, { html: '<p>A passage worth keeping.</p>' });
   await highlight(page, 'passage worth');
   await savePage(page, web.blogs.marsh.postUrl('tide-tables'));
-  await openPost(page, web.blogs.marsh.posts.find(({ slug }) => slug === 'tide-tables').title);
+  await readPost(page, web.blogs.marsh.posts.find(({ slug }) => slug === 'tide-tables').title);
   const picture = articleOf(page).locator('img').first();
   await expect(picture).toHaveAttribute('src', /^(blob|data):/);
   const savedAddress = page.url();
@@ -59,7 +60,7 @@ test('back up, erase and restore with no connection: a second backup is the same
 });
 
 test('a damaged backup is refused with the reason', async ({ page, web }) => {
-  await followInBrowser(page, web.blogs.marsh.url);
+  await follow(page, web.blogs.marsh.url);
   const backup = await downloadBackup(page);
   await chooseBackup(page, backup.slice(0, backup.length / 2));
   await expect(page.getByRole('alert')).toContainText('cut short');

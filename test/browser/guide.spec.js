@@ -3,7 +3,8 @@ import { guidePages } from '../../src/data/guide.js';
 import { writersIn } from '../../src/data/writerFilters.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { shown } from '../support/data/dataInBrowser.js';
-import { articleOf, button, openPost } from '../support/reading.js';
+import { button } from '../support/flows.js';
+import { articleOf, readPost } from '../support/reading.js';
 
 const [writer] = writersIn({ language: 'en' });
 
@@ -31,7 +32,7 @@ test('from a first launch to reading a post is four taps, with no prompt', async
   await button(page, 'Read guide').click();
   await button(page, `Follow ${writer.title}`).click();
   await button(page, `Read ${writer.title}`).click();
-  await openPost(page, 'Sample post');
+  await readPost(page, 'Sample post');
   await expect(articleOf(page)).toContainText('Hello.');
 });
 

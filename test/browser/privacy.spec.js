@@ -16,7 +16,8 @@ import {
 } from '../support/data/dataInBrowser.js';
 import { folderText } from '../support/data/syncingApps.js';
 import { connectMailbox, conversation, writeReply } from '../support/mail/mailPages.js';
-import { articleOf, button, followInBrowser, openPost } from '../support/reading.js';
+import { button, follow } from '../support/flows.js';
+import { articleOf, readPost } from '../support/reading.js';
 
 const TOKEN_FORM = /[\w-]{16,}/;
 const PICTURE = '<svg xmlns="http://www.w3.org/2000/svg" width="300" height="200"/>';
@@ -115,9 +116,9 @@ test('in use, the app contacts only what the user chose, lists it, and lets no s
   await turnSyncOn(page, folder);
   await connectMicropub(page, site);
   await savePage(page, web.address('essays', '/one'));
-  await followInBrowser(page, addNosyBlog(web).url);
+  await follow(page, addNosyBlog(web).url);
   const source = new URL(page.url()).searchParams.get('source');
-  await openPost(page, 'Nosy post');
+  await readPost(page, 'Nosy post');
   const post = new URL(page.url()).pathname.split('/').pop();
   await button(page, 'Like').click();
   await expect.poll(() => likedOn(site).length).toBe(1);
@@ -152,8 +153,8 @@ test('in use, the app contacts only what the user chose, lists it, and lets no s
 test('with remote images off, no image is asked for in a list or a post', async ({ page, web }) => {
   await page.goto('/privacy');
   await page.getByRole('switch', { name: 'Remote images' }).click();
-  await followInBrowser(page, addNosyBlog(web).url);
-  await openPost(page, 'Nosy post');
+  await follow(page, addNosyBlog(web).url);
+  await readPost(page, 'Nosy post');
   await expect(articleOf(page)).toContainText('Hello, friend');
   await page.goto('/privacy');
   await expect(page.getByRole('switch', { name: 'Remote images' })).not.toBeChecked();

@@ -2,7 +2,8 @@ import { rmSync } from 'node:fs';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { allowFolder, downloadBackup, shown, syncNow, turnSyncOn } from '../support/data/dataInBrowser.js';
 import { folderText } from '../support/data/syncingApps.js';
-import { button, followInBrowser, highlight, openPost } from '../support/reading.js';
+import { button, follow, openTab } from '../support/flows.js';
+import { highlight, readPost } from '../support/reading.js';
 import { SYNCED_TABLES } from '../../src/db/records.js';
 
 async function syncedRecords(page) {
@@ -28,13 +29,13 @@ test('two browser profiles on one folder end the same, and keep the folder acros
     }),
   );
 
-  await followInBrowser(first, ann.url);
-  await followInBrowser(second, bob.url);
+  await follow(first, ann.url);
+  await follow(second, bob.url);
   await turnSyncOn(first, folder);
   await turnSyncOn(second, folder);
 
-  await second.getByRole('tab', { name: 'Feeds' }).click();
-  await openPost(second, 'By Ann');
+  await openTab(second, 'Feeds');
+  await readPost(second, 'By Ann');
   await highlight(second, 'Words of Ann');
   await expect.poll(() => folderText(folder), 'changes go out by themselves').toContain('"highlights"');
   expect(folderText(folder)).not.toContain('Words of Bob');
@@ -43,8 +44,8 @@ test('two browser profiles on one folder end the same, and keep the folder acros
   first = await openProfile('first');
   await first.goto('/saved?tab=highlights');
   await expect(shown(first, 'Words of Ann')).toBeVisible();
-  await first.getByRole('tab', { name: 'Feeds' }).click();
-  await openPost(first, 'By Bob');
+  await openTab(first, 'Feeds');
+  await readPost(first, 'By Bob');
 
   for (const page of [first, second, first]) await syncNow(page);
   await expect(first.getByText(/^Browser/)).toHaveCount(2);

@@ -1,7 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
-import { button } from '../reading.js';
+import { button } from '../flows.js';
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
