@@ -67,7 +67,9 @@ export async function copyImages(app, post, { known, from, signal }) {
 
   const limit = pLimit(AT_ONCE);
   await Promise.all(addresses.slice(0, MOST_IMAGES).map((address) => limit(copy, address)));
-  for (const [address, { path }] of Object.entries(known)) if (!images[address]) await app.files.remove(path);
+  for (const [address, { path }] of Object.entries(known)) {
+    if (!images[address] && sizes.has(path)) await app.files.remove(path);
+  }
 
   const counts = { total: addresses.length, kept: Object.keys(images).length };
   const reason = describeMissing({ ...counts, ...outcome, isFull: outcome.bytes >= MOST_IMAGE_BYTES });
