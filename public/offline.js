@@ -19,6 +19,8 @@ async function answer(request) {
 }
 
 self.addEventListener('install', () => self.skipWaiting());
+// The page that is open already needs it too, for the screens that it has yet to load.
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('message', (event) => event.waitUntil(keepBuild().catch(() => {})));
 self.addEventListener('fetch', (event) => {
   const { method, url } = event.request;

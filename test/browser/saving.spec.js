@@ -67,7 +67,8 @@ test('the app itself opens, with its saved pages, when nothing can be reached', 
 
   await web.stop();
   await relay.close();
-  await page.reload();
+  await expectArticle(page);
+  await page.goto('/saved');
   await expectArticle(page);
 });
 
