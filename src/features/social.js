@@ -1,7 +1,8 @@
 import { lazyPart } from './lazyPart';
 
 const section = (name) => lazyPart(() => import('../screens/networks/NetworkSections'), name);
-const part = (name) => lazyPart(() => import('../screens/networks'), name);
+// These show only on People's screens, so they load with them.
+const part = (name) => lazyPart(() => import('../screens/people'), name);
 
 export const social = {
   accountSections: [

@@ -14,11 +14,11 @@ function useTimeline() {
   const [newest, setNewest] = useState(null);
   const query = useQuery(
     async ({ social }) => {
-      const posts = (await social?.timeline({ limit })) ?? [];
+      const posts = await social.timeline({ limit });
       return { posts, hasMore: posts.length === limit };
     },
     [limit],
-    getApp().social?.tables,
+    getApp().social.tables,
   );
   const { posts, hasMore } = useLatest(query) ?? NOTHING;
   if (newest === null && posts.length > 0) setNewest(posts[0].publishedAt);

@@ -6,6 +6,7 @@ import { PostCard } from '../../components/posts/PostCard';
 import { PostListView } from '../../components/posts/PostList';
 import { Row } from '../../components/Row';
 import { Banner, EmptyState, Loaded } from '../../components/States';
+import { ACCOUNT_TABLES } from '../../core/accounts';
 import { DAY } from '../../core/clock';
 import { mingle } from '../../core/people/mingle';
 import { nameOf } from '../../core/reading/citation';
@@ -25,7 +26,7 @@ const openPost = (id) => open('Post', { id });
 
 /** Whether a network is connected, without asking it anything. */
 const useNetworks = () =>
-  useQuery(async ({ social }) => social?.isConnected(), [], getApp().social?.tables).data;
+  useQuery(async ({ social }) => social.isConnected(), [], getApp().social.tables).data;
 
 /** With no query: the links that most followed people shared lately, and the networks' trends. */
 export function Discussed() {
@@ -80,7 +81,7 @@ function Trends() {
   return (
     <RemoteRows
       title="Trending on your networks"
-      query={useQuery((app) => app.social.trends())}
+      query={useQuery((app) => app.social.trends(), [], [...ACCOUNT_TABLES, 'rules'])}
       empty="Nothing is trending"
     >
       {({ key, title, description, url }) => (

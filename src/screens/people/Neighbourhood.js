@@ -3,7 +3,8 @@ import { Button } from '../../components/Button';
 import { PostListView } from '../../components/posts/PostList';
 import { RefreshStatus } from '../../components/RefreshStatus';
 import { Banner, EmptyState } from '../../components/States';
-import { useOnline } from '../../stores/app';
+import { ACCOUNT_TABLES } from '../../core/accounts';
+import { getApp, useOnline } from '../../stores/app';
 import { messageOf } from '../../stores/feedback';
 import { useNeighbourhood } from '../../stores/neighbourhood';
 import { refreshByHand } from '../../stores/sources';
@@ -18,10 +19,10 @@ const AnyCard = (props) =>
 export function Neighbourhood({ people }) {
   const { list, rows, showNewFromNetworks } = useNeighbourhood(people.map(({ id }) => id));
   const online = useOnline();
-  const networks = useQuery(async (app) => online && app.social?.refresh(), [online]);
+  const networks = useQuery(async (app) => online && app.social.refresh(), [online], ACCOUNT_TABLES);
 
   async function refresh() {
-    await refreshByHand();
+    await Promise.allSettled([refreshByHand(), online && getApp().social.refresh({ byHand: true })]);
     networks.reload();
     showNewFromNetworks();
   }

@@ -2,6 +2,8 @@
 
 export { SuggestionScreen } from '../discover/SuggestionScreen';
 export { TopicCard } from '../discover/TopicCard';
+export { SocialPostCard } from '../networks/SocialPostCard';
+export { TurnedAway } from '../networks/TurnedAway';
 export { AnsweredPosts, Replies } from './Conversation';
 export { HiddenScreen } from './HiddenScreen';
 export { PeopleScreen } from './PeopleScreen';

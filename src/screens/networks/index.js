@@ -1,2 +1,0 @@
-export { SocialPostCard } from './SocialPostCard';
-export { TurnedAway } from './TurnedAway';
