@@ -8,6 +8,7 @@ import { Text } from './Text';
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 const KINDS = {
   address: { ...VERBATIM, inputMode: 'url' },
+  addressOrWords: { ...VERBATIM, inputMode: 'search' },
   email: { ...VERBATIM, inputMode: 'email' },
   secret: { ...VERBATIM, secureTextEntry: true },
   number: { inputMode: 'numeric' },

@@ -78,7 +78,11 @@ function Dialog({ title, message, icon, cancel = 'Cancel', answer, children }) {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <View style={styles.dialog}>
             <View style={styles.words}>
-              {icon && <IconDisc name={icon} />}
+              {icon && (
+                <View style={styles.disc}>
+                  <IconDisc name={icon} />
+                </View>
+              )}
               <Text type="title" heading={2} center>
                 {title}
               </Text>
@@ -109,5 +113,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.dialog,
     backgroundColor: colors.surface,
   },
-  words: { alignItems: 'center', gap: 8, marginBottom: 8 },
+  disc: { alignSelf: 'center' },
+  words: { gap: 8, marginBottom: 8 },
 }));

@@ -49,7 +49,7 @@ export function Choice({ label, options, value, onChange }) {
   );
 }
 
-export function Chip({ text, icon, trailingIcon, selected, style, ...props }) {
+export function Chip({ text, count, icon, trailingIcon, selected, style, ...props }) {
   const styles = useStyles();
   const color = selected ? 'onPrimary' : 'primary';
   return (
@@ -59,6 +59,11 @@ export function Chip({ text, icon, trailingIcon, selected, style, ...props }) {
         <Text type="small" strong color={color} numberOfLines={1} style={styles.shrink}>
           {text}
         </Text>
+        {count > 0 && (
+          <Text type="small" color={color} style={{ flexShrink: 0 }}>
+            {count}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Tappable>
@@ -80,6 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   target: { justifyContent: 'center', flexShrink: 1 },
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,26 +1,22 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../platform/backButton';
 import { RADIUS, useTheme } from '../theme';
 import { SheetTitle } from './SheetTitle';
 
 // These are drawn in the app's own view: iOS shows one native modal at a time, and a share sheet is one.
 
-function useBackButton(onClose) {
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
-    return () => subscription.remove();
-  }, []);
-}
+const TALL = ['75%'];
 
 const backdrop = (props) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />
 );
 
-/** A sheet that is open for as long as it is rendered. For typing, use a screen or askForText. */
-export function Sheet({ title, onClose, children }) {
+/** A sheet that is open for as long as it is rendered. A `tall` one keeps its height, so that a field
+ * near its top stays above the keyboard. */
+export function Sheet({ title, tall, onClose, children }) {
   const sheet = useRef(null);
   const mounted = useRef(false);
   const { colors, column } = useTheme();
@@ -40,12 +36,18 @@ export function Sheet({ title, onClose, children }) {
       // It also reports the dismissal that follows unmounting, when the next question may already be up.
       onDismiss={() => mounted.current && onClose()}
       stackBehavior="push"
+      enableDynamicSizing={!tall}
+      snapPoints={tall ? TALL : undefined}
       maxDynamicContentSize={height * 0.75}
       backdropComponent={backdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
     >
-      <BottomSheetScrollView aria-modal contentContainerStyle={[column, { paddingBottom: bottom + 8 }]}>
+      <BottomSheetScrollView
+        aria-modal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, { paddingBottom: bottom + 8 }]}
+      >
         <SheetTitle title={title} onClose={onClose} />
         {children}
       </BottomSheetScrollView>

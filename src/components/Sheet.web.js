@@ -1,12 +1,13 @@
+import { useEffect } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { makeStyles, RADIUS, SCRIM } from '../theme';
 import { SheetTitle } from './SheetTitle';
 
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, tall, onClose, children }) {
   const styles = useStyles();
   return (
     <Layer label={title} onClose={onClose}>
-      <View style={styles.sheet}>
+      <View style={[styles.sheet, tall && { height: '75%' }]}>
         <SheetTitle title={title} onClose={onClose} />
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </View>
@@ -17,6 +18,11 @@ export function Sheet({ title, onClose, children }) {
 
 /** The browser's Modal traps focus and closes on Escape. */
 export function Layer({ label, onClose, children }) {
+  // Back would otherwise leave it up over another screen.
+  useEffect(() => {
+    window.addEventListener('popstate', onClose);
+    return () => window.removeEventListener('popstate', onClose);
+  }, [onClose]);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

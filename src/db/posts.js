@@ -36,6 +36,10 @@ export const selectCandidates = (db, sourceId, { guids, dates, urlKeys }) =>
     [sourceId, list(guids), sourceId, list(dates), list(urlKeys)],
   );
 
+/** True of an item that the user saved, liked, highlighted, noted or replied to. */
+export const IS_KEPT = `id IN (SELECT * FROM (${keptItems.join(' UNION ALL ')}))`;
+const NOT_KEPT = `(${IS_KEPT}) IS NOT TRUE`;
+
 // prettier-ignore
 const REWRITTEN = ['sourceId', 'guid', 'url', 'urlKey', 'title', 'excerpt', 'author', 'siteName', 'language',
   'fingerprint', 'minutes', 'summaryOnly', 'extra'];
@@ -51,16 +55,21 @@ const PUT_ITEM = `
     paywalled = IIF(excluded.summaryOnly, MAX(paywalled, excluded.paywalled), excluded.paywalled),
     publishedAt = IIF(?, publishedAt, excluded.publishedAt)`;
 
+// A feed that later empties a post, or cuts down one that the user kept, does not take its text away.
+const WITHDRAWN = `excluded.html = '' OR
+  (length(excluded.html) < length(html) / 2 AND EXISTS (SELECT 1 FROM items WHERE id = excluded.itemId AND ${IS_KEPT}))`;
+
 const PUT_BODY = `
   INSERT INTO bodies (itemId, html, articleHtml) VALUES (?, ?, ?)
-  ON CONFLICT (itemId) DO UPDATE SET html = excluded.html, articleHtml = COALESCE(excluded.articleHtml, articleHtml)`;
+  ON CONFLICT (itemId) DO UPDATE SET
+    html = IIF(? AND (${WITHDRAWN}), html, excluded.html), articleHtml = COALESCE(excluded.articleHtml, articleHtml)`;
 
 export function putPost(post) {
   const values = WRITTEN.map((column) => storable(post[column]));
   values.push(storable(post.sourceId), storable(post.undated));
   return [
     [PUT_ITEM, values],
-    [PUT_BODY, [post.id, post.html, storable(post.articleHtml)]],
+    [PUT_BODY, [post.id, post.html, storable(post.articleHtml), storable(post.isNew === false)]],
   ];
 }
 
@@ -76,10 +85,6 @@ export function patchPost(id, changes) {
     [...Object.values(changes).map(storable), id],
   ];
 }
-
-/** True of an item that the user saved, liked, highlighted, noted or replied to. */
-export const IS_KEPT = `id IN (SELECT * FROM (${keptItems.join(' UNION ALL ')}))`;
-const NOT_KEPT = `(${IS_KEPT}) IS NOT TRUE`;
 
 export const deleteUnlessKept = (ids) => [
   `DELETE FROM items WHERE id IN ${LIST} AND ${NOT_KEPT}`,

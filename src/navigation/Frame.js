@@ -1,11 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-/** What swipes and sheets need above them on a phone. */
-export function Frame({ children }) {
+/** What swipes and sheets need above them on a phone. `onTop` is drawn over the sheets too. */
+export function Frame({ children, onTop }) {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      {onTop}
     </GestureHandlerRootView>
   );
 }

@@ -11,7 +11,7 @@ const SWIPE_DISTANCE = 80;
 InteractionManager.setDeadline(16);
 
 /** The stack's own edge swipe does nothing in a browser. */
-export function Frame({ children }) {
+export function Frame({ children, onTop }) {
   const start = useRef(null);
   const { dark, colors } = useTheme();
 
@@ -40,6 +40,7 @@ export function Frame({ children }) {
       onTouchEnd={end}
     >
       {children}
+      {onTop}
     </View>
   );
 }

@@ -60,7 +60,7 @@ export function Navigator() {
       documentTitle={DOCUMENT_TITLE}
       onReady={openWaiting}
     >
-      <Frame>
+      <Frame onTop={<Toasts />}>
         <StatusBar style={dark ? 'light' : 'dark'} />
         <SafeAreaView
           role="main"
@@ -81,7 +81,6 @@ export function Navigator() {
         </SafeAreaView>
         <Slot name="overlays" />
         <Questions />
-        <Toasts />
       </Frame>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import { contributions } from '../features';
 import { isTab, stackOf } from '../stores/navigation';
 
@@ -12,6 +13,8 @@ const flatConfig = { screens: Object.fromEntries(ROUTES.map(({ name, path }) => 
 
 function stateOf(path) {
   const found = getStateFromPath(path, flatConfig)?.routes[0] ?? { name: HOME };
+  // A field that a link gives twice arrives as a list, which no screen expects.
+  found.params &&= mapValues(found.params, (value) => (Array.isArray(value) ? value[0] : value));
   const tab = isTab(found.name) ? found.name : (routeNamed(found.name).tab ?? 'More');
   const routes = tab === found.name ? [found] : [{ name: tab }, found];
   return { routes: [{ name: stackOf(tab), state: { index: routes.length - 1, routes } }] };

@@ -1,10 +1,13 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { Boundary } from '../components/Boundary';
 import { EmptyState } from '../components/States';
 import { lazyPart } from '../features/lazyPart';
+import { useBackButton } from '../platform/backButton';
 import { makeStyles, useLayout } from '../theme';
+
+const PRELOAD_DELAY_MS = 300;
 
 const Reader = lazyPart(() => import('./reader/Reader'), 'Reader');
 
@@ -21,7 +24,14 @@ export function SplitView({ sidebar, children }) {
     (id) => (split ? navigation.setParams({ post: id }) : navigation.push('Post', { id })),
     [navigation, split],
   );
+  // Fetched ahead, so that the first post opens at once, and even if the connection has gone.
+  useEffect(() => {
+    const timer = setTimeout(() => Reader.preload().catch(() => {}), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const close = () => navigation.setParams({ post: undefined });
+  useBackButton(close, useIsFocused() && Boolean(openPostId));
 
   // The reader keeps its place in the tree, so turning a tablet or a phone does not lose the post.
   return (

@@ -4,9 +4,18 @@ import { create } from 'zustand';
 export const messageOf = (error) =>
   error?.name === 'UserError' ? error.message : `Something went wrong: ${error?.message ?? error}`;
 
+const UNDO_LASTS_MS = 8000;
+let undoShownUntil = 0;
+
 /** A pill above the tab bar. Each of `actions` is `{ label, onPress }`. */
-export function toast(message, { actions = [] } = {}) {
-  const visibilityTime = actions.length > 0 || message.length > 60 ? 8000 : 4000;
+export function toast(message, { actions = [], patient = false } = {}) {
+  // News that nobody is waiting for never takes the place of an Undo.
+  if (patient && Date.now() < undoShownUntil) {
+    setTimeout(() => toast(message, { actions, patient }), undoShownUntil - Date.now());
+    return;
+  }
+  undoShownUntil = actions.some(({ label }) => label === 'Undo') ? Date.now() + UNDO_LASTS_MS : 0;
+  const visibilityTime = actions.length > 0 || message.length > 60 ? UNDO_LASTS_MS : 4000;
   Toast.show({ type: 'pill', text1: message, props: { actions }, visibilityTime });
 }
 

@@ -30,6 +30,7 @@ export const markAllRead = (scope) =>
   attempt(async () => {
     const { posts } = getApp();
     const ids = await posts.markAllRead(scope);
-    if (ids.length === 0) toast('Nothing here is unread');
-    else toastWithUndo(`Marked ${counted(ids.length, 'post')} as read`, () => posts.mark(ids, 'read', false));
+    // Silent when nothing changed, so that a double tap leaves the first tap's Undo up.
+    if (ids.length === 0) return;
+    toastWithUndo(`Marked ${counted(ids.length, 'post')} as read`, () => posts.mark(ids, 'read', false));
   });

@@ -25,7 +25,7 @@ export const refreshByHand = (sourceIds) =>
       mine.length === 1
         ? `${mine[0].source.title}: ${mine[0].message}`
         : `${mine.length} feeds couldn't be refreshed`;
-    toast(message, { actions: [{ label: 'Details', onPress: () => open('Health') }] });
+    toast(message, { patient: true, actions: [{ label: 'Details', onPress: () => open('Health') }] });
   });
 
 export async function importSubscriptions() {

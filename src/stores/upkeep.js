@@ -8,7 +8,7 @@ const START_DELAY_MS = 400;
 
 /** Runs the app's jobs on opening, on reconnecting and while it stays open. Returns the way to stop. */
 export function keepUp(app) {
-  const showFault = (error) => toast(messageOf(error));
+  const showFault = (error) => toast(messageOf(error), { patient: true });
   app.events.on('fault', showFault);
 
   let wasOnline = app.connectivity.isOnline();

@@ -105,7 +105,7 @@ test('the unread filter, counts, Mark all read and Undo', async ({ page, web }) 
   await expect(button(page, /2 unread/)).toBeVisible();
   await expect(cards(page)).toHaveCount(3);
 
-  await button(page, 'Mark all read').click();
+  await button(page, 'Mark all read').dblclick({ delay: 150 });
   await expect(page.getByText('All caught up')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(cards(page)).toHaveText([/Post 1/, /Post 2/]);

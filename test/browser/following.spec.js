@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support/browser.js';
+import { rss } from '../support/feedSite.js';
 import {
   button,
   card,
@@ -152,6 +153,27 @@ test('folders are renamed, reordered, nested and deleted', async ({ page }) => {
   await act('Two', 'Delete');
   await button(page, 'Delete folder').click();
   await expect.poll(async () => (await treeRows(page)).sort()).toEqual(['1 First', '1 Three']);
+});
+
+test('among many sources, one is found by name, and Back closes the sheet', async ({ page, web }) => {
+  web.addSite('many', (request, response, { pathname }) => ({
+    body: rss([{ title: `Post at ${pathname}` }]),
+  }));
+  const outlines = Array.from(
+    { length: 60 },
+    (_, n) => `<outline text="Café ${n}." xmlUrl="${web.address('many', `/${n}`)}"/>`,
+  );
+  await page.goto('/');
+  await importOpml(page, `<opml><body>${outlines.join('')}</body></opml>`);
+  await button(page, /60 unread/).click();
+  await expect(button(page, 'Show more (10 left)')).toBeAttached();
+  await page.getByLabel('Find a source').fill('cafe 57');
+  await button(page, /Café 57/).click();
+  await expect(cards(page)).toHaveText([/Post at \/57/]);
+
+  await button(page, /Choose a folder/).click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('Back, Forward and reload keep their place', async ({ page, web }) => {

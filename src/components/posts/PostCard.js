@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { nameOf } from '../../core/reading/citation';
 import { hostOf } from '../../formats/address';
+import { runsRightToLeft } from '../../formats/text/direction';
 import { ageOf } from '../../formats/wording';
 import { showMenu } from '../../stores/feedback';
 import { saveForLater, setSaved, toggleRead } from '../../stores/posts';
@@ -22,6 +23,7 @@ export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, m
   const styles = useStyles();
   const unread = !post.readAt;
   const summary = search ? <Snippet post={post} search={search} /> : post.excerpt;
+  const direction = runsRightToLeft(`${post.title} ${post.excerpt}`) && styles.rightToLeft;
   const openMenu = () => showMenu(nameOf(post), [...usualActions(post), ...(menu?.(post) ?? [])]);
 
   return (
@@ -46,12 +48,12 @@ export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, m
                 type="cardTitle"
                 color={unread ? 'text' : 'quiet'}
                 numberOfLines={post.title ? 3 : 4}
-                style={!post.title && styles.untitled}
+                style={[!post.title && styles.untitled, direction]}
               >
                 {post.title ? <Matches text={post.title} search={search} /> : summary || nameOf(post)}
               </Text>
               {Boolean(post.title && summary) && (
-                <Text type="small" color="quiet" numberOfLines={search ? 3 : 2}>
+                <Text type="small" color="quiet" numberOfLines={search ? 3 : 2} style={direction}>
                   {summary}
                 </Text>
               )}
@@ -111,6 +113,7 @@ const useStyles = makeStyles(({ colors }) => ({
   age: { marginLeft: 'auto', flexShrink: 0 },
   content: { flexDirection: 'row', gap: 12 },
   words: { flex: 1, gap: 3 },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   untitled: { fontWeight: '400' },
   thumbnail: { width: 80, height: 80, marginTop: 2, borderRadius: RADIUS.control },
   badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },

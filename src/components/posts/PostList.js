@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { counted } from '../../formats/wording';
 import { useRefreshProgress } from '../../stores/app';
 import { usePostList } from '../../stores/postList';
@@ -51,9 +51,22 @@ export function PostListView({
   const styles = useStyles();
   const badges = useCardBadges(posts);
   const list = useRef(null);
+  useScrollToTop(list);
   const offset = useRef(0);
   const [pulling, setPulling] = useState(false);
-  const onViewableItemsChanged = useReadOnScroll(holdsNew);
+  const readOnScroll = useReadOnScroll(holdsNew);
+  const viewable = useRef([]);
+  const [onViewableItemsChanged] = useState(() => (change) => {
+    viewable.current = change.viewableItems.map(({ key }) => key);
+    readOnScroll(change);
+  });
+
+  // Beside the reader, the list follows Next and Previous. Its last row may be half hidden.
+  const openIndex = rows.findIndex((row) => row.id === openPostId);
+  useEffect(() => {
+    if (openIndex < 0 || viewable.current.slice(0, -1).includes(openPostId)) return;
+    list.current.scrollToIndex({ index: openIndex, viewPosition: 0.5 });
+  }, [openPostId, openIndex]);
 
   async function showNew() {
     await controls.showNew();
@@ -127,6 +140,9 @@ export function PostListView({
           if (offset.current > NEAR_TOP) controls.follow(false);
         }}
         onViewableItemsChanged={onViewableItemsChanged}
+        onScrollToIndexFailed={() => {}}
+        // The browser build would also dismiss it when typing scrolls the list.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         windowSize={9}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}

@@ -27,9 +27,9 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
   }
 
   async function reload() {
-    const afresh = startsAfresh;
+    const afresh = startsAfresh || following;
     startsAfresh = false;
-    if (holdsNew && (afresh || following || state.posts.length === 0)) upTo = await app.posts.latestSeq();
+    if (holdsNew && (afresh || state.posts.length === 0)) upTo = await app.posts.latestSeq();
     const [page, newCount] = await Promise.all([
       app.posts.page(held(), { limit: size }),
       holdsNew ? app.posts.count({ ...scope, unread: true, above: upTo }) : 0,
@@ -48,7 +48,10 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
     if (ids.length === 0) return page;
     const stillWanted = { ...scope, unread: false, without: 'hidden', ids };
     const lingering = await app.posts.page(stillWanted, { limit: ids.length });
-    return [...page, ...lingering].sort(listOrder(scope)).slice(0, most);
+    // Rows that new posts pushed past the page's end must go, or the next page would start beyond a gap.
+    const order = listOrder(scope);
+    const within = lingering.filter((post) => page.length < size || order(post, page.at(-1)) < 0);
+    return [...page, ...within].sort(order).slice(0, most);
   }
 
   async function extend() {
@@ -89,7 +92,7 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
       return changed();
     },
     heldScope: held,
-    /** While on, new posts show as they arrive. */
+    /** While on, new posts show as they arrive, and read ones leave an unread list. */
     follow: (on) => (following = on),
     async finishFollowing() {
       if (following) await changed();

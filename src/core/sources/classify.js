@@ -15,8 +15,14 @@ const LARGE_MEDIA =
   );
 const MEDIA_DOMAIN = new RegExp(`(^|\\.)(${LARGE_MEDIA.join('|')})\\.(com?\\.[a-z]{2}|[a-z]{2,3})$`);
 const INSTITUTION_DOMAIN = /\.(gov|mil|int)(\.[a-z]{2})?$|^(news|press|newsroom|status|engineering)\./;
-const GROUP_NAME =
-  /\b(staff|team|editors?|editorial|newsroom|newsdesk|redaktion|inc|ltd|llc|gmbh|foundation)\b/i;
+const GROUP_WORDS =
+  `staff team editor editors editorial newsroom newsdesk redaktion inc ltd llc gmbh foundation
+  group online radio presents media magazine news`.split(/\s+/);
+const GROUP_NAME = new RegExp(`\\b(${GROUP_WORDS.join('|')})\\b|\\bS\\.A\\.|[,;].*[,;]`, 'i');
+// These hosts and tools name no author unless told to, and it is mostly individuals who use them.
+const WRITER_SUBDOMAIN =
+  /\.(git(hub|lab)\.io|micro\.blog|bearblog\.dev|neocities\.org|(blogspot|tumblr)\.com)$/;
+const ONE_WRITER_TOOL = /^(hugo|jekyll|hexo|zola|pelican|eleventy)/i;
 
 export const isLargeMedia = (url) => MEDIA_DOMAIN.test(hostOf(url));
 
@@ -33,8 +39,12 @@ export function soleAuthor(feed) {
 }
 
 export function kindOf(feed, feedUrl) {
+  const site = feed.siteUrl ?? feedUrl;
   const author = soleAuthor(feed);
-  return author && !GROUP_NAME.test(author) && isPersonalDomain(feed.siteUrl ?? feedUrl) ? 'person' : 'media';
+  const isUnsigned = !author && !feed.entries.some((entry) => entry.author);
+  const looksLikeOneWriter = ONE_WRITER_TOOL.test(feed.generator) || WRITER_SUBDOMAIN.test(hostOf(site));
+  const hasOneWriter = isUnsigned ? looksLikeOneWriter : author && !GROUP_NAME.test(author);
+  return hasOneWriter && isPersonalDomain(site) ? 'person' : 'media';
 }
 
 export function typeOf({ entries, format }) {

@@ -16,6 +16,9 @@ const count = (row, step) => `
 
 const followSource = `
   UPDATE items SET inFeed = NOT NEW.deleted WHERE sourceId = NEW.id AND inFeed = NEW.deleted;
+  -- A followed twin takes over as the one that lists show.
+  UPDATE items SET (twinOf, twinSourceId) = (SELECT id, sourceId FROM items twin WHERE twin.twinOf = items.id)
+  WHERE NEW.deleted AND sourceId = NEW.id AND id IN (SELECT twinOf FROM items WHERE twinSourceId = NEW.id);
   UPDATE items SET twinOf = NULL, twinSourceId = NULL WHERE NEW.deleted AND twinSourceId = NEW.id;`;
 
 export const sql = `

@@ -83,6 +83,7 @@ export function readJsonFeed(json, url) {
     author,
     authorEmail,
     blogrollUrl: null,
+    generator: null,
     ttlMinutes: null,
   };
   return { ...feed, entries: (items ?? []).map((item) => readEntry(item, feed, base)) };

@@ -7,7 +7,7 @@ import { readXmlEntry } from './readXmlEntry.js';
 
 const TEXT_FIELDS = `title subtitle tagline description summary content encoded body fulltext full-text
   link guid id pubdate published updated`;
-const UNREAD = `category comments uri generator copyright dc:subject dc:rights wfw:\\w+ slash:\\w+ psc:chapter rdf:li
+const UNREAD = `category comments uri copyright dc:subject dc:rights wfw:\\w+ slash:\\w+ psc:chapter rdf:li
   thr:total gd:image media:(?:credit|keywords) itunes:(?:explicit|keywords|block|category|episodeType)`;
 const RECORDS = ['item', 'entry'];
 const EMPTY = ['br', 'hr', 'img', 'enclosure', 'media:thumbnail', 'itunes:image'];
@@ -79,6 +79,7 @@ export function readXmlFeed({ name, source }, url) {
     iconUrl: address(iconOf(channel, root), base),
     ...readAuthors(channel, AUTHOR_FIELDS),
     blogrollUrl: address(textOf(child(channel, 'source:blogroll')), base) ?? linkWithRel(links, 'blogroll'),
+    generator: textOf(child(channel, 'generator')) || null,
     ttlMinutes: readTtlMinutes(channel),
   };
   const hasBase = 'xml:base' in root.attributes || 'xml:base' in channel.attributes;

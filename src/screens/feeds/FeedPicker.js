@@ -4,13 +4,15 @@ import { open } from '../../stores/navigation';
 import { FolderTree } from './FolderTree';
 
 /** Chooses what Feeds lists. `shown` and `onChoose` speak in `{ folder, source }` ids. */
-export function FeedPicker({ tree, counts, shown, onChoose, onLeave }) {
+export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose, onLeave }) {
   const unread = (sourceIds) => unreadIn(sourceIds, counts) || undefined;
   const rowProps = ({ folder, source }) => ({
     value: unread(folder?.sourceIds ?? [source.id]),
     selected: folder ? folder.id === shown.folder : source.id === shown.source,
     onPress: () => onChoose({ folder: folder?.id, source: source?.id }),
   });
+  const withUnread = new Set(counts.map((row) => row.sourceId));
+  const isListed = ({ id }) => !unreadOnly || withUnread.has(id) || id === shown.source;
 
   return (
     <>
@@ -27,7 +29,7 @@ export function FeedPicker({ tree, counts, shown, onChoose, onLeave }) {
         selected={!shown.folder && !shown.source}
         onPress={() => onChoose({ folder: undefined, source: undefined })}
       />
-      <FolderTree tree={tree} rowProps={rowProps} />
+      <FolderTree tree={tree} rowProps={rowProps} isListed={isListed} />
     </>
   );
 }

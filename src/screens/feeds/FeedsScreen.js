@@ -19,6 +19,7 @@ import { GUTTER, makeStyles } from '../../theme';
 import { SplitView } from '../SplitView';
 import { FeedPicker } from './FeedPicker';
 import { FirstSteps } from './FirstSteps';
+import { isLargeTree } from './FolderTree';
 import { SourceSummary } from './SourceSummary';
 
 export function FeedsScreen({ route, navigation }) {
@@ -78,6 +79,7 @@ function Feeds({ tree, params, onChoose }) {
     <FeedPicker
       tree={tree}
       counts={counts}
+      unreadOnly={unreadOnly}
       shown={{ folder: folder?.id, source: source?.id }}
       onChoose={(choice) => (close(), onChoose(choice))}
       onLeave={close}
@@ -88,7 +90,9 @@ function Feeds({ tree, params, onChoose }) {
     <HeaderBar>
       <View style={styles.bar}>
         <Chip
-          text={unread > 0 ? `${name} · ${unread}` : name}
+          text={name}
+          count={unread}
+          style={styles.chip}
           label={`${name}, ${unread} unread. Choose a folder or source`}
           trailingIcon="chevron-down"
           onPress={() => setPicking(true)}
@@ -134,7 +138,7 @@ function Feeds({ tree, params, onChoose }) {
             {...opening}
           />
           {picking && (
-            <Sheet title="Show posts from" onClose={close}>
+            <Sheet title="Show posts from" tall={isLargeTree(tree)} onClose={close}>
               {picker}
             </Sheet>
           )}
@@ -176,16 +180,18 @@ function NoPosts({ search, unreadOnly, followsNothing }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ scale }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     minHeight: 56,
     paddingLeft: GUTTER,
     paddingRight: 6,
     gap: 4,
   },
-  actions: { flexDirection: 'row' },
+  // With less room than this for the name, the actions go to a line of their own.
+  chip: { flexGrow: 1, flexBasis: 140 * scale, alignItems: 'flex-start' },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
   search: { marginHorizontal: GUTTER, marginBottom: 10 },
 }));

@@ -2,63 +2,96 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button, IconButton } from '../../components/Button';
+import { SearchField } from '../../components/Field';
 import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Row';
+import { fold } from '../../core/search/searchWords';
+import { foldersUnder } from '../../core/sources/folderTree';
+import { GUTTER } from '../../theme';
 
-const ROWS_AT_ONCE = 100;
+const SOURCES_AT_ONCE = 50;
 const FEW_SOURCES = 40;
 
-const useToggled = create(() => ({}));
+// By folder id, and kept from one opening of the tree to the next.
+const useOpened = create(() => ({}));
+const useLimits = create(() => ({}));
 
-function visibleRows(node, isOpen, depth = 0) {
-  return [
+/** True when the tree starts folded, with a field to find a source by name. */
+export const isLargeTree = (tree) => tree.sourceIds.length > FEW_SOURCES;
+
+/**
+ * Nested folders and their sources. `rowProps({ folder, source })` gives each Row its action and value,
+ * and `isListed(source)` can leave sources out.
+ */
+export function FolderTree({ tree, rowProps, isListed = () => true }) {
+  const [opened, limits] = [useOpened(), useLimits()];
+  const [typed, setTyped] = useState('');
+  const isOpen = (folder) => opened[folder.id] ?? !isLargeTree(tree);
+  const limitOf = (node) => limits[node.id] ?? SOURCES_AT_ONCE;
+
+  function sourceRows(node, sources, depth) {
+    const rows = sources.slice(0, limitOf(node)).map((source) => ({ key: source.id, source, depth }));
+    const left = sources.length - rows.length;
+    return left > 0 ? [...rows, { key: `more ${node.id}`, node, left, depth }] : rows;
+  }
+
+  const rowsUnder = (node, depth) => [
     ...node.folders.flatMap((folder) => [
-      { folder, depth },
-      ...(isOpen(folder) ? visibleRows(folder, isOpen, depth + 1) : []),
+      { key: folder.id, folder, depth },
+      ...(isOpen(folder) ? rowsUnder(folder, depth + 1) : []),
     ]),
-    ...node.sources.map((source) => ({ source, depth })),
+    ...sourceRows(node, node.sources.filter(isListed), depth),
   ];
-}
 
-/** Nested folders and their sources. `rowProps({ folder, source })` gives each Row its action and value. */
-export function FolderTree({ tree, rowProps }) {
-  const toggled = useToggled();
-  const [limit, setLimit] = useState(ROWS_AT_ONCE);
-  const isOpen = (folder) => toggled[folder.id] ?? tree.sourceIds.length <= FEW_SOURCES;
-  const rows = visibleRows(tree, isOpen);
+  const wanted = fold(typed.trim());
+  const found = () =>
+    [tree, ...foldersUnder(tree)]
+      .flatMap((node) => node.sources)
+      .filter((source) => fold(`${source.title} ${source.feedUrl}`).includes(wanted));
+  const rows = wanted ? sourceRows({ id: 'found' }, found(), 0) : rowsUnder(tree, 0);
 
   const toggle = (folder) => (
     <IconButton
       icon={isOpen(folder) ? 'chevron-down' : 'chevron-forward'}
       label={`${isOpen(folder) ? 'Collapse' : 'Expand'} ${folder.name}`}
       aria-expanded={isOpen(folder)}
-      onPress={() => useToggled.setState({ [folder.id]: !isOpen(folder) })}
+      onPress={() => useOpened.setState({ [folder.id]: !isOpen(folder) })}
     />
   );
 
   return (
     <View>
+      {isLargeTree(tree) && (
+        <SearchField
+          label="Find a source"
+          value={typed}
+          onChangeText={setTyped}
+          style={{ marginHorizontal: GUTTER, marginVertical: 8 }}
+        />
+      )}
+      {Boolean(wanted) && rows.length === 0 && <Row title="No source has that name" />}
       <View role="list" aria-label="Folders and sources">
-        {rows.slice(0, limit).map(({ folder, source, depth }) => (
-          <View key={(folder ?? source).id} role="listitem" aria-level={depth + 1}>
-            <Row
-              depth={depth}
-              title={folder?.name ?? source.title}
-              icon="folder"
-              leading={source && <Avatar uri={source.avatarUrl} name={source.title} size={22} />}
-              control={folder && toggle(folder)}
-              {...rowProps({ folder, source })}
-            />
+        {rows.map(({ key, folder, source, node, left, depth }) => (
+          <View key={key} role="listitem" aria-level={depth + 1}>
+            {left ? (
+              <Button
+                look="plain"
+                label={`Show more (${left} left)`}
+                onPress={() => useLimits.setState({ [node.id]: limitOf(node) + 4 * SOURCES_AT_ONCE })}
+              />
+            ) : (
+              <Row
+                depth={depth}
+                title={folder?.name ?? source.title}
+                icon="folder"
+                leading={source && <Avatar uri={source.avatarUrl} name={source.title} size={22} />}
+                control={folder && toggle(folder)}
+                {...rowProps({ folder, source })}
+              />
+            )}
           </View>
         ))}
       </View>
-      {rows.length > limit && (
-        <Button
-          look="plain"
-          label={`Show more (${rows.length - limit} left)`}
-          onPress={() => setLimit(limit + 3 * ROWS_AT_ONCE)}
-        />
-      )}
     </View>
   );
 }

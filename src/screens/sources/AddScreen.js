@@ -39,7 +39,7 @@ function AddForm({ initial, leave }) {
           label="Address or topic"
           help="A blog, one of its posts, a feed, a podcast, a video channel or a topic."
           placeholder="example.com"
-          kind="address"
+          kind="addressOrWords"
           enterKeyHint="search"
           autoFocus={!initial}
           value={text}

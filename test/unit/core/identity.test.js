@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY } from '../../../src/core/clock.js';
 import { unreadIn } from '../../../src/core/sources/folderTree.js';
+import { visibleText } from '../../../src/formats/html/visibleText.js';
 import { addFeed } from '../../support/feedSite.js';
 import { testApp, testWeb, titles } from '../../support/testApp.js';
 
@@ -99,8 +100,20 @@ test('a post in two feeds of one site shows once, and is read in both', async (t
   await app.posts.mark([inCategory.id], 'read', true);
   assert.deepEqual(await titles(app, { sourceIds: [feed.id], unread: true }), []);
 
+  await app.posts.mark([inCategory.id], 'saved', true);
   await app.sources.unfollow(feed.id);
-  assert.deepEqual(await titles(app), ['Post 1']);
+  assert.deepEqual([await titles(app), await titles(app, { mark: 'saved' })], [['Post 1'], ['Post 1']]);
+});
+
+test('a feed that later cuts a saved post down, or empties any, does not take its text away', async (t) => {
+  const { app, feed } = await setUp(t);
+  const html = 'The whole of a long text';
+  await feed.serve([3, 2, 1].map((n) => post(n, { html })));
+  const ids = (await app.posts.page({})).map(({ id }) => id);
+  await app.posts.mark([ids[0]], 'saved', true);
+  await feed.serve([post(3, { html: 'Stub' }), post(2, { html: 'Stub' }), post(1, { html: '' })]);
+  const texts = await Promise.all(ids.map(async (id) => visibleText((await app.posts.body(id)).html)));
+  assert.deepEqual(texts, [html, 'Stub', html]);
 });
 
 test("another site's feed cannot hide or take over a post", async (t) => {

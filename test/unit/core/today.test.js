@@ -51,6 +51,31 @@ test('a list holds still: arriving posts are counted, and read ones stay, until 
   assert.deepEqual([await shown(), newCount()], [['latest', 'backdated'], 0]);
 });
 
+test('an unread list that many posts arrive in still pages through every one', async (t) => {
+  const app = await testApp(t);
+  const add = await addSource(app, 'person');
+  const some = (name, count, age) =>
+    Object.fromEntries(Array.from({ length: count }, (_, n) => [name + n, age + n * 1000]));
+  await add(some('old', 10, DAY));
+  const { shown } = await watch(t, app, { unread: true });
+  await add(some('new', 100, HOUR));
+  for (let page = 0; page < 4; page += 1) await shown();
+  assert.equal(new Set(await shown()).size, 110);
+});
+
+test('a refresh by hand at the top replaces what has been read on Today with what has not', async (t) => {
+  const app = await testApp(t);
+  await (
+    await addSource(app, 'person')
+  )({ first: HOUR, second: DAY });
+  const { list, shown } = await watch(t, app, todayScope(Date.now()), { most: 1, holdsNew: true });
+  await app.posts.mark(['first'], 'read', true);
+  assert.deepEqual(await shown(), ['first']);
+  list.follow(true);
+  await list.finishFollowing();
+  assert.deepEqual(await shown(), ['second']);
+});
+
 test('reading time counts characters in a script without spaces', () => {
   assert.equal(readingMinutes('word '.repeat(2300)), 10);
   assert.equal(readingMinutes('这是一篇很长的文章'.repeat(445)), 10);

@@ -24,6 +24,7 @@ test('RSS 2.0 gives every field of a feed and an entry', () => {
     author: 'Ann Lee',
     authorEmail: 'ann@a.test',
     blogrollUrl: 'https://a.test/roll.opml',
+    generator: null,
     ttlMinutes: 90,
     garbled: false,
     entries: [
