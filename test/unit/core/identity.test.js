@@ -107,7 +107,7 @@ test('a post in two feeds of one site shows once, and is read in both', async (t
 
 test('a feed that later cuts a saved post down, or empties any, does not take its text away', async (t) => {
   const { app, feed } = await setUp(t);
-  const html = 'The whole of a long text';
+  const html = 'The whole of a long text. '.repeat(9).trim();
   await feed.serve([3, 2, 1].map((n) => post(n, { html })));
   const ids = (await app.posts.page({})).map(({ id }) => id);
   await app.posts.mark([ids[0]], 'saved', true);
