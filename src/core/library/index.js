@@ -1,6 +1,8 @@
 import once from 'lodash/once.js';
+import { selectRemovedBooks } from '../../db/removedBooks.js';
 import { selectStreakDays } from '../../db/streakDays.js';
 import { currentStreak } from '../review/streaks.js';
+import { keepWidgetFresh } from './widget.js';
 
 /** Stands for what `parts.js` makes under this name. Its code loads at the first call, so every method is async. */
 function onFirstUse(app, maker) {
@@ -14,4 +16,14 @@ export function attachLibrary(app) {
   app.streak = async () => currentStreak(await selectStreakDays(app.db), app.clock.now());
   app.paper = onFirstUse(app, 'createPaper');
   app.yearReview = onFirstUse(app, 'createYearReview');
+  app.books = onFirstUse(app, 'createBooks');
+  app.bookCatalogue = onFirstUse(app, 'createBookCatalogue');
+  app.classifieds = onFirstUse(app, 'createClassifieds');
+  app.settings.addDefaults({ goalUnit: 'minutes', goalMinutes: 15, goalPages: 10 });
+
+  async function clearRemovedBooks() {
+    for (const { id } of await selectRemovedBooks(app.db)) await app.books.clearFiles(id);
+  }
+  app.jobs.add('removed books', clearRemovedBooks, { last: true });
+  if (app.platform.widget) keepWidgetFresh(app);
 }

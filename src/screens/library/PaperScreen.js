@@ -33,10 +33,10 @@ export function PaperScreen() {
 
 function FrontPage({ dateline, readOn, summary, lead, stories }) {
   const styles = useStyles();
-  const { columns, onLayout } = useColumns(3);
+  const columns = useColumns(3);
   const shown = Math.min(columns, stories.length);
   return (
-    <ScrollView tabIndex={0} onLayout={onLayout} style={styles.ground} contentContainerStyle={styles.sheet}>
+    <ScrollView tabIndex={0} style={styles.ground} contentContainerStyle={styles.sheet}>
       <Text type="display" heading={2} center style={styles.masthead}>
         The Morning Paper
       </Text>

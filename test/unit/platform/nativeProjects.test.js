@@ -137,3 +137,19 @@ test('background refresh and background audio are declared', () => {
     ['mediaPlayback'],
   );
 });
+
+test('both widgets are declared, and the iOS one shares a group with the app', () => {
+  const receiver = named(androidManifest().application[0].receiver, '.widget.LatestPosts');
+  assert.ok(named(receiver['intent-filter'][0].action, 'android.appwidget.action.APPWIDGET_UPDATE'));
+  const provider = named(receiver['meta-data'], 'android.appwidget.provider').resource.replace('@', '');
+  const text = (path) => readFileSync(join(project, path), 'utf8');
+  assert.match(text(`android/app/src/main/res/${provider}.xml`), /updatePeriodMillis="1800000"/);
+
+  assert.match(text('ios/ExpoWidgetsTarget/LatestPosts.swift'), /\.systemMedium, \.systemLarge/);
+  assert.match(text('ios/BlogRSSReader.xcodeproj/project.pbxproj'), /ExpoWidgetsTarget\.appex/);
+  const group = readPlist('BlogRSSReader/Info.plist').ExpoWidgetsAppGroupIdentifier;
+  for (const target of ['BlogRSSReader', 'ExpoWidgetsTarget']) {
+    const entitlements = readPlist(`${target}/${target}.entitlements`);
+    assert.deepEqual(entitlements['com.apple.security.application-groups'], [group]);
+  }
+});

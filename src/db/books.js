@@ -1,0 +1,17 @@
+const BOOKS = `SELECT b.*, COALESCE(p.chapter, 0) AS chapter, COALESCE(p.place, 0) AS place,
+    COALESCE(p.progress, 0) AS progress, COALESCE(o.downloaded, 0) AS downloaded
+  FROM books b LEFT JOIN book_places p ON p.id = b.id AND NOT p.deleted LEFT JOIN book_outlines o ON o.id = b.id
+  WHERE NOT b.deleted`;
+
+/** Unfinished books first, and among them the one that was last read or added. */
+export const selectShelf = (db) =>
+  db.all(`${BOOKS} ORDER BY p.progress IS 1, MAX(b.addedAt, COALESCE(p.changedAt, 0)) DESC`);
+
+export const selectBook = (db, id) => db.get(`${BOOKS} AND b.id = ?`, [id]);
+
+export async function selectOutline(db, id) {
+  const row = await db.get('SELECT outline FROM book_outlines WHERE id = ?', [id]);
+  return row && JSON.parse(row.outline);
+}
+
+export const deleteOutline = (id) => ['DELETE FROM book_outlines WHERE id = ?', [id]];

@@ -1,0 +1,51 @@
+import { Unzip, UnzipInflate } from 'fflate';
+import { joinBytes } from '../joinBytes.js';
+import { LARGEST_BOOK, MOST_FILES, refusals } from './refusals.js';
+
+// Deflate expands about a thousand times at most, so one step overshoots the limit by 16 MB at worst.
+const STEP_BYTES = 16 * 1024;
+
+/**
+ * Yields `{ name, bytes }` for each file of an archive that arrives in chunks. The limit is on what really
+ * comes out, since an archive can lie about its sizes.
+ */
+export async function* unzip(chunks, pause) {
+  const whole = [];
+  let size = 0;
+  let count = 0;
+  let failure = null;
+
+  const archive = new Unzip((file) => {
+    const pieces = [];
+    count += 1;
+    if (count > MOST_FILES) failure ??= refusals.tooManyFiles();
+    if (size + file.originalSize > LARGEST_BOOK) failure ??= refusals.tooLarge();
+    file.ondata = (error, piece, isLast) => {
+      if (error) return void (failure ??= refusals.damaged(error));
+      size += piece.length;
+      if (size > LARGEST_BOOK) failure ??= refusals.tooLarge();
+      pieces.push(piece);
+      if (isLast) whole.push({ name: file.name, bytes: joinBytes(pieces.splice(0)) });
+    };
+    if (!failure) file.start();
+  });
+  archive.register(UnzipInflate);
+
+  function push(bytes, isLast) {
+    try {
+      archive.push(bytes, isLast);
+    } catch (error) {
+      failure ??= refusals.damaged(error);
+    }
+    if (failure) throw failure;
+    return whole.splice(0);
+  }
+
+  for await (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += STEP_BYTES) {
+      yield* push(chunk.subarray(start, start + STEP_BYTES), false);
+      await pause();
+    }
+  }
+  yield* push(new Uint8Array(0), true);
+}

@@ -1,0 +1,89 @@
+import throttle from 'lodash/throttle';
+import { create } from 'zustand';
+import { pickDocument } from '../platform/documents';
+import { getApp } from './app';
+import { attempt, confirm, messageOf, toastWithUndo } from './feedback';
+import { playQueue, stopPlaying, usePlayer } from './player';
+
+const PROGRESS_EVERY_MS = 150;
+
+export const BOOK_TABLES = ['books', 'book_places', 'book_outlines'];
+export const audiobookKey = (id) => `book:${id}`;
+
+/** By book: `{ cancel, progress }` while it downloads, or `{ error }` after a failure. */
+const useDownloads = create(() => ({}));
+export const useDownload = (id) => useDownloads((downloads) => downloads[id]);
+
+const running = new Map();
+
+async function runDownload(id, from) {
+  const controller = new AbortController();
+  const show = (download) => useDownloads.setState({ [id]: download });
+  const showProgress = (progress) => show({ cancel: () => controller.abort(), progress });
+  const onProgress = throttle(showProgress, PROGRESS_EVERY_MS);
+  showProgress({ share: 0 });
+  try {
+    await getApp()[from].download(id, { signal: controller.signal, onProgress });
+    onProgress.cancel();
+    show(null);
+  } catch (error) {
+    onProgress.cancel();
+    show(error.code === 'cancelled' ? null : { error: messageOf(error) });
+  }
+  running.delete(id);
+}
+
+/** `from` is 'bookCatalogue' for a book that is not yet on the shelf. */
+export function downloadBook(id, from = 'books') {
+  if (!running.has(id)) running.set(id, runDownload(id, from));
+}
+
+export const playBook = (id, chapter) =>
+  attempt(async () => {
+    const { onProgress, ...queue } = await getApp().books.listen(id, chapter);
+    await playQueue({
+      ...queue,
+      key: audiobookKey(id),
+      route: ['Audiobook', { id }],
+      onProgress: (progress) => attempt(() => onProgress(progress)),
+    });
+  });
+
+const stopIfPlaying = (id) => usePlayer.getState().now?.key === audiobookKey(id) && stopPlaying();
+
+/** Nothing may write to a book's folder, or play from it, while it is emptied. */
+async function stopUsing(id) {
+  stopIfPlaying(id);
+  useDownloads.getState()[id]?.cancel?.();
+  await running.get(id);
+  useDownloads.setState({ [id]: null });
+}
+
+export async function removeDownload({ id }) {
+  await stopUsing(id);
+  await getApp().books.removeDownload(id);
+}
+
+export async function removeBook({ id, title }) {
+  const message =
+    'It leaves your shelf on every synced device. A finished book still counts in Year in Review.';
+  if (
+    !(await confirm({ title: `Remove “${title}”?`, message, icon: 'trash', action: 'Remove', danger: true }))
+  )
+    return;
+  await stopUsing(id);
+  await getApp().books.remove(id);
+}
+
+export async function finishBook(id) {
+  const { books } = getApp();
+  const before = await books.get(id);
+  await books.finish(id);
+  toastWithUndo(`Finished “${before.title}”`, () => books.unfinish(id, before));
+}
+
+/** Resolves to the book's id, or to null if no file was picked. */
+export async function openEpubFile() {
+  const file = await pickDocument({ types: ['application/epub+zip', '.epub'] });
+  return file && getApp().books.openFile(file);
+}

@@ -1,0 +1,15 @@
+import { getApp } from './app';
+import { attempt, toastWithUndo } from './feedback';
+
+export const STATUSES = { circled: 'Circled', applied: 'Applied', interview: 'Interview', closed: 'Closed' };
+export const FEED_TABLES = ['job_feeds', 'job_feed_checks'];
+
+export async function uncircle({ id }) {
+  const { classifieds } = getApp();
+  const job = (await classifieds.circled()).find((circled) => circled.id === id);
+  await classifieds.uncircle(id);
+  toastWithUndo('No longer circled', () => classifieds.circle(job));
+}
+
+export const toggleCircle = (ad) =>
+  attempt(() => (ad.status ? uncircle(ad) : getApp().classifieds.circle(ad)));
