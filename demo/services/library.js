@@ -4,8 +4,8 @@ import { addJobBoard } from '../library/jobs.js';
 
 export function start({ web }) {
   const { ebookUrl, audiobookUrl } = addBookshop(web);
-  const historyUrl = web.address('bookshop', '/sample-history.jsonl');
-  web.override('bookshop', '/sample-history.jsonl', async () => ({
+  const historyUrl = web.address('', '/sample-history.jsonl');
+  web.override('', '/sample-history.jsonl', async () => ({
     type: 'application/octet-stream',
     body: await sampleHistory(web, ebookUrl),
   }));

@@ -1,5 +1,5 @@
 /* global containerBackground, font, foregroundStyle, lineLimit, widgetURL */
-/* global HStack, Link, Spacer, Text, VStack */
+/* global HStack, Link, Spacer, VStack */
 /* eslint react/jsx-no-undef: ["error", { "allowGlobals": true }] */
 
 /**

@@ -57,7 +57,7 @@ test('a classic is found, fails to download, is retried, and is read offline', a
   await button(page, 'Download Emma').click();
   await expect(page.getByRole('alert')).toHaveText("Couldn't reach www.gutenberg.org.");
   await expectAccessible(page);
-  web.addSite('www.gutenberg.org', () => ({ type: 'application/epub+zip', body: sampleEbook() }));
+  web.override('', '/ebooks/158.epub.noimages', { type: 'application/epub+zip', body: sampleEbook() });
   relayNetwork.publicHosts['www.gutenberg.org'] = web.address('');
   await button(page, 'Retry').click();
   await expect(page.getByText(/On this device/)).toBeVisible();
@@ -93,7 +93,7 @@ test('the user’s own EPUB opens with contents and notes, and keeps its place',
   await expect(button(page, 'Next: March')).toBeVisible();
   await expectAccessible(page);
   const progress = page.getByRole('progressbar', { name: 'Read so far' });
-  await scrollerOf(page).evaluate((scroller) => scroller.scrollTo(0, 1500));
+  await scrollerOf(page).evaluate((scroller) => (scroller.scrollTop = 1500));
   await expect.poll(async () => Number(await progress.getAttribute('aria-valuenow'))).toBeGreaterThan(40);
 
   await page.reload();
@@ -123,7 +123,7 @@ test('an audiobook plays offline, chapter after chapter, in the mini player', as
 
 for (const [name, ending, pictures] of [
   ['alice-gutenberg-11.epub', 'happy summer days', 1],
-  ['alice-illustrated-epub3.epub', 'what a wonderful dream it had been', 20],
+  ['alice-illustrated-epub3.epub', 'what a wonderful dream it had been', 28],
 ]) {
   test(`${name} downloads and is read to its end offline`, async ({ page, web, setOffline }) => {
     const path = join(CORPUS, 'books', name);
@@ -135,9 +135,8 @@ for (const [name, ending, pictures] of [
     await setOffline(true);
     await page.getByText("Alice's Adventures in Wonderland").click();
     const read = await readToEnd(page);
-    console.log(name, read.text.length, read.pictures);
     expect(read.text).toMatch(new RegExp(`Alice was beginning to get very tired.*${ending}`, 's'));
-    expect(read.pictures).toBeGreaterThanOrEqual(pictures);
+    expect(read.pictures).toBe(pictures);
     await expect(card(page, 'Alice')).toContainText('Finished');
   });
 }
