@@ -17,7 +17,8 @@ export async function sampleHistory(web, ebookUrl) {
   try {
     for (const name of BLOGS)
       await app.sources.follow((await app.sources.findFeeds(web.address(name))).feeds[0]);
-    for (const [index, post] of (await app.posts.page({})).entries()) {
+    const read = (await app.posts.page({})).filter((_, index) => index % 4 !== 3);
+    for (const [index, post] of read.entries()) {
       daysAgo = RECENT_DAYS[index] ?? Math.floor(index ** 1.6 / 2);
       await app.reading.recordOpened(post);
     }

@@ -84,7 +84,7 @@ test('the widget shows the latest unmuted posts and a streak that lapses, and it
   );
   expect((await draw(3 * DAY)).words[1]).toBe('No streak');
 
-  Linking.getInitialURL.mockResolvedValueOnce((await draw()).links[1]);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue((await draw()).links[1]);
   renderApp();
   expect(await screen.findByRole('heading', { name: 'Tides' })).toBeTruthy();
 });

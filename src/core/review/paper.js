@@ -1,9 +1,8 @@
-import moment from 'moment';
 import { resolveAddress } from '../../formats/address.js';
 import { visibleText } from '../../formats/html/visibleText.js';
-import { counted } from '../../formats/wording.js';
+import { counted, formatDate } from '../../formats/wording.js';
 import { comparable, termMatcher } from '../rules/matchTerm.js';
-import { addDays, editionAt } from './calendar.js';
+import { addDays, editionAt, startOf } from './calendar.js';
 import { paperToPrint } from './paperToPrint.js';
 
 const LEAD_LENGTH = 900;
@@ -56,11 +55,11 @@ export function createPaper(app) {
     /** `{ dateline, readOn, summary, lead, stories }`. `lead` is null after a day with no reading. */
     async edition(date = editionAt(app.clock.now())) {
       const readDate = addDays(date, -1);
-      const readOn = moment(readDate).format('dddd D MMMM');
+      const readOn = formatDate(startOf(readDate), 'weekday');
       const posts = await unmutedPostsOf(readDate);
       const [lead] = [...posts].sort((a, b) => claimToLead(b) - claimToLead(a));
       return {
-        dateline: moment(date).format('dddd D MMMM YYYY'),
+        dateline: formatDate(startOf(date), 'full'),
         readOn,
         summary: `${counted(posts.length, 'article')} read on ${readOn}`,
         lead: lead ? await withOpening(toStory(lead)) : null,

@@ -1,6 +1,6 @@
 import { HOUR } from '../clock.js';
 import { localDate } from '../reading/localDate.js';
-import { addDays, daysBetween } from './calendar.js';
+import { addDays, daysBetween, startOf } from './calendar.js';
 
 const SHORTEST_DAY = 23 * HOUR;
 
@@ -32,6 +32,6 @@ export function currentStreak(days, now) {
   if (!last || !follows(last, { date: today, firstAt: now }))
     return { days: 0, readToday: false, endsAt: now };
   const readToday = last.date >= today;
-  const [year, month, day] = (readToday ? addDays(last.date, 1) : today).split('-').map(Number);
-  return { days: run.length, readToday, endsAt: new Date(year, month - 1, day + 1).getTime() };
+  const dueDate = readToday ? addDays(last.date, 1) : today;
+  return { days: run.length, readToday, endsAt: startOf(addDays(dueDate, 1)) };
 }

@@ -41,6 +41,8 @@ function Reading({ book, onClose }) {
   const reading = useRef({ visit: 0, place: visit.place, furthest: visit.place });
   const noteSign = useReadingTimer('bookSeconds', useIsFocused());
   const { chapter } = visit;
+  // A finished book opens at its start.
+  const progress = book.progress < 1 ? book.progress : 0;
 
   function goTo(spot) {
     const number = reading.current.visit + 1;
@@ -102,12 +104,12 @@ function Reading({ book, onClose }) {
   );
   const header = (
     <Header title={book.title} actions={actions}>
-      <ProgressBar share={book.progress} label="Read so far" />
+      <ProgressBar share={progress} label="Read so far" />
     </Header>
   );
   const footer = (
     <ChapterEnd
-      {...{ book, chapter }}
+      {...{ outline, chapter, progress }}
       onNext={next}
       onFinish={finish}
       onPrevious={() => goTo({ chapter: chapter - 1, place: 0 })}
@@ -139,9 +141,9 @@ function Chapter({ id, chapter, ...view }) {
   );
 }
 
-function ChapterEnd({ book, chapter, onNext, onPrevious, onFinish }) {
+function ChapterEnd({ outline, chapter, progress, onNext, onPrevious, onFinish }) {
   const styles = useStyles();
-  const { chapters, lastChapter } = book.outline;
+  const { chapters, lastChapter } = outline;
   const following = chapters[chapter + 1];
   const isEnd = chapter >= lastChapter;
   return (
@@ -157,7 +159,7 @@ function ChapterEnd({ book, chapter, onNext, onPrevious, onFinish }) {
       {chapter > 0 && <Button look="plain" label="Previous chapter" onPress={onPrevious} />}
       {!isEnd && (
         <Text type="meta" color="quiet" center>
-          {`${percentOf(book.progress)} of the book`}
+          {`${percentOf(progress)} of the book`}
         </Text>
       )}
     </View>

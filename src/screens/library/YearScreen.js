@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
@@ -9,7 +8,8 @@ import { Screen } from '../../components/Screen';
 import { Choice } from '../../components/Segments';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { counted } from '../../formats/wording';
+import { startOf } from '../../core/review/calendar';
+import { counted, formatDate } from '../../formats/wording';
 import { open } from '../../stores/navigation';
 import { useNow } from '../../stores/useNow';
 import { useQuery } from '../../stores/useQuery';
@@ -77,7 +77,7 @@ function Review({ year, articles, books, daysRead, longestStreak, months, people
       {books.length > 0 && (
         <Section title="Finished">
           {books.map(({ id, title, author, date }) => (
-            <Row key={id} title={title} description={author} value={moment(date).format('D MMM')} />
+            <Row key={id} title={title} description={author} value={formatDate(startOf(date), 'day')} />
           ))}
         </Section>
       )}
@@ -102,7 +102,7 @@ function Tile({ icon, label, value }) {
 
 function MonthChart({ months }) {
   const styles = useStyles();
-  const names = moment.months();
+  const names = months.map((_, month) => formatDate(new Date(2001, month, 15), 'month'));
   const most = Math.max(1, ...months);
   const inWords = months.map((articles, month) => `${names[month]} ${articles}`).join(', ');
   return (

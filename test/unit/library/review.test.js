@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { start as startDemo } from '../../../demo/services/library.js';
 import { addDays } from '../../../src/core/review/calendar.js';
 import { longestStreak } from '../../../src/core/review/streaks.js';
-import { testApp } from '../../support/testApp.js';
+import { restoreText } from '../../support/data/contents.js';
+import { testApp, testWeb } from '../../support/testApp.js';
 
 /** An app whose clock and time zone are set by `at`, and which reads a post by `read`. */
 async function traveller(t) {
@@ -140,4 +142,13 @@ test('a year counts each article once, ranks five people, and outlasts its posts
   await app.posts.removeUnlessKept((await app.readingDays.openedPosts()).map(({ itemId }) => itemId));
   assert.equal(await app.posts.get('F0'), null);
   assert.deepEqual(await app.yearReview.of('2026'), review);
+});
+
+test('the demo’s sample history fills the paper, the streak and the year', async (t) => {
+  const web = await testWeb(t, { samples: true });
+  const app = await testApp(t);
+  await restoreText(app, await (await fetch(startDemo({ web }).historyUrl)).text());
+  assert.equal((await app.paper.edition(app.readingDays.today())).stories.length, 4);
+  assert.equal((await app.streak()).days, 4);
+  assert.equal((await app.books.list())[0].progress, 1);
 });
