@@ -1,6 +1,7 @@
 import { resolveAddress } from '../../formats/address.js';
 import { visibleText } from '../../formats/html/visibleText.js';
 import { counted, formatDate } from '../../formats/wording.js';
+import { nameOf } from '../reading/citation.js';
 import { comparable, termMatcher } from '../rules/matchTerm.js';
 import { addDays, editionAt, startOf } from './calendar.js';
 import { paperToPrint } from './paperToPrint.js';
@@ -10,17 +11,22 @@ const LEAD_LENGTH = 900;
 /** A person's post with a picture leads, if there is one. Among equals, the first that was read. */
 const claimToLead = (post) => 2 * Boolean(post.imageUrl) + (post.sourceKind === 'person');
 
+/** An untitled post goes by its opening words, so its text runs on from there. */
+function wordsOf(title, excerpt) {
+  if (title !== nameOf({ excerpt })) return { title, text: excerpt };
+  if (title === excerpt || !excerpt) return { title, text: '', runsOn: true };
+  const opening = title.slice(0, -1).replace(/ \S*$/, '');
+  return { title: `${opening}…`, text: `…${excerpt.slice(opening.length).trim()}`, runsOn: true };
+}
+
 function toStory({ itemId, stored, title, url, author, sourceTitle, imageUrl, excerpt }) {
-  // An untitled post already goes by its opening words.
-  const isAllInTitle = excerpt === title;
   return {
     itemId,
-    title,
+    ...wordsOf(title, excerpt),
     url,
     stored: Boolean(stored),
     byline: [...new Set([author, sourceTitle])].filter(Boolean).join(' · '),
     imageUrl: resolveAddress(imageUrl ?? ''),
-    text: isAllInTitle ? '' : excerpt,
   };
 }
 
@@ -39,7 +45,7 @@ export function createPaper(app) {
   }
 
   async function withOpening(story) {
-    const body = story.stored && story.text && (await app.posts.body(story.itemId));
+    const body = story.stored && !story.runsOn && (await app.posts.body(story.itemId));
     if (!body) return story;
     const prose = (body.articleHtml ?? body.html).match(/<p[ >].*?<\/p>/gs) ?? [];
     // A footnote's number means nothing without its note.

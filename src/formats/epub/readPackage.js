@@ -79,6 +79,7 @@ export async function readPackage(files, readText) {
   const fileWithId = new Map(items.map(({ id, file }) => [id, file]));
   const inOrder = named(elements, 'itemref').map(({ attributes }) => fileWithId.get(attributes.idref));
   const spine = [...new Set(inOrder)].filter(Boolean);
+  if (spine.length === 0) throw refusals.damaged();
 
   // Books without DRM list their scrambled fonts here too.
   const encryption = `${root}meta-inf/encryption.xml`;

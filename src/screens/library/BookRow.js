@@ -25,7 +25,11 @@ const showBookMenu = (book) =>
     book.progress < 1
       ? { label: 'Mark as finished', icon: 'checkmark-circle', onPress: () => finishBook(book.id) }
       : { label: 'Mark as not finished', icon: 'refresh', onPress: () => getApp().books.unfinish(book.id) },
-    book.url && { label: 'Remove download', icon: 'cloud-offline', onPress: () => removeDownload(book) },
+    (book.downloaded || book.format === 'audio') && {
+      label: 'Remove download',
+      icon: 'cloud-offline',
+      onPress: () => removeDownload(book),
+    },
     { label: 'Remove from shelf', icon: 'trash', danger: true, onPress: () => removeBook(book) },
   ]);
 

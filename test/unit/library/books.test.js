@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addBookshop, sampleEbook } from '../../../demo/library/books.js';
+import { downloadFile } from '../../../src/core/books/bookFiles.js';
 import { backupText, restoreText } from '../../support/data/contents.js';
 import { syncAll, twoDevices } from '../../support/data/syncingApps.js';
 import { testApp, testWeb } from '../../support/testApp.js';
@@ -141,4 +143,24 @@ test('a backup brings back the user’s own EPUB, the place in it and the goal',
   const { chapter, place } = await fresh.books.get(id);
   assert.deepEqual([chapter, place, fresh.settings.get('goalUnit')], [3, 0.25, 'pages']);
   assert.match((await fresh.books.chapter(id, chapter)).html, /The relief came/);
+});
+
+test('a download is given up when it stalls, and never for being slow', async (t) => {
+  const { web, app } = await atBookshop(t);
+  const drip = (pieces, ends) => async (request, response) => {
+    for (let piece = 0; piece < pieces; piece += 1) {
+      response.write('sound');
+      await sleep(100);
+    }
+    if (ends) response.end();
+  };
+  const url = web.address('bookshop', '/long.mp3');
+  const download = () =>
+    downloadFile(app, url, 'books/long.mp3', { from: url, stallMs: 1500, onProgress() {} });
+  web.override('bookshop', '/long.mp3', drip(2, false));
+  await assert.rejects(download(), /sent nothing for/);
+  assert.deepEqual(await storedFiles(app), []);
+  web.override('bookshop', '/long.mp3', drip(20, true));
+  await download();
+  assert.deepEqual(await storedFiles(app), [{ path: 'books/long.mp3', size: 100 }]);
 });

@@ -152,3 +152,12 @@ test('the demo’s sample history fills the paper, the streak and the year', asy
   assert.equal((await app.streak()).days, 4);
   assert.equal((await app.books.list())[0].progress, 1);
 });
+
+test('an untitled post runs on from its headline, and repeats no word', async (t) => {
+  const { app, at, read } = await traveller(t);
+  const words = Array.from({ length: 30 }, (_, number) => `word${number}`).join(' ');
+  at('2026-05-01T09:00');
+  await read('note', { title: '', rawHtml: words });
+  const { lead } = await app.paper.edition('2026-05-02');
+  assert.equal(`${lead.title}${lead.text}`.replace('……', ' '), words);
+});
