@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { asFetchRequest } from '../micropub/site.js';
-import { bearerOf, countGraphemes, createCommunity, pageAfter } from './community.js';
+import { bearerOf, createCommunity, pageAfter } from './community.js';
 
 const POST = 'app.bsky.feed.post';
 const BLOCK = 'app.bsky.graph.block';

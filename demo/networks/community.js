@@ -71,5 +71,4 @@ export function pageAfter(posts, cursor, limit) {
   return posts.slice(start, start + limit);
 }
 
-export const countGraphemes = (text) => [...new Intl.Segmenter().segment(text)].length;
 export const bearerOf = (request) => request.headers.get('authorization')?.match(/^Bearer (.+)/)?.[1];

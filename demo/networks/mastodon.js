@@ -1,5 +1,6 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { asFetchRequest } from '../micropub/site.js';
-import { bearerOf, countGraphemes, createCommunity, pageAfter } from './community.js';
+import { bearerOf, createCommunity, pageAfter } from './community.js';
 import { createMastodonAuth } from './mastodonAuth.js';
 import { ADDRESS, toAccount, toAttachment, toStatus } from './mastodonEntities.js';
 

@@ -17,7 +17,10 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
 }));
 
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const show = (route, params) => act(async () => open(route, params));
 
