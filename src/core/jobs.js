@@ -26,10 +26,16 @@ export function createJobs(events) {
     return running.get(name);
   }
 
-  const runPhase = (last, reason) =>
-    Promise.all(
-      [...jobs.keys()].filter((name) => jobs.get(name).last === last).map((name) => runOnce(name, reason)),
-    );
+  async function runAgain(name, reason) {
+    await running.get(name);
+    await runOnce(name, reason);
+  }
+
+  // A run that is under way will do, except for someone who asked by hand.
+  function runPhase(last, reason) {
+    const names = [...jobs.keys()].filter((name) => jobs.get(name).last === last);
+    return Promise.all(names.map((name) => (reason === 'refresh' ? runAgain : runOnce)(name, reason)));
+  }
 
   return {
     add: (name, run, { last = false } = {}) => jobs.set(name, { run, last }),
@@ -38,10 +44,7 @@ export function createJobs(events) {
       await runPhase(true, reason);
     },
     /** Runs one job now, or once more after its present run. */
-    async runOnly(name, reason) {
-      await running.get(name);
-      await runOnce(name, reason);
-    },
+    runOnly: runAgain,
     settled: () => Promise.all(running.values()),
   };
 }

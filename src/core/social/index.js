@@ -26,11 +26,9 @@ export function attachSocial(app) {
     trends: ifConnected('trends', []),
   };
 
-  // Two jobs, so that a refresh by hand is not taken for the one at start-up. Neighbourhood shows any failure.
-  const refreshOn =
-    (when) =>
-    ({ reason }) =>
-      reason === when && app.social.refresh({ byHand: when === 'refresh' }).catch(() => {});
-  app.jobs.add('networks', refreshOn('refresh'));
-  app.jobs.add('stale networks', refreshOn('open'));
+  app.jobs.add('networks', async ({ reason }) => {
+    if (reason !== 'refresh' && reason !== 'open') return;
+    // Neighbourhood shows any failure.
+    await app.social.refresh({ byHand: reason === 'refresh' }).catch(() => {});
+  });
 }
