@@ -172,3 +172,10 @@ test('the key that encrypts secrets cannot be exported', async ({ page, web }) =
   });
   expect(outcome).toBe('InvalidAccessError');
 });
+
+test('a host is listed even if the app is closed just after contacting it', async ({ page, web }) => {
+  await follow(page, web.blogs.marsh.url);
+  await page.goto('/privacy');
+  await expect(page.getByText('marsh.localhost', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,15 +1,17 @@
 import { deleteContacts, deleteContactsBefore, putContact, selectContacts } from '../../db/contacts.js';
 import { hostnameOf } from '../../formats/address.js';
-import { DAY } from '../clock.js';
+import { DAY, MINUTE } from '../clock.js';
 import { requestErase } from './erase.js';
 
 export const CONTACT_DAYS = 7;
-const GATHER_MS = 2000;
+// Short, since the app may be closed at any moment. Contacts within a minute of a noted one cost no write.
+const GATHER_MS = 20;
 
 /** Keeps the list of hosts contacted lately. It holds no addresses, and never leaves the device. */
 export function createPrivacy(app) {
   const { db, clock, events } = app;
   const unsaved = new Map();
+  const notedAt = new Map();
   let timer = null;
 
   function save() {
@@ -25,7 +27,10 @@ export function createPrivacy(app) {
 
   function note({ host: hostAndPort, purpose = 'Other' }) {
     const host = hostAndPort.replace(/:\d+$/, '');
-    unsaved.set(`${host} ${purpose}`, { host, purpose, lastAt: clock.now() });
+    const [key, lastAt] = [`${host} ${purpose}`, clock.now()];
+    if (Math.abs(lastAt - notedAt.get(key)) < MINUTE) return;
+    notedAt.set(key, lastAt);
+    unsaved.set(key, { host, purpose, lastAt });
     timer ??= setTimeout(saveQuietly, GATHER_MS);
   }
 
@@ -55,6 +60,7 @@ export function createPrivacy(app) {
     },
 
     async clearContacts() {
+      notedAt.clear();
       unsaved.clear();
       await db.write([deleteContacts()]);
     },
