@@ -42,6 +42,12 @@ export const selectByCanonical = (db, key) =>
     key,
   ]);
 
+/** Those of `ids` that were first saved at or after `at`. A duplicate counts as the item that it stands behind. */
+export const selectSavedSince = async (db, ids, at) =>
+  (
+    await db.all(`SELECT id FROM (${CANDIDATE} WHERE i.id IN ${LIST}) WHERE savedAt >= ?`, [list(ids), at])
+  ).map((row) => row.id);
+
 /** Makes one saved page stand behind another item: lists show the other, and marks reach both. */
 export const makeTwin = (id, firstId) => [
   'UPDATE items SET twinOf = ? WHERE id = ? OR twinOf = ?',

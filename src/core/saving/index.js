@@ -5,6 +5,7 @@ import {
   selectCopy,
   selectCopyStates,
   selectOrigin,
+  selectSavedSince,
 } from '../../db/savedPages.js';
 import { readShare } from '../../formats/sharing/readShare.js';
 import { UserError } from '../../formats/UserError.js';
@@ -71,13 +72,12 @@ export function attachSaving(app) {
 
   /** Takes back a `save`, but not an earlier save of the same page. */
   async function undo({ at, items }) {
-    const listed = await Promise.all(items.map(({ id, wasSaved }) => !wasSaved && listedItem(id)));
-    for (const { highlightId } of items) if (highlightId) await app.annotations.removeHighlight(highlightId);
-    await posts.mark(
-      listed.filter((post) => post?.savedAt >= at).map((post) => post.id),
-      'saved',
-      false,
+    const ids = items.filter((item) => !item.wasSaved).map((item) => item.id);
+    // One transaction, or a page could be merged into an earlier save between the look and the write.
+    await db.transaction(async (tx) =>
+      tx.write([posts.markStatement(await selectSavedSince(tx, ids, at), 'saved', false)]),
     );
+    for (const { highlightId } of items) if (highlightId) await app.annotations.removeHighlight(highlightId);
   }
 
   app.settings.addDefaults({ savedOldestFirst: false });

@@ -143,6 +143,23 @@ test('Undo takes back a share and its highlight, but not an earlier save', async
   }
 });
 
+test('Undo at the moment that a share turns out to be a saved page leaves that page saved', async (t) => {
+  const { app, at } = await device(t, { ...tides(), '/short': redirect('/tides') });
+  await saveAndFetch(app, at('/tides'));
+  app.travel(MINUTE);
+  const { write } = app.db;
+  let undone;
+  app.db.write = (statements) => {
+    if (statements.some(([sql]) => sql.includes('SET twinOf'))) undone = app.saving.undo(again);
+    return write(statements);
+  };
+  const again = await app.saving.save({ url: at('/short') });
+  await settle(app);
+  assert.ok(undone);
+  await undone;
+  assert.deepEqual(await readLater(app), ['Tides']);
+});
+
 test('words beside an address become a highlight only if the page has them', async (t) => {
   const { app, at } = await device(t, { ...tides(), '/other': articlePage('Other') });
   const passage = 'This is about the flood, at some length';
