@@ -4,13 +4,13 @@ import { LIST, list } from './statements.js';
 
 const ON_SITE = 'NOT l.removed AND NOT l.deleted';
 
-/** By the post's address, or by the post itself, whose address may have been corrected since. */
+/** By the post's address, or by the post or a duplicate of it, whose address may have been corrected since. */
 export const selectSiteLike = (db, { id, site, itemId }) =>
-  db.get(`SELECT * FROM site_likes l WHERE (id = ? OR itemId = ?) AND site = ? AND ${ON_SITE}`, [
-    id,
-    itemId,
-    site,
-  ]);
+  db.get(
+    `SELECT * FROM site_likes l
+     WHERE (id = ? OR itemId IN (SELECT ? UNION SELECT id FROM items WHERE twinOf = ?)) AND site = ? AND ${ON_SITE}`,
+    [id, itemId, itemId, site],
+  );
 
 /** Likes on the site whose posts have been unliked since, on any device. */
 export const selectUnliked = (db, site) =>

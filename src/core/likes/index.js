@@ -84,6 +84,8 @@ export function createLikes(app) {
       const [onSite, job] = await Promise.all([selectSiteLike(db, like), outbox.lastInLane(like.id)]);
       if (liked && onSite)
         return { liked, siteUrl: onSite.entryUrl ?? account.options.likesUrl ?? like.site };
+      // Liked and unliked before anything was sent, so there is nothing on the site to take off.
+      if (!liked && !onSite && job?.state === 'waiting' && !job.message) return { liked };
       if (job && !['sent', 'discarded'].includes(job.state)) return { liked, job };
       return { liked, whyPrivate: liked ? whyPostIsPrivate(post, isPrivateAddress(like.site)) : null };
     },

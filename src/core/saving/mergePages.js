@@ -41,11 +41,12 @@ export async function identifyPage(app, post, page) {
   return { url, canonicalKey, first: atAddress ?? claimed.find(agrees) };
 }
 
-/** Hands a duplicate's place in Read later and its highlights to `first`, whose text is left as it is. */
-export const mergeInto = (app, first, { id, savedAt, archivedAt }) => [
+/** Hands a duplicate's place in Read later, its like and its highlights to `first`, whose text is left as it is. */
+export const mergeInto = (app, first, { id, savedAt, archivedAt, likedAt }) => [
   makeTwin(id, first.id),
   moveHighlights(id, first.id, app.clock.stamp()),
   app.posts.markStatement([first.id], 'saved', true, savedAt),
+  ...(likedAt ? [app.posts.markStatement([first.id], 'liked', true, likedAt)] : []),
   ...(archivedAt && first.savedAt
     ? []
     : [app.posts.markStatement([first.id], 'archived', Boolean(archivedAt))]),

@@ -11,7 +11,8 @@ import {
   micropubSetting,
   sendLater,
 } from '../../support/blogHelpers.js';
-import { follow, testApp } from '../../support/testApp.js';
+import { redirect, servePages } from '../../support/savingWeb.js';
+import { follow, testApp, titles } from '../../support/testApp.js';
 
 async function secondDevice(t, { site, writer }) {
   const other = await testApp(t);
@@ -62,6 +63,7 @@ test('offline, only the last of several taps has any effect', async (t) => {
   for (const liked of [true, false, true]) await like(app, posts[0], liked);
   for (const liked of [true, false]) await like(app, posts[1], liked);
   assert.equal((await app.likes.status(posts[0].id)).job.state, 'waiting');
+  assert.deepEqual(await app.likes.status(posts[1].id), { liked: false });
   network.isOffline = false;
   await app.jobs.run('online');
   assert.equal(site.posts.length, 1);
@@ -194,4 +196,18 @@ test('an unlike is done if the entry has gone already, but not if it merely is n
   await app.outbox.retry(job.id);
   await app.outbox.drain();
   assert.equal((await app.outbox.get(job.id)).state, 'sent');
+});
+
+test('a like of a short link stays, and can be taken back, once the link turns out to be a post', async (t) => {
+  const { app, web, site, posts } = await micropubSetting(t);
+  const pages = {};
+  const { items, fetched } = await app.saving.save({ url: servePages(web, pages)('/short') });
+  await fetched;
+  await like(app, items[0]);
+  pages['/short'] = redirect(posts[0].url);
+  await app.saving.retry(items[0].id);
+  assert.deepEqual(await titles(app, { mark: 'liked' }), [posts[0].title]);
+  assert.deepEqual(await app.likes.status(posts[0].id), { liked: true, siteUrl: site.address('/posts/1') });
+  await like(app, posts[0], false);
+  assert.deepEqual(likedOn(site), []);
 });
