@@ -6,6 +6,8 @@ const SECRET_WORD = new RegExp(`(?:^|[_.-])(?:${SECRET_WORDS.split(/\s+/).join('
 const SIGNED_TOKEN = /eyJ[\w-]{8,}\.[\w-]{8,}/;
 const MAIL_ADDRESS = /^[^@\s/]+@[^@\s/]+\.[a-z]{2,}$/i;
 const SECRET_FOLDER = /^(?:tokens?|keys?|secret|private|auth|access|members?|subscribers?|unsubscribe)$/i;
+// A newsletter sends each subscriber's links through a counter, under a code that tells who clicked.
+const CLICK_COUNTER = /^(?:clicks?|links?|track(?:ing)?|e?mail)\.|\/(?:c|cl0|click|redirect|track)\//i;
 // Parameters that name a page, however random their values look.
 const NAMES_A_PAGE = /^(?:v|list|id|p|page|post|article|story|commit)$/;
 
@@ -44,6 +46,7 @@ function carriesSecret(url, feedUrl) {
     SIGNED_TOKEN.test(url.href) ||
     parametersOf(url).some(isSecretParameter) ||
     folders.some((folder, index) => looksRandom(folder) && SECRET_FOLDER.test(folders[index - 1])) ||
+    (CLICK_COUNTER.test(url.host + url.pathname) && folders.some(looksRandom)) ||
     tokensOfFeed(feedUrl).some((token) => url.href.includes(token))
   );
 }

@@ -11,6 +11,8 @@ const PUBLIC = [
   'https://video.example/watch?v=dQw4w9WgXcQ&list=PLx0sYbCqOb8TBPRdmBHs5Iftvv9TPboYG',
   'https://code.example/ann/tool/commit/9fceb02d0ae598e95dc970b74767f19372d61af8',
   'https://a.example/post?ref=other.example',
+  'https://link.journal.example/article/10.1007/s11229-020-02847-y',
+  'https://a.example/c/pointers-in-2024',
 ];
 
 const SECRET = [
@@ -27,6 +29,10 @@ const SECRET = [
   'https://a.example/post;jsessionid=ABC123',
   'https://a.example/r/eyJhbGciOiJIUzI1NiJ9.eyJ1IjoxMjM0fQ.c2ln',
   'https://a.example/private/4f9a1c0de2b3478899aa/post',
+  'https://link.mail.a.example/ss/c/u001.Xk3mPq9ZrT7vBn2LwYc8Hd/4a1/h3',
+  'https://click.letters.example/68u9x3k2m7f8hq4wz5g/aHR0cHM6Ly9hLmV4YW1wbGUv',
+  'https://letters.example/c/NGY5YTFjMGRlMmIzNDc4ODk5YWE=',
+  'https://letters.example/redirect/0b7f1c52-6d1e-4c1b-9a55-3f0e8d2b7c11',
 ];
 
 for (const url of PUBLIC) test(`publishes ${url}`, () => assert.equal(whyPostIsPrivate({ url }), null));
