@@ -1,4 +1,4 @@
-import { resolveAddress } from '../address.js';
+import { hostOf, resolveAddress } from '../address.js';
 import { parseDate } from '../dates.js';
 import { plainLine } from '../text/plainLine.js';
 import { hasToken } from './pageFacts.js';
@@ -84,7 +84,7 @@ export function readMetadata({ meta, jsonLd, elements }, url) {
     title: withoutSiteName(title, siteName, headings.filter(Boolean)),
     author: authors.map(authorName).find(Boolean) ?? '',
     publishedAt: dates.map((date) => plain(date) && parseDate(plain(date))).find(Boolean) ?? null,
-    siteName,
+    siteName: /^https?:\/\/\S+$/.test(siteName) ? hostOf(siteName) : siteName,
     description: firstText(meta.get('og:description'), meta.get('description')),
     imageUrl: resolveAddress(meta.get('og:image') ?? meta.get('twitter:image'), baseUrl),
     language: firstText(

@@ -15,7 +15,8 @@ const FURNITURE = anyOf(`
   subscribe, subscription, sign ?up, optin, promo, cta, advert\\w*, ads?, sponsor, cookie (notice|banner|bar),
   consent, popup, modal, breadcrumbs?, pagination, pager, navigation, about author, byline, dateline,
   author (bio|box|info|card|profile), (post|entry|article) (meta|tags|footer|date|categories|info), tags,
-  toc, table of contents, hovercard, tooltip ?(text|content), screen reader text, sr only, visually ?hidden, skip link, no ?print, nocontent`);
+  toc, table of contents, hover ?card, tooltip ?(text|content), (rollover|popover)( \\w+)? (block|body|card),
+  screen reader text, sr only, visually ?hidden, skip link, no ?print, nocontent`);
 
 function isNeverShown(node) {
   if (!node.attribs) return node.type !== 'text';

@@ -178,3 +178,18 @@ test('an article that a script would draw is taken from its noscript copy, and a
   );
   assert.match(text, /^This is about ebb/);
 });
+
+test('a card that shows only under the pointer stays out of its sentence', () => {
+  for (const name of ['rollover-people-block', 'popover-body', 'hover-card']) {
+    const card = `<span class="${name}"><a href="/1">Ann in the news</a></span>`;
+    const { text } = around(
+      `<p>Mayor <span class="rollover-people"><a href="/ann">Ann</a>${card}</span> spoke.</p>`,
+    );
+    assert.match(text, /Mayor Ann spoke\./);
+  }
+});
+
+test('a site that gives its address as its name is named by its host', () => {
+  const head = '<meta property="og:site_name" content="https://www.a.test/">';
+  assert.equal(extractArticle(page(prose('ebb'), head), { url }).siteName, 'a.test');
+});
