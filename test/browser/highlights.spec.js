@@ -113,3 +113,15 @@ test('Saved hides the highlights of a muted post until asked, and says so', asyn
   await button(page, 'Show').click();
   await expect(page.getByText(WIND)).toBeVisible();
 });
+
+test('a note that is opened again goes on from its end', async ({ page, web }) => {
+  await readSample(page, web, { html: `<p>${WIND}</p>` });
+  for (const words of ['Spring', ' tides']) {
+    await button(page, 'Note').click();
+    await expect(page.getByLabel('Your note')).toBeFocused();
+    await page.keyboard.type(words);
+    await button(page, 'Done').click();
+  }
+  await page.goto('/saved?tab=notes');
+  await expect(page.getByRole('article')).toContainText('Spring tides');
+});

@@ -10,7 +10,17 @@ import { citationOf } from './citation.js';
 
 /** Highlights, the notes attached to them, and each post's own note. All are private. */
 export function createAnnotations({ db, clock, newId }) {
-  const changeHighlight = (id, changes) => db.write([patchRecord('highlights', id, changes, clock.stamp())]);
+  const changeHighlight = (id, changes) => patchRecord('highlights', id, changes, clock.stamp());
+  const unwritten = new Map();
+
+  /** Keystrokes that come faster than the disk replace the one that is waiting, so no backlog can be lost. */
+  function writeLatest(key, write) {
+    const entry = unwritten.get(key) ?? {};
+    const release = () => unwritten.get(key) === entry && unwritten.delete(key);
+    unwritten.set(key, Object.assign(entry, { write }));
+    entry.written ??= db.transaction((tx) => (release(), entry.write(tx))).finally(release);
+    return entry.written;
+  }
 
   /** Everything, by post, the latest annotated first: `{ itemId, title, url, sourceTitle, note, highlights, … }`. */
   async function byPost() {
@@ -50,14 +60,15 @@ export function createAnnotations({ db, clock, newId }) {
       await db.write([saveRecord('highlights', { ...highlight, ...citationOf(post) }, clock.stamp())]);
       return highlight;
     },
-    setHighlightNote: (id, note) => changeHighlight(id, { note: note.trim() || null }),
+    setHighlightNote: (id, note) =>
+      writeLatest(id, (tx) => tx.write([changeHighlight(id, { note: note.trim() || null })])),
     removeHighlight: (id) => db.write([deleteRecord('highlights', id, clock.stamp())]),
-    restoreHighlight: (id) => changeHighlight(id, { deleted: 0 }),
+    restoreHighlight: (id) => db.write([changeHighlight(id, { deleted: 0 })]),
 
     noteOf: async (itemId) => (await selectPostNote(db, itemId))?.text ?? '',
     /** An empty note removes it. */
     setNote: (post, text) =>
-      db.transaction(async (tx) => {
+      writeLatest(post.id, async (tx) => {
         const { id } = (await selectPostNote(tx, post.id)) ?? post;
         const note = { id, text: text.trim(), writtenAt: clock.now(), ...citationOf(post) };
         const stamp = clock.stamp();

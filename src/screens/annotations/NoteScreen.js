@@ -44,6 +44,8 @@ export function NoteScreen({ route: { params }, navigation }) {
 
 function NoteForm({ title, post, highlight, text: savedText }) {
   const [text, setText] = useState(savedText);
+  // A browser would put the caret before the text. Once the field has the focus, the caret is the user's.
+  const [caret, setCaret] = useState({ start: savedText.length, end: savedText.length });
   const saving = useAction((words) => {
     const { annotations } = getApp();
     return highlight ? annotations.setHighlightNote(highlight.id, words) : annotations.setNote(post, words);
@@ -63,6 +65,8 @@ function NoteForm({ title, post, highlight, text: savedText }) {
         label="Your note"
         help="Saved as you type. Only you can see it."
         value={text}
+        selection={caret}
+        onFocus={() => setCaret(undefined)}
         error={saving.error}
         onChangeText={change}
       />

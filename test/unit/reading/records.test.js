@@ -117,3 +117,17 @@ test('highlights and the note of a post show on its twin, where the same note is
   assert.equal((await app.annotations.highlightsOf(tides.id)).length, 1);
   assert.equal(await app.annotations.noteOf(tides.id), 'Second thought');
 });
+
+test('a burst of keystrokes stores the last one with the first write, and a failed write is reported', async (t) => {
+  const { app, tides } = await readerOf(t);
+  const writes = ['S', 'Sp', 'Spring'].map((text) => app.annotations.setNote(tides, text));
+  await writes[0];
+  assert.equal(await app.annotations.noteOf(tides.id), 'Spring');
+  assert.equal(new Set(writes).size, 1);
+
+  const failing = t.mock.method(app.db, 'transaction', async () => Promise.reject(new Error('Disk full')));
+  await assert.rejects(app.annotations.setNote(tides, 'Spring t'), /Disk full/);
+  failing.mock.restore();
+  await app.annotations.setNote(tides, 'Spring tides');
+  assert.equal(await app.annotations.noteOf(tides.id), 'Spring tides');
+});
