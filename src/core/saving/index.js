@@ -108,7 +108,7 @@ export function attachSaving(app) {
     countWaiting: () => countFetches(db),
     mayFetchInBulk: worker.mayFetchInBulk,
     settled: worker.settled,
-    importList: (file, onProgress) => importReadingList(app, file, onProgress),
+    importList: (file, onProgress) => worker.restDuring(() => importReadingList(app, file, onProgress)),
     exportList: () => exportReadingList(app),
   };
   attachWatching(app);

@@ -5,7 +5,8 @@ import { toText } from '../net/http.js';
 import { addPages } from './addPages.js';
 import { LARGEST_READING_LIST } from './limits.js';
 
-const AT_ONCE = 250;
+// Ids are random, so every commit rewrites most pages of each index, however few rows it holds.
+const AT_ONCE = 2000;
 
 const loadFormats = () => import('../../formats/readingList/index.js');
 

@@ -14,6 +14,7 @@ export function createWorker(app) {
   let turn = Promise.resolve();
   let isAwake = false;
   let isWanted = false;
+  let rests = 0;
   let timer;
 
   const report = (error) => void (signal.aborted || app.events.emit('fault', error));
@@ -46,9 +47,20 @@ export function createWorker(app) {
   }
 
   function wake() {
-    if (!isAwake || isWanted || signal.aborted) return;
+    if (!isAwake || isWanted || rests > 0 || signal.aborted) return;
     isWanted = true;
     turn = turn.then(round).catch(report);
+  }
+
+  /** Leaves the database to `work`, such as an import, and takes up the queue afterwards. */
+  async function restDuring(work) {
+    rests += 1;
+    try {
+      return await work();
+    } finally {
+      rests -= 1;
+      wake();
+    }
   }
 
   /** Resolves when nothing is running and nothing more is due. */
@@ -72,5 +84,5 @@ export function createWorker(app) {
     clearTimeout(timer);
   });
 
-  return { copy, settled, mayFetchInBulk };
+  return { copy, restDuring, settled, mayFetchInBulk };
 }
