@@ -6,7 +6,7 @@ import { foldersUnder } from '../../../src/core/sources/folderTree.js';
 import { syncedContents } from '../../support/data/contents.js';
 import { createHistory, DEVICES, LIMITS, STEPS } from '../../support/data/history.js';
 
-const HISTORIES = Number(process.env.HISTORIES ?? 1000);
+const HISTORIES = process.env.CI || process.env.FUZZ_RUNS ? 1000 : 50;
 
 const step = fc.record({
   name: fc.oneof(
