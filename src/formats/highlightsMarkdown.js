@@ -8,7 +8,10 @@ const literal = (text) =>
     .replace(
       OPENS_BLOCK,
       (_, indent, sign, number, dot) => indent + (sign ? `\\${sign}` : `${number}\\${dot}`),
-    );
+    )
+    // Markdown drops an indent, or takes it for code, and joins lines that do not end in two spaces.
+    .replace(/^[ \t]+(?=\S)/gm, (indent) => indent.replaceAll('\t', '    ').replaceAll(' ', '\u00a0'))
+    .replace(/(\S)[ \t]*\n(?=[^\n])/g, '$1  \n');
 
 const quoted = (text) => text.replace(/^/gm, '> ').replace(/^> $/gm, '>');
 

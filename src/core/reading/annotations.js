@@ -52,14 +52,23 @@ export function createAnnotations({ db, clock, newId }) {
 
     highlightsOf: (itemId) => selectHighlightsOf(db, itemId),
     /** `quote` comes from describeQuote. Highlighting the same passage again returns the highlight that it has. */
-    async highlight(post, { text, prefix, suffix, place }) {
-      const isSame = (other) => other.text === text && other.prefix === prefix && other.suffix === suffix;
-      const existing = (await selectHighlightsOf(db, post.id)).find(isSame);
-      if (existing) return existing;
-      const highlight = { id: newId(), itemId: post.id, text, prefix, suffix, place, createdAt: clock.now() };
-      await db.write([saveRecord('highlights', { ...highlight, ...citationOf(post) }, clock.stamp())]);
-      return highlight;
-    },
+    highlight: (post, { text, prefix, suffix, place }) =>
+      db.transaction(async (tx) => {
+        const isSame = (other) => other.text === text && other.prefix === prefix && other.suffix === suffix;
+        const existing = (await selectHighlightsOf(tx, post.id)).find(isSame);
+        if (existing) return existing;
+        const highlight = {
+          id: newId(),
+          itemId: post.id,
+          text,
+          prefix,
+          suffix,
+          place,
+          createdAt: clock.now(),
+        };
+        await tx.write([saveRecord('highlights', { ...highlight, ...citationOf(post) }, clock.stamp())]);
+        return highlight;
+      }),
     setHighlightNote: (id, note) =>
       writeLatest(id, (tx) => tx.write([changeHighlight(id, { note: note.trim() || null })])),
     removeHighlight: (id) => db.write([deleteRecord('highlights', id, clock.stamp())]),

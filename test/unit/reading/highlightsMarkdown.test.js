@@ -14,6 +14,15 @@ test('an author’s words never become Markdown or HTML', () => {
   const highlights = [{ text: '# 1\n2. <img src=x> ![a](b) &amp; R&D' }];
   assert.equal(
     highlightsMarkdown([{ title: 'a]\n[b', url: 'https://a.test/x_(y)', highlights }]),
-    '# Highlights\n\n## [a\\] \\[b](https://a.test/x_%28y%29)\n\n> \\# 1\n> 2\\. \\<img src=x\\> !\\[a\\](b) \\&amp; R&D\n',
+    '# Highlights\n\n## [a\\] \\[b](https://a.test/x_%28y%29)\n\n> \\# 1  \n> 2\\. \\<img src=x\\> !\\[a\\](b) \\&amp; R&D\n',
+  );
+});
+
+test('verse and code keep their lines and indents', () => {
+  const highlights = [{ text: 'if tide:\n\twait()\n\n    go_on()' }];
+  const indent = '\u00a0'.repeat(4);
+  assert.equal(
+    highlightsMarkdown([{ title: 'Code', highlights }]),
+    `# Highlights\n\n## Code\n\n> if tide:  \n> ${indent}wait()\n>\n> ${indent}go\\_on()\n`,
   );
 });

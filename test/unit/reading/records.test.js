@@ -131,3 +131,10 @@ test('a burst of keystrokes stores the last one with the first write, and a fail
   await app.annotations.setNote(tides, 'Spring tides');
   assert.equal(await app.annotations.noteOf(tides.id), 'Spring tides');
 });
+
+test('a double tap makes one highlight', async (t) => {
+  const { app, tides } = await readerOf(t);
+  const [first, second] = await Promise.all([1, 2].map(() => app.annotations.highlight(tides, QUOTE)));
+  assert.equal(second.id, first.id);
+  assert.equal((await app.annotations.highlightsOf(tides.id)).length, 1);
+});
