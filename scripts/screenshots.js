@@ -5,7 +5,7 @@ import { withBrowser } from '../bench/support/browser.js';
 import { start as startWeather } from '../demo/services/weather.js';
 import { startSampleWeb } from '../demo/web.js';
 import { button, importSamples, openPost } from '../test/support/flows.js';
-import { TABLET } from '../test/support/screenSizes.js';
+import { DESKTOP } from '../test/support/screenSizes.js';
 import { ROOT } from './support/project.js';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
@@ -45,13 +45,13 @@ await withBrowser(async (page) => {
 
   await chooseTheme('Sepia');
   await page.goto('/feeds');
-  await openPost(page, 'What the tide tables leave out');
+  await openPost(page, 'The geese are back');
   await shoot('reader');
 
   await chooseTheme('Light');
-  await page.setViewportSize(TABLET);
+  await page.setViewportSize(DESKTOP);
   await page.goto('/feeds');
-  await openPost(page, 'Marmalade');
+  await openPost(page, 'Marmalade is a way');
   await shoot('tablet');
 });
 await web.close();

@@ -1,4 +1,4 @@
-// npm test [-- unit|phone|browser|servers [files and options for that kind's runner]]
+// npm test [-- unit|phone|browser|acceptance|servers [files and options for that kind's runner]]
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { UserError } from '../src/formats/UserError.js';
@@ -43,6 +43,7 @@ const KINDS = {
     nodeTests(args.some(isFile) ? args : [...args, ...testsIn('test/unit', '.test.js', { recursive: true })]),
   phone: (args) => node('node_modules/jest/bin/jest.js', '--forceExit', ...args),
   browser: (args) => playwrightTests('browser', args),
+  acceptance: (args) => playwrightTests('browser', ['--grep=acceptance \\d+:', ...args]),
   servers: serverTests,
 };
 

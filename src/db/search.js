@@ -36,7 +36,14 @@ export async function selectMatchingSeqs(db, words) {
 export async function matchCondition(db, words) {
   if (words.length === 0) return { condition: ['FALSE', []] };
   const query = toQuery(words);
-  const rows = await db.all(`${MATCHING} LIMIT ${MANY_MATCHES}`, [query]);
-  if (rows.length === MANY_MATCHES) return { condition: [`+i.seq IN (${MATCHING})`, [query]] };
-  return { condition: [`i.seq IN ${LIST}`, [list(rows.map((row) => row.rowid))]], areFew: true };
+  const rows = await db.all(`${MATCHING} ORDER BY rowid DESC LIMIT ${MANY_MATCHES}`, [query]);
+  const latest = list(rows.map((row) => row.rowid));
+  if (rows.length < MANY_MATCHES) return { condition: [`i.seq IN ${LIST}`, [latest]], areFew: true };
+  // SQLite gathers all the matches only if the walk reaches a post that arrived before the latest ones.
+  return {
+    condition: [
+      `IIF(i.seq >= ?, i.seq IN ${LIST}, i.seq IN (${MATCHING}))`,
+      [rows.at(-1).rowid, latest, query],
+    ],
+  };
 }

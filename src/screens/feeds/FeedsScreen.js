@@ -185,6 +185,7 @@ const useStyles = makeStyles(({ scale }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: 56,
     paddingLeft: GUTTER,
     paddingRight: 6,

@@ -67,6 +67,14 @@ test('a word that most posts hold lists them newest first', async (t) => {
   );
 });
 
+test('among many matches, the earliest arrivals are found too', async (t) => {
+  const bodies = Object.fromEntries(
+    Array.from({ length: 1700 }, (_, n) => [`P${n}`, n % 100 ? 'common' : 'other']),
+  );
+  const { app } = await withPosts(t, bodies);
+  assert.equal(await app.posts.count({ search: 'common' }), 1683);
+});
+
 test('whatever is typed stays text', async (t) => {
   const { find } = await withPosts(t, { One: 'cats NOT dogs' });
   assert.deepEqual(await find('"cats" NOT (dogs*'), ['One']);
