@@ -13,6 +13,10 @@ const JOINERS = ' \t\n\r-–—|:,;';
 
 const oneLine = (text) => plainLine(text, false);
 
+/** A comma or semicolon between two addresses parts them, unless it is in a query. */
+const parted = (text) =>
+  text.replace(/\?\S*|[,;](?=https?:\/\/)/gi, (found) => (found[0] === '?' ? found : ' '));
+
 function withoutJoiners(text) {
   let [start, end] = [0, text.length];
   while (start < end && JOINERS.includes(text[start])) start++;
@@ -90,7 +94,7 @@ export function readShare(share) {
     return [onePage({ address: given, title: hint, words, isSelection: Boolean(hint) && !repeated })];
   }
 
-  const all = [url, text].filter(Boolean).join('\n') || title;
+  const all = parted([url, text].filter(Boolean).join('\n') || title);
   const addresses = [...new Set(addressesIn(all))];
   if (addresses.length > MOST_ADDRESSES) {
     throw new UserError(

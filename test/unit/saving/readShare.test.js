@@ -143,3 +143,14 @@ test('whatever is shared, only web addresses come out, and one set in words is f
     { seed: 4 },
   );
 });
+
+test('addresses with only a comma between them are several, except inside a query', () => {
+  const addresses = (text) => readShare({ text }).map((page) => page.url);
+  assert.deepEqual(addresses('https://a.test/1,https://b.test/2;https://c.test/3'), [
+    'https://a.test/1',
+    'https://b.test/2',
+    'https://c.test/3',
+  ]);
+  const comparing = 'https://a.test/compare?sites=https://b.test,https://c.test';
+  assert.deepEqual(addresses(comparing), [comparing]);
+});
