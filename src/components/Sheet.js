@@ -9,6 +9,8 @@ import { SheetTitle } from './SheetTitle';
 // These are drawn in the app's own view: iOS shows one native modal at a time, and a share sheet is one.
 
 const TALL = ['75%'];
+// Otherwise the sheet takes any drag, and cancels a sideways one on a slider.
+const SLOP = [-10, 10];
 
 const backdrop = (props) => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />
@@ -36,6 +38,8 @@ export function Sheet({ title, tall, onClose, children }) {
       // It also reports the dismissal that follows unmounting, when the next question may already be up.
       onDismiss={() => mounted.current && onClose()}
       stackBehavior="push"
+      activeOffsetY={SLOP}
+      failOffsetX={SLOP}
       enableDynamicSizing={!tall}
       snapPoints={tall ? TALL : undefined}
       maxDynamicContentSize={height * 0.75}

@@ -12,11 +12,32 @@ const DISK_FULL = /SQLITE_FULL|disk is full|quota/i;
 export function createDatabase(driver) {
   const subscribers = new Set();
   let lastTurn = Promise.resolve();
+  let waitingReads = null;
 
   function inTurn(work) {
+    waitingReads = null;
     const result = lastTurn.then(work);
     lastTurn = result.catch(() => {});
     return result;
+  }
+
+  // Reads that wait for the same turn cross to the database's thread together. Each still fails alone.
+  async function read(statement) {
+    if (!waitingReads) {
+      const statements = [];
+      const results = inTurn(() => {
+        if (waitingReads?.statements === statements) waitingReads = null;
+        return driver.execute(statements);
+      });
+      waitingReads = { statements, results };
+    }
+    const { statements, results } = waitingReads;
+    const index = statements.push(statement) - 1;
+    try {
+      return (await results)[index];
+    } catch {
+      return (await inTurn(() => driver.execute([statement])))[0];
+    }
   }
 
   function announce(tables) {
@@ -52,7 +73,7 @@ export function createDatabase(driver) {
   }
 
   return {
-    ...readers((statements) => inTurn(() => driver.execute(statements))),
+    ...readers(read),
 
     write,
     writeTogether: createGroupWriter(write),
@@ -61,7 +82,10 @@ export function createDatabase(driver) {
     transaction: (work) =>
       atomically(async (execute) => {
         await execute([['BEGIN', []]]);
-        const result = await work({ ...readers(execute), write: execute });
+        const result = await work({
+          ...readers(async (statement) => (await execute([statement]))[0]),
+          write: execute,
+        });
         await execute([['COMMIT', []]]);
         return result;
       }),
@@ -80,8 +104,8 @@ export function createDatabase(driver) {
   };
 }
 
-function readers(execute) {
-  const all = async (sql, params = []) => (await execute([[sql, params]]))[0];
+function readers(read) {
+  const all = (sql, params = []) => read([sql, params]);
   return { all, get: async (sql, params) => (await all(sql, params))[0] ?? null };
 }
 

@@ -46,9 +46,12 @@ const REWRITTEN = ['sourceId', 'guid', 'url', 'urlKey', 'title', 'excerpt', 'aut
 // prettier-ignore
 const WRITTEN = [...REWRITTEN, 'id', 'imageUrl', 'publishedAt', 'firstSeenAt', 'paywalled', 'twinOf', 'twinSourceId'];
 
-const PUT_ITEM = `
+// The rows cross as one JSON value: binding each field of each is most of the cost in a browser or on a phone.
+const PUT_ITEMS = `
   INSERT INTO items (${WRITTEN.join(', ')}, inFeed)
-  VALUES (${WRITTEN.map(() => '?').join(', ')}, EXISTS (SELECT 1 FROM sources WHERE id = ? AND NOT deleted))
+  SELECT ${WRITTEN.map((_, index) => `value ->> ${index}`).join(', ')},
+    EXISTS (SELECT 1 FROM sources WHERE id = value ->> ${WRITTEN.indexOf('sourceId')} AND NOT deleted)
+  FROM json_each(?) WHERE TRUE
   ON CONFLICT (id) DO UPDATE SET ${REWRITTEN.map((column) => `${column} = excluded.${column}`).join(', ')},
     inFeed = excluded.inFeed,
     imageUrl = COALESCE(excluded.imageUrl, imageUrl),
@@ -64,13 +67,17 @@ const PUT_BODY = `
   ON CONFLICT (itemId) DO UPDATE SET
     html = IIF(? AND (${WITHDRAWN}), html, excluded.html), articleHtml = COALESCE(excluded.articleHtml, articleHtml)`;
 
-export function putPost(post) {
-  const values = WRITTEN.map((column) => storable(post[column]));
-  values.push(storable(post.sourceId), storable(post.undated));
-  return [
-    [PUT_ITEM, values],
-    [PUT_BODY, [post.id, post.html, storable(post.articleHtml), storable(post.isNew === false)]],
+export function putPosts(posts) {
+  const rowOf = (post) => WRITTEN.map((column) => storable(post[column]));
+  const putItems = (undated) => {
+    const some = posts.filter((post) => Boolean(post.undated) === undated);
+    return some.length > 0 ? [[PUT_ITEMS, [JSON.stringify(some.map(rowOf)), storable(undated)]]] : [];
+  };
+  const putBody = ({ id, html, articleHtml, isNew }) => [
+    PUT_BODY,
+    [id, html, storable(articleHtml), storable(isNew === false)],
   ];
+  return [...putItems(false), ...putItems(true), ...posts.map(putBody)];
 }
 
 export const setArticle = (id, articleHtml) => [

@@ -18,7 +18,7 @@ export function attachPosts(app) {
    * articleHtml, baseUrl, paywalled, summaryOnly, fingerprint, twinOf, twinSourceId, extra }`; only `id` is needed.
    * Putting an id again rewrites the post and keeps its marks. Emits 'posts' with `{ posts, cause }`.
    * `oneOfMany` lets it share a commit with other calls made at about the same time, and `onCleaned` is
-   * called when only that commit is left.
+   * called when only database work is left.
    */
   async function put(drafts, { alongside = [], cause, oneOfMany, onCleaned } = {}) {
     const { preparePost } = await import('./preparePost.js');
@@ -27,12 +27,11 @@ export function attachPosts(app) {
       await breathe();
       posts.push(preparePost(draft, clock.now()));
     }
-    const statements = posts.flatMap((post) =>
-      post.twinOf ? [...stored.putPost(post), copyMarks(post.twinOf, post.id)] : stored.putPost(post),
-    );
+    onCleaned?.();
+    const twins = posts.filter((post) => post.twinOf);
+    const statements = stored.putPosts(posts).concat(twins.map((twin) => copyMarks(twin.twinOf, twin.id)));
     const stepStatements =
       posts.length > 0 ? await Promise.all(intakeSteps.map((step) => step(posts, cause))) : [];
-    onCleaned?.();
     await (oneOfMany ? db.writeTogether : db.write)(statements.concat(...stepStatements, alongside));
     if (posts.length > 0) events.emit('posts', { posts, cause });
     return posts;

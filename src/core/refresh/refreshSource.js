@@ -7,7 +7,7 @@ import { hasSignIn } from './feedPasswords.js';
 import { freshUntil, parseResponse, refusalOf, requestFeed } from './fetchFeed.js';
 
 // A few at a time: the first posts then show early, and few parsed feeds are in memory at once.
-const takeParsingTurn = createTurns(6, 5000);
+const takeParsingTurn = createTurns(16, 5000);
 
 /** Fetches one source and stores what is new. Resolves to the statements that are still to be written. */
 export async function refreshSource(app, source) {
