@@ -48,6 +48,30 @@ export const selectSavedSince = async (db, ids, at) =>
     await db.all(`SELECT id FROM (${CANDIDATE} WHERE i.id IN ${LIST}) WHERE savedAt >= ?`, [list(ids), at])
   ).map((row) => row.id);
 
+/** The links and marks of pages that are new here, `{ id, url, title, foundAt, savedAt, archived }`, in bulk. */
+export function saveNewPages(pages, changedAt) {
+  const params = [changedAt, JSON.stringify(pages)];
+  const revived = 'deleted = 0, changedAt = MAX(excluded.changedAt, changedAt + 1)';
+  const mark = (kind, condition) => [
+    `INSERT INTO marks (id, itemId, kind, at, changedAt)
+     SELECT (value ->> 'id') || ':${kind}', value ->> 'id', '${kind}', value ->> 'savedAt', ?
+     FROM json_each(?) WHERE ${condition} ORDER BY 1
+     ON CONFLICT (id) DO UPDATE SET at = excluded.at, ${revived} WHERE deleted`,
+    params,
+  ];
+  return [
+    [
+      `INSERT INTO saved_links (id, url, title, foundAt, changedAt)
+       SELECT value ->> 'id', value ->> 'url', value ->> 'title', value ->> 'foundAt', ?
+       FROM json_each(?) WHERE TRUE ORDER BY 1
+       ON CONFLICT (id) DO UPDATE SET url = excluded.url, title = excluded.title, foundAt = excluded.foundAt, ${revived}`,
+      params,
+    ],
+    mark('saved', 'TRUE'),
+    mark('archived', `value ->> 'archived'`),
+  ];
+}
+
 /** Makes one saved page stand behind another item: lists show the other, and marks reach both. */
 export const makeTwin = (id, firstId) => [
   'UPDATE items SET twinOf = ? WHERE id = ? OR twinOf = ?',

@@ -1,5 +1,4 @@
-import { putCopy } from '../../db/savedPages.js';
-import { saveRecord } from '../../db/statements.js';
+import { putCopy, saveNewPages } from '../../db/savedPages.js';
 import { hostOf } from '../../formats/address.js';
 import { pageKey } from '../../formats/sharing/readShare.js';
 import { findItems, pageId } from './findItems.js';
@@ -28,6 +27,7 @@ export async function addPages(app, pages) {
     pages.map((page) => page.url),
   );
   const drafts = [];
+  const newPages = [];
   const statements = [];
 
   const added = pages.map(({ url, title, archived, passage, foundAt, savedAt: given }, index) => {
@@ -36,16 +36,18 @@ export async function addPages(app, pages) {
     const { id } = item;
     if (!found[index]) {
       drafts.push(item);
-      statements.push(saveRecord('saved_links', { id, url, title: item.title, foundAt }, clock.stamp()));
+      newPages.push({ id, url, title: item.title, foundAt, savedAt, archived });
       if (passage) statements.push(putCopy(id, { passage }));
-    }
-    if (!item.savedAt) {
+    } else if (!item.savedAt) {
       statements.push(posts.markStatement([id], 'saved', true, savedAt));
       if (archived) statements.push(posts.markStatement([id], 'archived', true, savedAt));
     }
     return { id, title: item.title || addressAsTitle(url), wasSaved: Boolean(item.savedAt) };
   });
 
-  await posts.put(drafts, { alongside: statements, cause: 'saving' });
+  await posts.put(drafts, {
+    alongside: [...saveNewPages(newPages, clock.stamp()), ...statements],
+    cause: 'saving',
+  });
   return added;
 }
