@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
@@ -43,7 +43,7 @@ async function assertHoldsEverything(app) {
   assert.equal((await app.files.list('pages')).length, 1);
 }
 
-for (const release of existsSync(RELEASES) ? readdirSync(RELEASES) : []) {
+for (const release of readdirSync(RELEASES)) {
   const fixture = (name) => join(RELEASES, release, name);
 
   test(`the database of release ${release} opens`, async (t) => {
