@@ -1,6 +1,5 @@
 import { parser } from 'imapflow/lib/handler/imap-handler.js';
 import { ImapStream } from 'imapflow/lib/handler/imap-stream.js';
-import moment from 'moment';
 
 import { headerLines, isInSet, matchesSearch } from './imapSearch.js';
 
@@ -11,7 +10,8 @@ function fetchedItem(message, { value, section, partial }) {
   const literal = (text) => `{${text.length}}\r\n${text}`;
   if (value === 'UID') return `UID ${message.uid}`;
   if (value === 'INTERNALDATE') {
-    return `INTERNALDATE "${moment.utc(message.date).format('DD-MMM-YYYY HH:mm:ss ZZ')}"`;
+    const [, day, month, year, time] = new Date(message.date).toUTCString().split(' ');
+    return `INTERNALDATE "${day}-${month}-${year} ${time} +0000"`;
   }
   if (!section.length) {
     return `BODY[]<0> ${literal(message.bytes.toString('latin1', 0, partial[1]))}`;

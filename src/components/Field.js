@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, RADIUS, TARGET, useTheme } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -8,7 +8,8 @@ import { Text } from './Text';
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 const KINDS = {
   address: { ...VERBATIM, inputMode: 'url' },
-  addressOrWords: { ...VERBATIM, inputMode: 'search' },
+  // iOS's address keypad has no space bar.
+  addressOrWords: { ...VERBATIM, inputMode: Platform.OS === 'ios' ? 'search' : 'url' },
   email: { ...VERBATIM, inputMode: 'email' },
   secret: { ...VERBATIM, secureTextEntry: true },
   number: { inputMode: 'numeric' },

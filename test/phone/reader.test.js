@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { getApp } from '../../src/stores/app';
 import { open } from '../../src/stores/navigation';
@@ -16,6 +16,7 @@ async function openPost(draft) {
     open('Post', { id: draft.id });
   });
   await screen.findByTestId('webview');
+  await callFromPage('loadContent');
 }
 
 /** Calls the app as the page in the web view does. */
@@ -38,7 +39,6 @@ afterEach(() => act(async () => stopPlaying()));
 
 test('a 3 MB post crosses to the web view once, and is drawn through a window of bounded height', async () => {
   await openPost({ id: 'long', rawHtml: `<p>${'The tide comes in. '.repeat(160)}</p>`.repeat(1000) });
-  await callFromPage('loadContent');
   await fromPage({ type: 'layout', height: 2_000_000, marks: [] });
   const size = { contentSize: { height: 2_000_400 }, layoutMeasurement: { height: 700 } };
   fireEvent.scroll(screen.getByTestId('article'), {
@@ -58,11 +58,22 @@ test('a 3 MB post crosses to the web view once, and is drawn through a window of
   await waitFor(async () => expect((await getApp().reading.placeOf('long')).place).toBeCloseTo(0.5));
 });
 
-test('the web view may load its own page and no other', async () => {
+test('Android uses Expo’s web view, and the one on iOS may load its own page and no other', async () => {
   await openPost({ id: 'plain' });
-  const { onShouldStartLoadWithRequest: mayLoad, source } = screen.getByTestId('webview').props;
+  const { onShouldStartLoadWithRequest: mayLoad, source, ...view } = screen.getByTestId('webview').props;
+  if (Platform.OS === 'android') {
+    expect(view).toMatchObject({ useExpoDOMWebView: true, nestedScrollEnabled: false });
+    return;
+  }
   expect(mayLoad({ url: source.uri })).toBe(true);
   expect(mayLoad({ url: 'https://blog.example/' })).toBe(false);
+});
+
+test('a feed’s words stay out of the first props, which iOS pastes into a template literal', async () => {
+  const language = 'en"`${1}';
+  await openPost({ id: 'odd', language });
+  expect(JSON.stringify(screen.getByTestId('webview').props.injectedJavaScriptObject)).not.toMatch(/[\\`$]/);
+  expect(sentToPage().some((script) => script.includes(JSON.stringify(language)))).toBe(true);
 });
 
 test('a selection in the web view becomes a highlight, which is sent back to be painted', async () => {

@@ -1,5 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { inlineImage } from '../../platform/inlineImage';
 import { useTheme } from '../../theme';
@@ -12,26 +12,25 @@ const IN_WEB_VIEW = Platform.OS !== 'web';
 // Installed, the page is a file; in development it comes from Metro.
 const isOwnPage = ({ url }) => url.startsWith('file:') || (__DEV__ && url.includes('/_expo/@dom/'));
 
-const WEB_VIEW = {
+const IOS_WEB_VIEW = {
   // Only react-native-webview can refuse a navigation.
   useExpoDOMWebView: false,
   onShouldStartLoadWithRequest: isOwnPage,
-  setSupportMultipleWindows: false,
   allowsLinkPreview: false,
   dataDetectorTypes: 'none',
-  thirdPartyCookiesEnabled: false,
-  // Blogs on plain http have pictures too.
-  mixedContentMode: 'always',
-  mediaPlaybackRequiresUserAction: true,
   allowsInlineMediaPlayback: true,
-  scrollEnabled: false,
   bounces: false,
-  overScrollMode: 'never',
-  showsVerticalScrollIndicator: false,
   contentInsetAdjustmentBehavior: 'never',
   automaticallyAdjustContentInsets: false,
-  // The system's font scale is already in the size that the page is given.
-  textZoom: 100,
+};
+// There react-native-webview hands over the props after the page has asked for them, which leaves it blank.
+const ANDROID_WEB_VIEW = { useExpoDOMWebView: true, nestedScrollEnabled: false };
+
+const WEB_VIEW = {
+  ...(Platform.OS === 'android' ? ANDROID_WEB_VIEW : IOS_WEB_VIEW),
+  mediaPlaybackRequiresUserAction: true,
+  scrollEnabled: false,
+  showsVerticalScrollIndicator: false,
   style: { flex: 1 },
 };
 
@@ -40,8 +39,12 @@ export const ArticleFrame = memo(function ArticleFrame({ content, highlights, he
   const { colors, textSize, dark } = useTheme();
   const { fontScale, height: screenHeight } = useWindowDimensions();
   const contentKey = useMemo(() => content && uniqueId(), [content]);
+  // iOS pastes a web view's first props into a script unescaped, where a quote breaks the page and `${}` runs.
+  // So whatever a feed, a link or the user wrote waits until the page has asked for its content.
+  const [pageHasAsked, setPageHasAsked] = useState(!IN_WEB_VIEW);
   const variables = {
-    '--size': `${textSize * fontScale}px`,
+    // Android's web view applies the system's font scale itself.
+    '--size': `${textSize * (Platform.OS === 'android' ? 1 : fontScale)}px`,
     '--gutter': `${TEXT_GUTTER}px`,
     '--text': colors.text,
     '--quiet': colors.quiet,
@@ -59,10 +62,11 @@ export const ArticleFrame = memo(function ArticleFrame({ content, highlights, he
 
   const body = (
     <ArticleBody
-      {...props}
+      {...(pageHasAsked && props)}
       {...{ contentKey, variables }}
+      windowTop={props.windowTop}
       ownPage={IN_WEB_VIEW}
-      highlights={highlights.map(({ id, text, prefix, suffix, note }) => ({
+      highlights={(pageHasAsked ? highlights : []).map(({ id, text, prefix, suffix, note }) => ({
         id,
         text,
         prefix,
@@ -70,11 +74,10 @@ export const ArticleFrame = memo(function ArticleFrame({ content, highlights, he
         note: Boolean(note),
       }))}
       // A frame inside a web view could call the app, so on phones an embed opens in the browser sheet.
-      loadContent={async () => ({
-        ...content,
-        localImages: Object.keys(content.localImages),
-        playsEmbeds: !IN_WEB_VIEW,
-      })}
+      loadContent={async () => {
+        setPageHasAsked(true);
+        return { ...content, localImages: Object.keys(content.localImages), playsEmbeds: !IN_WEB_VIEW };
+      }}
       loadLocalImage={(address) => inlineImage(content.localImages[address])}
       onEvent={(event) => void handlers.current[event.type]?.(event)}
       dom={WEB_VIEW}

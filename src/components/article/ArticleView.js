@@ -84,6 +84,8 @@ export function ArticleView({ ref, html, header, footer, highlights = NO_HIGHLIG
         tabIndex={0}
         indicatorStyle={dark ? 'white' : 'black'}
         keyboardShouldPersistTaps="handled"
+        // Android 12 can crash as it stretches a web view at either end.
+        overScrollMode="never"
         style={styles.scroller}
         contentContainerStyle={styles.column}
         {...scroll.scrollProps}

@@ -10,3 +10,5 @@ jest.mock('react-native-webview', () => {
   WebView.injectJavaScript = jest.fn();
   return { __esModule: true, default: WebView, WebView };
 });
+
+jest.mock('@expo/dom-webview', () => require('react-native-webview'));
