@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, RADIUS } from '../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -8,26 +8,24 @@ import { Text } from './Text';
 export function Segments({ options, value, onChange }) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.scroller}>
-      <View role="tablist" style={styles.segments}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Tappable
-              key={option.value}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, chosen && styles.chosenSegment]}
-            >
-              <Text type="small" strong color={chosen ? 'primary' : 'quiet'}>
-                {option.label}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="tablist" style={styles.segments}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosenSegment]}
+          >
+            <Text type="small" strong color={chosen ? 'primary' : 'quiet'}>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
   );
 }
 
@@ -71,19 +69,18 @@ export function Chip({ text, count, icon, trailingIcon, selected, style, ...prop
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scroller: { flexGrow: 1 },
-  segments: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 8 },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
   chosenSegment: { borderColor: colors.primary },
   choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  target: { justifyContent: 'center', flexShrink: 1 },
+  target: { justifyContent: 'center', paddingVertical: 4, flexShrink: 1 },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser.js';
+import { DESKTOP, expect, test } from '../support/browser.js';
 import {
   button,
   card,
@@ -84,6 +84,20 @@ test('the edge swipe goes back to the same place', async ({ page, web }) => {
   await expect(page.getByRole('heading', { name: 'Post 45.' })).toBeVisible();
   await drag(page, { x: 5, y: 400 }, { x: 200, y: 400 });
   await expect.poll(() => card(page, 'Post 45.').boundingBox()).toEqual(before);
+});
+
+test('beside the reader, the list stays put for a tap and follows the keys', async ({ page, web }) => {
+  await page.setViewportSize(DESKTOP);
+  await follow(page, longBlog(web).url);
+  const before = await card(page, 'Post 4.').boundingBox();
+  await openPost(page, 'Post 4.');
+  await expect(page.getByRole('heading', { name: 'Post 4.' })).toBeVisible();
+  expect(await card(page, 'Post 4.').boundingBox()).toEqual(before);
+  for (let n = 5; n <= 12; n += 1) {
+    await page.keyboard.press('j');
+    await expect(page.getByRole('heading', { name: `Post ${n}.` })).toBeVisible();
+  }
+  await expect(card(page, 'Post 12.')).toBeInViewport();
 });
 
 test('a swipe to the right saves a post, with Undo, and does not open it', async ({ page, web }) => {

@@ -1,5 +1,5 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { counted } from '../../formats/wording';
 import { useRefreshProgress } from '../../stores/app';
@@ -62,9 +62,13 @@ export function PostListView({
   });
 
   // Beside the reader, the list follows Next and Previous. Its last row may be half hidden.
+  const tappedId = useRef(null);
+  const openTapped = useCallback((id) => onOpenPost((tappedId.current = id)), [onOpenPost]);
   const openIndex = rows.findIndex((row) => row.id === openPostId);
   useEffect(() => {
-    if (openIndex < 0 || viewable.current.slice(0, -1).includes(openPostId)) return;
+    if (openIndex < 0 || openPostId === tappedId.current) return;
+    tappedId.current = null;
+    if (viewable.current.slice(0, -1).includes(openPostId)) return;
     list.current.scrollToIndex({ index: openIndex, viewPosition: 0.5 });
   }, [openPostId, openIndex]);
 
@@ -113,7 +117,7 @@ export function PostListView({
           post={post}
           badges={badges[post.id]}
           isOpen={post.id === openPostId}
-          onOpen={onOpenPost}
+          onOpen={openTapped}
           menu={menu}
           search={search}
         />

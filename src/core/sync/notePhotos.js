@@ -23,5 +23,6 @@ export async function loadPhotos({ files }, entries) {
 }
 
 export async function storePhotos({ files }, photos) {
-  for (const { path, base64 } of photos) if (!(await files.read(path))) await files.write(path, bytesOrNull(base64));
+  for (const { path, base64 } of photos)
+    if (!(await files.read(path))) await files.write(path, bytesOrNull(base64));
 }

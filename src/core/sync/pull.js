@@ -67,9 +67,9 @@ async function checkOwnFiles(session, files) {
     const { problem } = await read(session, id);
     if (!problem) await session.app.db.write([ledger.markChecked(seq)]);
     else if (problem !== 'unavailable') {
-await session.app.db.write(ledger.forgetFiles([seq]));
-await session.folder.remove(id);
-}
+      await session.app.db.write(ledger.forgetFiles([seq]));
+      await session.folder.remove(id);
+    }
   }
 }
 
@@ -97,7 +97,7 @@ export async function pull(session) {
     const { content, problem } = await read(session, entry.id);
     if (content) {
       await storePhotos(app, content.photos);
-await store(session, entry.id, content);
+      await store(session, entry.id, content);
       for (const batch of content.batches) tables.add(batch.table);
     } else if (problem === 'foreign') await app.db.write([ledger.putFile({ id: entry.id, checked: 1 })]);
     else if (problem === 'unreadable' && isNamedFor(deviceId, entry)) await folder.remove(entry.id);
