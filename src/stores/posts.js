@@ -5,8 +5,6 @@ import { useQuery } from './useQuery';
 
 export const usePost = (id) => useQuery((app) => app.posts.get(id), [id], ['items']);
 
-export const markPost = (post, mark, on) => attempt(() => getApp().posts.mark([post.id], mark, on));
-
 export const setSaved = (post, saved) =>
   attempt(async () => {
     const { posts } = getApp();

@@ -2,14 +2,8 @@ import { answerTo, reportOn } from '../../demo/mail/letters.js';
 import { startMailbox } from '../../demo/mail/mailbox.js';
 import { addNewsletter } from '../../demo/mail/newsletter.js';
 import { test as base, expect, expectAccessible } from '../support/browser.js';
-import {
-  button,
-  connectMailbox,
-  conversation,
-  field,
-  openAnnsPost,
-  writeReply,
-} from '../support/mail/mailPages.js';
+import { button } from '../support/flows.js';
+import { connectMailbox, conversation, field, openAnnsPost, writeReply } from '../support/mail/mailPages.js';
 
 const ANN = { name: 'Ann', address: 'ann@ann.example' };
 

@@ -3,14 +3,8 @@ import PostalMime from 'postal-mime';
 import { answerTo } from '../../demo/mail/letters.js';
 import { test as base, expect } from '../support/browser.js';
 import { startDovecot } from '../support/mail/dovecot.js';
-import {
-  button,
-  connectMailbox,
-  conversation,
-  field,
-  openAnnsPost,
-  writeReply,
-} from '../support/mail/mailPages.js';
+import { button } from '../support/flows.js';
+import { connectMailbox, conversation, field, openAnnsPost, writeReply } from '../support/mail/mailPages.js';
 
 const test = base.extend({
   dovecot: async ({}, use) => {

@@ -1,6 +1,6 @@
 import { expect } from '../browser.js';
+import { button } from '../flows.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const conversation = (page) => page.getByRole('list', { name: 'Your conversation' });
 
