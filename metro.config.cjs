@@ -4,8 +4,10 @@ const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
-// Metro's cache does not notice a change to a Babel plugin of our own.
-config.cacheVersion = readFileSync(path.join(__dirname, 'src/platform/nodeShims/babelPlugin.cjs'), 'utf8');
+// Metro's cache does not notice a change to a Babel plugin of our own. It also keeps the reader's DOM component
+// by its absolute path, so two checkouts cannot share it.
+config.cacheVersion =
+  __dirname + readFileSync(path.join(__dirname, 'src/platform/nodeShims/babelPlugin.cjs'), 'utf8');
 
 const WANTS_ONE_PART = /(expo-image.src.ExpoImage\.web\.tsx|stack.lib.module.views.InteractionManager\.js)$/;
 

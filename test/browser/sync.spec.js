@@ -45,6 +45,10 @@ test('two browser profiles on one folder end the same, and keep the folder acros
   await first.goto('/saved?tab=highlights');
   await expect(shown(first, 'Words of Ann')).toBeVisible();
   await openTab(first, 'Feeds');
+  // The post waits behind the pill if it arrives after the list is drawn.
+  const pill = first.getByRole('button', { name: '1 new post' });
+  await expect(pill.or(first.getByText('By Bob')).first()).toBeVisible();
+  if (await pill.isVisible()) await pill.click();
   await readPost(first, 'By Bob');
 
   for (const page of [first, second, first]) await syncNow(page);
