@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { changeSettings, useSetting } from '../stores/app';
+import { useSettingControl } from '../stores/app';
 import { GUTTER, LINE_WIDTHS, TEXT_SIZES } from '../theme';
 import { Choice } from './Segments';
 import { StepperRow } from './Stepper';
@@ -12,20 +12,18 @@ const THEMES = [
   { value: 'dark', label: 'Dark' },
 ];
 
-function useBound(key) {
-  return { value: useSetting(key), onChange: (value) => changeSettings({ [key]: value }) };
-}
-
 export function ThemeRow() {
   return (
     <View style={{ paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 6 }}>
       <Text type="label">Theme</Text>
-      <Choice label="Theme" options={THEMES} {...useBound('theme')} />
+      <Choice label="Theme" options={THEMES} {...useSettingControl('theme')} />
     </View>
   );
 }
 
-export const TextSizeRow = () => <StepperRow title="Text size" {...TEXT_SIZES} {...useBound('textSize')} />;
+export const TextSizeRow = () => (
+  <StepperRow title="Text size" {...TEXT_SIZES} {...useSettingControl('textSize')} />
+);
 
 export const LineWidthRow = () => (
   <StepperRow
@@ -33,6 +31,6 @@ export const LineWidthRow = () => (
     description="In characters"
     step={5}
     {...LINE_WIDTHS}
-    {...useBound('lineWidth')}
+    {...useSettingControl('lineWidth')}
   />
 );

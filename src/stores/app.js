@@ -19,5 +19,10 @@ export const getApp = () => useAppStore.getState().app;
 export const useSetting = (key) => useAppStore((state) => state.settings[key]);
 export const changeSettings = (changes) => getApp().settings.set(changes);
 
+/** The `value` and `onChange` of a control that sets one setting. */
+export function useSettingControl(key) {
+  return { value: useSetting(key), onChange: (value) => changeSettings({ [key]: value }) };
+}
+
 export const useOnline = () => useAppStore((state) => state.online);
 export const useRefreshProgress = (select) => useAppStore((state) => select(state.refresh));

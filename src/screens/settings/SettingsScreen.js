@@ -3,14 +3,10 @@ import { Slot } from '../../components/Boundary';
 import { Section } from '../../components/Card';
 import { Row, SwitchRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { changeSettings, useSetting } from '../../stores/app';
+import { useSetting, useSettingControl } from '../../stores/app';
 import { open } from '../../stores/navigation';
 import { exportSubscriptions, importSubscriptions } from '../../stores/sources';
 import { StorageSection } from './StorageSection';
-
-function useBound(key) {
-  return { value: useSetting(key), onChange: (value) => changeSettings({ [key]: value }) };
-}
 
 export function SettingsScreen() {
   return (
@@ -24,12 +20,12 @@ export function SettingsScreen() {
         <SwitchRow
           title="Refresh on Wi-Fi only"
           description="A refresh by hand still uses any connection."
-          {...useBound('wifiOnly')}
+          {...useSettingControl('wifiOnly')}
         />
         <SwitchRow
           title="Mark read on scroll"
           description="Posts that you scroll past count as read."
-          {...useBound('readOnScroll')}
+          {...useSettingControl('readOnScroll')}
         />
         <Row title="Sources and folders" opens onPress={() => open('Sources')} />
         <Row title="Import OPML" onPress={importSubscriptions} />
