@@ -43,7 +43,7 @@ const KINDS = {
     nodeTests(args.some(isFile) ? args : [...args, ...testsIn('test/unit', '.test.js', { recursive: true })]),
   phone: (args) => node('node_modules/jest/bin/jest.js', '--forceExit', ...args),
   browser: (args) => playwrightTests('browser', args),
-  acceptance: (args) => playwrightTests('browser', ['--grep=acceptance \\d+:', ...args]),
+  acceptance: (args) => playwrightTests('browser', ['test/browser/acceptance.spec.js', ...args]),
   servers: serverTests,
 };
 

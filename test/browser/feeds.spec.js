@@ -30,28 +30,6 @@ async function scrollTo(page, text) {
   }).toPass({ intervals: [0] });
 }
 
-test('acceptance 8: offline, a pull shows the banner and saved articles still open', async ({
-  page,
-  web,
-  setOffline,
-  consoleErrors,
-}) => {
-  consoleErrors.allow(/ERR_CONNECTION_REFUSED/);
-  await follow(page, web.address('marsh'));
-  await card(page, 'The geese are back').getByRole('button', { name: 'Post actions' }).click();
-  await button(page, 'Save for later').click();
-  await setOffline(true);
-  await web.stop();
-  for (let pull = 0; pull < 3; pull += 1) await drag(page, { x: 200, y: 300 }, { x: 200, y: 500 });
-  await expect(page.getByText('Offline — showing saved articles')).toBeVisible();
-
-  await openTab(page, 'Saved');
-  await openPost(page, 'The geese are back');
-  await expect(page.getByText(/You hear them first/).filter({ visible: true })).toBeVisible();
-  await page.goto('/health');
-  await expect(page.getByText('Nothing needs attention')).toBeVisible();
-});
-
 test('a pull refreshes, and at the top the new post shows at once', async ({ page, web }) => {
   const blog = longBlog(web, 3);
   await follow(page, blog.url);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { rss } from '../support/feedSite.js';
 import {
@@ -10,63 +9,9 @@ import {
   importSamples,
   openPost,
   refreshEnded,
+  saveForLater,
+  treeRows,
 } from '../support/flows.js';
-
-const treeRows = (page) =>
-  page
-    .getByRole('listitem')
-    .evaluateAll((rows) =>
-      rows.map(
-        (row) =>
-          `${row.ariaLevel} ${row.querySelector('[role=button], button').innerText.split('\n').at(-1)}`,
-      ),
-    );
-
-test('acceptance 1: a pasted home page is followed by its feed, newest first', async ({ page, web }) => {
-  const posts = [
-    { title: 'Middle', hoursAgo: 5 },
-    { title: 'Oldest', hoursAgo: 50 },
-    { title: 'Newest', hoursAgo: 1 },
-  ];
-  const blog = web.addBlog({ name: 'ann', title: 'Sample Ann', format: 'atom', posts });
-  await page.goto('/');
-  await button(page, 'Paste address').click();
-  await page.getByLabel('Address or topic').fill(blog.url);
-  await button(page, 'Find feed').click();
-  await expect(page.getByText(blog.feedUrl)).toBeVisible();
-  await expectAccessible(page);
-  await button(page, 'Follow').click();
-  await expect(cards(page)).toHaveText([/Newest/, /Middle/, /Oldest/]);
-
-  await page.reload();
-  await expect(cards(page)).toHaveCount(3);
-  await button(page, 'Edit source').click();
-  await expect(page.getByText(blog.feedUrl)).toBeVisible();
-});
-
-test('acceptance 2: an OPML file keeps its nested folders', async ({ page, web }) => {
-  const feed = (name) =>
-    `<outline text="${name}" xmlUrl="${web.addBlog({ name, format: 'rss', posts: [{ title: `By ${name}` }] }).feedUrl}"/>`;
-  const opml = `<opml><body><outline text="A"><outline text="News">${feed('one')}</outline>${feed('two')}</outline>
-    <outline text="B"><outline text="News">${feed('three')}</outline></outline></body></opml>`;
-  await page.goto('/');
-  await importOpml(page, opml);
-  await expect(cards(page)).toHaveCount(3);
-
-  await button(page, /Choose a folder/).click();
-  await expectAccessible(page);
-  await page.getByRole('listitem').filter({ hasText: 'News' }).last().getByText('News').click();
-  await expect(cards(page)).toHaveText([/By three/]);
-
-  await page.goto('/sources');
-  await expect
-    .poll(() => treeRows(page))
-    .toEqual(['1 A', '2 News', '3 one', '2 two', '1 B', '2 News', '3 three']);
-  const download = page.waitForEvent('download');
-  await button(page, /^Export OPML/).click();
-  await importOpml(page, await readFile(await (await download).path(), 'utf8'));
-  await expect(page.getByText('Imported 0 feeds; 3 already followed')).toBeVisible();
-});
 
 test('an invalid OPML file imports nothing', async ({ page }) => {
   await page.goto('/feeds');
@@ -101,8 +46,7 @@ test('a source is renamed, moved, re-addressed and unfollowed, keeping its saved
 }) => {
   const description = { name: 'ann', format: 'rss', posts: [{ title: 'Keep me' }, { title: 'Drop me' }] };
   await follow(page, web.addBlog(description).url);
-  await card(page, 'Keep me').getByRole('button', { name: 'Post actions' }).click();
-  await button(page, 'Save for later').click();
+  await saveForLater(page, 'Keep me');
   await button(page, 'Edit source').click();
 
   await button(page, /^Rename/).click();

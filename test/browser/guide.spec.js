@@ -2,8 +2,7 @@ import { text } from 'node:stream/consumers';
 import { guidePages } from '../../src/data/guide.js';
 import { writersIn } from '../../src/data/writerFilters.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { shown } from '../support/data/dataInBrowser.js';
-import { button } from '../support/flows.js';
+import { button, shown } from '../support/flows.js';
 import { articleOf, readPost } from '../support/reading.js';
 
 const [writer] = writersIn({ language: 'en' });

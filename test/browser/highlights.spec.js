@@ -1,37 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { button, follow } from '../support/flows.js';
-import { articleOf, highlight, readPost, readSample, selectText } from '../support/reading.js';
+import { button } from '../support/flows.js';
+import { articleOf, highlight, readSample, selectText } from '../support/reading.js';
 
 const WIND = 'They leave out the wind, which can hold the tide back for an hour.';
 const REEDS = 'When the reeds lean inland, I take the long way home.';
 const marked = async (page) => (await articleOf(page).locator('mark').allTextContents()).join('');
-
-test('acceptance 9: two highlights export as Markdown under their articles’ titles', async ({
-  page,
-  web,
-}) => {
-  const posts = [
-    { title: 'Tides', html: `<p>The tables are good. ${WIND}</p>` },
-    { title: 'Reeds', html: `<p>So I watch. ${REEDS}</p>` },
-  ];
-  const blog = web.addBlog({ name: 'ann', posts });
-  await follow(page, blog.url);
-  await readPost(page, 'Tides');
-  await highlight(page, WIND);
-  await button(page, 'Next post').click();
-  await expect(articleOf(page)).toContainText(REEDS);
-  await highlight(page, REEDS);
-
-  await page.goto('/saved?tab=highlights');
-  const download = page.waitForEvent('download');
-  await button(page, 'Export as Markdown').click();
-  expect((await download).suggestedFilename()).toBe('highlights.md');
-  const markdown = await readFile(await (await download).path(), 'utf8');
-  expect(markdown).toContain(`## [Tides](${blog.posts[0].url})\n\nFrom ann\n\n> ${WIND}`);
-  expect(markdown).toContain(`## [Reeds](${blog.posts[1].url})\n\nFrom ann\n\n> ${REEDS}`);
-  await expectAccessible(page);
-});
 
 test('a mouse selection, one across paragraphs and one that overlaps it all become highlights', async ({
   page,

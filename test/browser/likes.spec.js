@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { addMicropubBlog } from '../../demo/micropub/site.js';
 import { likedOn } from '../support/blogHelpers.js';
-import { connectMicropub, findBlog, shown } from '../support/blogInBrowser.js';
+import { connectMicropub, findBlog } from '../support/blogInBrowser.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { button, follow } from '../support/flows.js';
+import { button, follow, shown } from '../support/flows.js';
 import { readPost, selectText } from '../support/reading.js';
 
 async function openHerons(page, web) {

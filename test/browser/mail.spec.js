@@ -1,80 +1,9 @@
 import { answerTo, reportOn } from '../../demo/mail/letters.js';
-import { startMailbox } from '../../demo/mail/mailbox.js';
 import { addNewsletter } from '../../demo/mail/newsletter.js';
-import { test as base, expect, expectAccessible } from '../support/browser.js';
+import { expect, expectAccessible } from '../support/browser.js';
 import { button } from '../support/flows.js';
 import { connectMailbox, conversation, field, openAnnsPost, writeReply } from '../support/mail/mailPages.js';
-
-const ANN = { name: 'Ann', address: 'ann@ann.example' };
-
-const test = base.extend({
-  mailbox: async ({}, use) => {
-    const mailbox = await startMailbox();
-    await use(mailbox);
-    await mailbox.close();
-  },
-  relayOptions: ({ mailbox }, use) => use({ extraCertificates: [mailbox.certificate] }),
-  /** The page on Compose Reply, with the mailbox connected. */
-  composing: async ({ page, web, mailbox }, use) => {
-    await openAnnsPost(page, web, ANN.address);
-    await button(page, 'Reply').click();
-    await connectMailbox(page, mailbox, mailbox.password);
-    await expect(field(page, 'Message')).toBeVisible();
-    await use(page);
-  },
-});
-
-test('acceptance 4: a reply is sent, and its answer appears beside the post', async ({
-  composing: page,
-  mailbox,
-}) => {
-  await writeReply(page, 'Здравствуйте, and thank you.');
-  await expect(conversation(page).getByRole('status')).toHaveText(/Sent$/);
-  expect(mailbox.sent).toMatchObject([
-    { subject: 'Re: Tides — 潮', text: expect.stringContaining('Здравствуйте') },
-  ]);
-  await expect.poll(() => mailbox.folders.Sent.length).toBe(1);
-
-  await mailbox.deliver(answerTo(mailbox.sent[0], 'Glad you liked it. 🙂', { from: ANN }));
-  await button(page, 'Check for answers').click();
-  const answer = conversation(page).getByRole('listitem').nth(1);
-  await expect(answer).toContainText('Glad you liked it. 🙂');
-  await expect(answer).not.toContainText('Здравствуйте');
-  await button(page, 'Show quoted text').click();
-  await expect(answer).toContainText('Здравствуйте');
-  await expectAccessible(page);
-
-  await button(page, 'Answer: Ann').click();
-  await writeReply(page, 'Until next time.');
-  await expect(conversation(page).getByRole('status')).toHaveText([/Sent$/, /Sent$/]);
-  expect(mailbox.sent[1].references).toContain(mailbox.sent[0].messageId);
-});
-
-test('acceptance 5: with no mailbox, Reply routes to Accounts, and then back to the reply', async ({
-  page,
-  web,
-  mailbox,
-}) => {
-  const post = await openAnnsPost(page, web, ANN.address);
-  await page.getByText('The tide went out a long way.').filter({ visible: true }).selectText();
-  await expect(button(page, 'Highlight')).toBeVisible();
-  await button(page, 'Reply').click();
-  await expect(page.getByRole('heading', { name: 'Accounts' })).toBeVisible();
-  await expect(page).toHaveURL(/\/accounts/);
-
-  await field(page, 'Email address').fill('sam@gmail.com');
-  await expect(page.getByText(/Gmail: .*app password/)).toBeVisible();
-  await connectMailbox(page, mailbox, 'wrong');
-  await expect(page.getByRole('alert')).toHaveText('Sign-in refused by mail server');
-  await expectAccessible(page);
-  await field(page, 'Password').fill(mailbox.password);
-  await button(page, 'Connect mailbox').click();
-
-  await expect(field(page, 'To')).toHaveValue(ANN.address);
-  await expect(field(page, 'Subject')).toHaveValue('Re: Tides — 潮');
-  await expect(field(page, 'Message')).toHaveValue(`${post.url}\n\n> The tide went out a long way.\n\n`);
-  await expectAccessible(page);
-});
+import { ANN, mailTest as test } from '../support/mail/mailTest.js';
 
 test('a draft survives leaving and a restart', async ({ composing: page }) => {
   await field(page, 'Message').fill('Half a thought');

@@ -1,8 +1,8 @@
 import { addMicropubBlog } from '../../demo/micropub/site.js';
 import { addSampleNetworks } from '../../demo/networks/samples.js';
-import { addPhotos, cameraPhoto, connectMicropub, shown } from '../support/blogInBrowser.js';
+import { addPhotos, cameraPhoto, connectMicropub } from '../support/blogInBrowser.js';
 import { expect, expectAccessible, test as base } from '../support/browser.js';
-import { button, card, cards, follow, openTab, refresh } from '../support/flows.js';
+import { button, card, cards, follow, openTab, refresh, shown } from '../support/flows.js';
 import { connectAtproto, connectMastodon } from '../support/networksInBrowser.js';
 
 const test = base.extend({

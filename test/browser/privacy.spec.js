@@ -10,13 +10,12 @@ import {
   downloadBackup,
   routePaths,
   savePage,
-  shown,
   syncNow,
   turnSyncOn,
 } from '../support/data/dataInBrowser.js';
 import { folderText } from '../support/data/syncingApps.js';
 import { connectMailbox, conversation, writeReply } from '../support/mail/mailPages.js';
-import { button, follow } from '../support/flows.js';
+import { button, follow, shown } from '../support/flows.js';
 import { articleOf, readPost } from '../support/reading.js';
 
 const TOKEN_FORM = /[\w-]{16,}/;

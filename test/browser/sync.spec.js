@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { allowFolder, downloadBackup, shown, syncNow, turnSyncOn } from '../support/data/dataInBrowser.js';
+import { allowFolder, downloadBackup, syncNow, turnSyncOn } from '../support/data/dataInBrowser.js';
 import { folderText } from '../support/data/syncingApps.js';
-import { button, follow, openTab } from '../support/flows.js';
+import { button, follow, openTab, shown } from '../support/flows.js';
 import { highlight, readPost } from '../support/reading.js';
 import { SYNCED_TABLES } from '../../src/db/records.js';
 

@@ -1,63 +1,6 @@
 import { start as startWeather } from '../../demo/services/weather.js';
 import { expect, expectAccessible, test } from '../support/browser.js';
-import { button, card, cards, follow, importSamples, openTab, refresh } from '../support/flows.js';
-
-test('acceptance 6: a muted word hides posts from every list', async ({ page, web }) => {
-  const posts = [
-    { title: 'Crypto winter' },
-    { title: 'Gardens', html: '<p>No Crypto here.</p>' },
-    { title: 'Birds' },
-  ];
-  await follow(page, web.addBlog({ name: 'ann', author: 'Ann', format: 'rss', posts }).url);
-  await card(page, 'Crypto winter').getByRole('button', { name: 'Post actions' }).click();
-  await button(page, 'Save for later').click();
-
-  await page.goto('/rules');
-  await page.getByLabel('Word to mute').fill('crypto');
-  await button(page, 'Mute').click();
-  await expect(page.getByText('Hides 2 posts')).toBeVisible();
-  await expectAccessible(page);
-
-  for (const path of ['/feeds', '/today', '/neighbourhood']) {
-    await page.goto(path);
-    await expect(cards(page)).toHaveText([/Birds/]);
-  }
-  await page.goto('/feeds');
-  await expect(button(page, /1 unread/)).toBeVisible();
-  await page.getByRole('searchbox').fill('gardens');
-  await expect(page.getByText('Nothing found')).toBeVisible();
-
-  await openTab(page, 'Saved');
-  await expect(page.getByText('Muted words hide 1 post')).toBeVisible();
-  await expect(cards(page)).toHaveCount(0);
-  await button(page, 'Show').click();
-  await expect(cards(page)).toHaveText([/Crypto winter/]);
-
-  await page.goto('/rules');
-  await button(page, 'Remove crypto').click();
-  await openTab(page, 'Feeds');
-  await expect(cards(page)).toHaveCount(3);
-});
-
-test('acceptance 7: three failed fetches make a source broken, and its new feed is offered', async ({
-  page,
-  web,
-}) => {
-  const description = { name: 'ann', title: 'Sample Ann', format: 'rss', posts: [{ title: 'Hello' }] };
-  await follow(page, web.addBlog(description).url);
-  const moved = web.addBlog({ ...description, feedPath: '/elsewhere.xml' });
-  for (let attempt = 0; attempt < 3; attempt += 1) await refresh(page, web);
-
-  await page.goto('/health');
-  await expect(page.getByRole('heading', { name: 'Broken' })).toBeVisible();
-  await expect(page.getByText('Nothing is at this address (404).')).toBeVisible();
-  await button(page, 'Retry Sample Ann').click();
-  await expect(page.getByRole('alert')).toHaveText('It still fails.');
-  await expect(page.getByText(moved.feedUrl)).toBeVisible();
-  await expectAccessible(page);
-  await button(page, 'Use the new feed').click();
-  await expect(page.getByText('Nothing needs attention')).toBeVisible();
-});
+import { button, cards, follow, importSamples, openTab, refresh } from '../support/flows.js';
 
 test('Today puts people first, and shows the weather of a typed city when location is refused', async ({
   page,

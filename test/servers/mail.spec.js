@@ -16,11 +16,7 @@ const test = base.extend({
 });
 
 for (const security of ['tls', 'starttls']) {
-  test(`acceptance 4: a reply and its answer, through Dovecot by ${security}`, async ({
-    page,
-    web,
-    dovecot,
-  }) => {
+  test(`a reply and its answer, through Dovecot by ${security}`, async ({ page, web, dovecot }) => {
     const mailbox = dovecot.mailbox('sam', security);
     await openAnnsPost(page, web, 'ann@mail.test');
     await button(page, 'Reply').click();

@@ -1,13 +1,6 @@
-import {
-  addPhotos,
-  blogCard,
-  CAMERA_SECRET,
-  cameraPhoto,
-  findBlog,
-  shown,
-} from '../support/blogInBrowser.js';
+import { addPhotos, blogCard, CAMERA_SECRET, cameraPhoto, findBlog } from '../support/blogInBrowser.js';
 import { test as base, expect } from '../support/browser.js';
-import { button, follow } from '../support/flows.js';
+import { button, follow, shown } from '../support/flows.js';
 import { readPost } from '../support/reading.js';
 import { startWordPress } from '../support/wordpress/startWordPress.js';
 

@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { button } from './flows.js';
 
 export const blogCard = (page) => page.getByRole('heading', { name: 'Your blog' }).locator('..');
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 export async function findBlog(page, address) {
   await page.getByLabel('Blog address').fill(address);
@@ -50,3 +49,6 @@ export async function addPhotos(page, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add photo').click()]);
   await chooser.setFiles(files);
 }
+
+export const noteField = (page) => page.getByRole('textbox', { name: 'Note', exact: true });
+export const postNote = (page) => page.getByRole('button', { name: /^Post( to|$)/ }).click();

@@ -7,6 +7,8 @@ export const card = (page, text) => cards(page).filter({ hasText: text });
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
+export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+
 export const openTab = (page, name) =>
   page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
 
@@ -56,4 +58,22 @@ export async function drag(page, from, to) {
     });
   }
   await touch('touchEnd');
+}
+
+/** The folder tree on Sources, as "depth name". */
+export const treeRows = (page) =>
+  page
+    .getByRole('listitem')
+    .evaluateAll((rows) =>
+      rows.map(
+        (row) =>
+          `${row.ariaLevel} ${row.querySelector('[role=button], button').innerText.split('\n').at(-1)}`,
+      ),
+    );
+
+export const blogReplies = (page) => page.getByRole('region', { name: 'Replies from other blogs' });
+
+export async function saveForLater(page, title) {
+  await button(card(page, title), 'Post actions').click();
+  await button(page, 'Save for later').click();
 }

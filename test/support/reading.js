@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, cards, follow } from './flows.js';
+import { button, cards, follow, openTab } from './flows.js';
 
 export const articleOf = (page) => page.locator('.article:visible');
 export const scrollerOf = (page) => page.getByTestId('article').filter({ visible: true });
@@ -49,4 +49,21 @@ export async function readSample(page, web, post, blogFields) {
   await follow(page, blog.url);
   await readPost(page, '');
   return blog;
+}
+
+/** Opens the first posts in Feeds, and resolves to their titles. */
+export async function readPosts(page, count) {
+  const titles = [];
+  await openTab(page, 'Feeds');
+  for (let index = 0; index < count; index += 1) {
+    await cards(page)
+      .filter({ has: page.locator('img') })
+      .nth(index)
+      .getByRole('link')
+      .click();
+    await expect(page.locator('.article:visible .words:not(:empty)')).toBeAttached();
+    titles.push(await page.getByRole('heading', { level: 1 }).filter({ visible: true }).first().innerText());
+    await button(page, 'Back').click();
+  }
+  return titles;
 }

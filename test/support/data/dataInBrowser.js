@@ -3,8 +3,6 @@ import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { button } from '../flows.js';
 
-export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
-
 /** The address of every screen, read from src/features so that a new one is never missed. */
 export function routePaths() {
   const folder = new URL('../../../src/features/', import.meta.url);
