@@ -1,13 +1,16 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './src/navigation/Navigator';
 import { Startup } from './src/navigation/Startup';
+import { ThemeProvider } from './src/theme';
 
 export function App() {
   return (
     <SafeAreaProvider>
-      <Startup>
-        <Navigator />
-      </Startup>
+      <ThemeProvider>
+        <Startup>
+          <Navigator />
+        </Startup>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

@@ -6,9 +6,9 @@ import { createMemorySecrets } from './secrets.js';
 import { openSqlite } from './sqlite.js';
 
 /** A device made of Node, for tests and benchmarks. Its database and files are in `folder`. */
-export function nodePlatform(folder, overrides = {}) {
+export function nodePlatform(folder, { openDatabase = openSqlite, ...overrides } = {}) {
   return {
-    sqlite: overrides.sqlite ?? openSqlite(join(folder, 'reader.db')),
+    sqlite: overrides.sqlite ?? openDatabase(join(folder, 'reader.db')),
     files: createFiles(join(folder, 'files')),
     transport: loopbackTransport(),
     storage: memoryStorage(),

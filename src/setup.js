@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import once from 'lodash/once';
 import { createApp } from './core/createApp';
 import { FEATURES } from './features';
+import { dateOf } from './formats/wording';
 import { connectivity } from './platform/connectivity';
 import { digest, randomBytes } from './platform/digest';
 import { files } from './platform/files';
@@ -12,7 +13,7 @@ import { adoptApp } from './stores/app';
 
 /** Joins this device to the core. The screens, a background task and a widget all share the one app. */
 export const startApp = once(async () => {
-  const app = await createApp({
+  const starting = createApp({
     sqlite: openSqlite(),
     storage: AsyncStorage,
     transport,
@@ -23,6 +24,9 @@ export const startApp = once(async () => {
     secrets,
     ...Object.assign({}, ...FEATURES.map((feature) => feature.platform)),
   });
+  // The first date takes long to write, and this thread is idle while the database opens.
+  setTimeout(dateOf, 0, 0);
+  const app = await starting;
   adoptApp(app);
   return app;
 });

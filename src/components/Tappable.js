@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme';
 
 const TOGGLED_BY_SPACE = new Set(['switch', 'checkbox', 'radio', 'tab']);
@@ -21,7 +21,7 @@ export function Tappable({ role = 'button', label, disabled, style, onPress, ...
       onKeyDown={role === 'link' ? (event) => event.key === 'Enter' && onPress() : onKeyDown}
       onPress={onPress && (() => onPress())}
       style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET },
+        styles.target,
         style,
         (pressed || disabled) && { opacity: disabled ? 0.45 : 0.6 },
       ]}
@@ -29,3 +29,5 @@ export function Tappable({ role = 'button', label, disabled, style, onPress, ...
     />
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: TARGET, minWidth: TARGET } });

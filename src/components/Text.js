@@ -1,20 +1,19 @@
+import mapValues from 'lodash/mapValues';
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../theme';
+import { makeStyles } from '../theme';
 
 /** `type` is one of the theme's TYPE, `color` one of its colours. `heading` is a heading's level. */
 export function Text({ type = 'body', color = 'text', strong, center, heading, style, ...props }) {
-  const theme = useTheme();
+  const [types, inks, styles] = [useTypes(), useInks(), useStyles()];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        theme.type[type],
-        { color: theme.colors[color] },
-        strong && { fontWeight: '600' },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[types[type], inks[color], strong && styles.strong, center && styles.center, style]}
       {...props}
     />
   );
 }
+
+const useTypes = makeStyles(({ type }) => mapValues(type, (style) => ({ ...style })));
+const useInks = makeStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const useStyles = makeStyles(() => ({ strong: { fontWeight: '600' }, center: { textAlign: 'center' } }));

@@ -8,8 +8,12 @@ function nextTask() {
   return globalThis.scheduler?.postTask?.(() => {}) ?? new Promise((resolve) => setTimeout(resolve));
 }
 
-/** Await this in long loops: about once a frame it lets touches and drawing through. */
-export async function breathe() {
+/**
+ * Await this in long loops: about once a frame it lets touches and drawing through.
+ * Loops that run side by side hand it their next piece of `work`. Otherwise they all wake together, each finds
+ * time left, and their pieces add up to one long task.
+ */
+export async function breathe(work) {
   while (pause || Math.abs(Date.now() - sliceStart) > SLICE_MS) {
     pause ??= nextTask().then(() => {
       pause = null;
@@ -17,4 +21,5 @@ export async function breathe() {
     });
     await pause;
   }
+  return work?.();
 }

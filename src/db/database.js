@@ -1,9 +1,11 @@
+import throttle from 'lodash/throttle.js';
 import { UserError } from '../formats/UserError.js';
 import { createGroupWriter } from './groupWriter.js';
 import { alsoChanges } from './schema/index.js';
 
 const WRITTEN_TABLE = /\b(?:INSERT(?: OR \w+)? INTO|DELETE FROM|(?<!DO )UPDATE(?: OR \w+)?)\s+"?(\w+)/i;
 const DISK_FULL = /SQLITE_FULL|disk is full|quota/i;
+const BULK_ANNOUNCE_MS = 500;
 
 /**
  * One connection, used in turns. A statement is `[sql, params]`.
@@ -11,6 +13,7 @@ const DISK_FULL = /SQLITE_FULL|disk is full|quota/i;
  */
 export function createDatabase(driver) {
   const subscribers = new Set();
+  const unannounced = new Set();
   let lastTurn = Promise.resolve();
   let waitingReads = null;
 
@@ -40,13 +43,18 @@ export function createDatabase(driver) {
     }
   }
 
-  function announce(tables) {
+  // Screens read and draw again at each announcement, so a run of bulk writes makes few of them.
+  const announceSoon = throttle(announce, BULK_ANNOUNCE_MS);
+
+  function announce() {
+    const tables = new Set(unannounced);
+    unannounced.clear();
     for (const subscriber of [...subscribers]) {
       if (subscriber.tables.some((table) => tables.has(table))) subscriber.listener(tables);
     }
   }
 
-  async function atomically(work) {
+  async function atomically(work, tell = announce) {
     const written = new Set();
     const execute = (statements) => {
       for (const [sql] of statements) written.add(sql);
@@ -61,22 +69,30 @@ export function createDatabase(driver) {
         throw explained(error);
       }
     });
-    announce(tablesChangedBy(written));
+    for (const table of tablesChangedBy(written)) unannounced.add(table);
+    tell();
     return result;
   }
 
   /** Runs the statements as one transaction, and returns the rows of each. */
-  async function write(statements) {
+  async function write(statements, tell) {
     if (statements.length === 0) return [];
-    const results = await atomically((execute) => execute([['BEGIN', []], ...statements, ['COMMIT', []]]));
+    const whole = [['BEGIN', []], ...statements, ['COMMIT', []]];
+    const results = await atomically((execute) => execute(whole), tell);
     return results.slice(1, -1);
   }
 
   return {
     ...readers(read),
 
-    write,
-    writeTogether: createGroupWriter(write),
+    write: (statements) => write(statements),
+
+    /** For a run of bulk writes. Subscribers hear of them twice a second, and at `announce`, which ends the run. */
+    writeTogether: createGroupWriter((statements) => write(statements, announceSoon)),
+    announce() {
+      announceSoon.cancel();
+      announce();
+    },
 
     /** For writes that depend on reads. `work` gets `all`, `get` and `write`. */
     transaction: (work) =>
@@ -119,7 +135,7 @@ async function executeQuietly(driver, sql) {
 
 function tablesChangedBy(sqlTexts) {
   const tables = [...sqlTexts].map((sql) => WRITTEN_TABLE.exec(sql)?.[1]).filter(Boolean);
-  return new Set(tables.flatMap((table) => [table, ...(alsoChanges[table] ?? [])]));
+  return tables.flatMap((table) => [table, ...(alsoChanges[table] ?? [])]);
 }
 
 function explained(error) {

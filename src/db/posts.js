@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import { keptItems } from './schema/index.js';
 import { LIST, list, storable } from './statements.js';
 
@@ -47,11 +48,13 @@ const REWRITTEN = ['sourceId', 'guid', 'url', 'urlKey', 'title', 'excerpt', 'aut
 const WRITTEN = [...REWRITTEN, 'id', 'imageUrl', 'publishedAt', 'firstSeenAt', 'paywalled', 'twinOf', 'twinSourceId'];
 
 // The rows cross as one JSON value: binding each field of each is most of the cost in a browser or on a phone.
+// Each row is made binary first, or reading each of its fields would parse it again.
 const PUT_ITEMS = `
   INSERT INTO items (${WRITTEN.join(', ')}, inFeed)
+  WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   SELECT ${WRITTEN.map((_, index) => `value ->> ${index}`).join(', ')},
     EXISTS (SELECT 1 FROM sources WHERE id = value ->> ${WRITTEN.indexOf('sourceId')} AND NOT deleted)
-  FROM json_each(?) WHERE TRUE
+  FROM given WHERE TRUE
   ON CONFLICT (id) DO UPDATE SET ${REWRITTEN.map((column) => `${column} = excluded.${column}`).join(', ')},
     inFeed = excluded.inFeed,
     imageUrl = COALESCE(excluded.imageUrl, imageUrl),
@@ -62,22 +65,27 @@ const PUT_ITEMS = `
 const WITHDRAWN = `excluded.html = '' OR
   (length(excluded.html) < length(html) / 2 AND EXISTS (SELECT 1 FROM items WHERE id = excluded.itemId AND ${IS_KEPT}))`;
 
-const PUT_BODY = `
-  INSERT INTO bodies (itemId, html, articleHtml) VALUES (?, ?, ?)
-  ON CONFLICT (itemId) DO UPDATE SET
-    html = IIF(? AND (${WITHDRAWN}), html, excluded.html), articleHtml = COALESCE(excluded.articleHtml, articleHtml)`;
+// Bodies are too long to be worth escaping as JSON, so they are bound, several to a statement.
+const BODIES_AT_ONCE = 20;
+const putBodies = (posts, areEdits) => [
+  `INSERT INTO bodies (itemId, html, articleHtml) VALUES ${posts.map(() => '(?, ?, ?)').join(', ')}
+   ON CONFLICT (itemId) DO UPDATE SET
+     html = ${areEdits ? `IIF(${WITHDRAWN}, html, excluded.html)` : 'excluded.html'},
+     articleHtml = COALESCE(excluded.articleHtml, articleHtml)`,
+  posts.flatMap(({ id, html, articleHtml }) => [id, html, storable(articleHtml)]),
+];
 
 export function putPosts(posts) {
   const rowOf = (post) => WRITTEN.map((column) => storable(post[column]));
-  const putItems = (undated) => {
+  const items = (undated) => {
     const some = posts.filter((post) => Boolean(post.undated) === undated);
     return some.length > 0 ? [[PUT_ITEMS, [JSON.stringify(some.map(rowOf)), storable(undated)]]] : [];
   };
-  const putBody = ({ id, html, articleHtml, isNew }) => [
-    PUT_BODY,
-    [id, html, storable(articleHtml), storable(isNew === false)],
-  ];
-  return [...putItems(false), ...putItems(true), ...posts.map(putBody)];
+  const bodies = (areEdits) => {
+    const some = posts.filter((post) => (post.isNew === false) === areEdits);
+    return chunk(some, BODIES_AT_ONCE).map((few) => putBodies(few, areEdits));
+  };
+  return [...items(false), ...items(true), ...bodies(false), ...bodies(true)];
 }
 
 export const setArticle = (id, articleHtml) => [

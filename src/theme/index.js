@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useSetting } from '../stores/app';
 import { GUTTER, PALETTES, SPLIT_WIDTH, TEXT_SIZES, TYPE, WIDE_WIDTH } from './tokens';
@@ -23,16 +24,22 @@ const themeFor = memoize(
   (...choices) => choices.join(),
 );
 
-/** `{ name, dark, colors, type, textSize, lineWidth, scale, column }`. `column` is a style as wide as a line. */
-export function useTheme() {
+const ThemeContext = createContext(null);
+
+// Nearly every component asks for the theme, so only this one watches the settings and the device.
+export function ThemeProvider({ children }) {
   const chosen = useSetting('theme');
   const device = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themeFor(
+  const theme = themeFor(
     chosen in PALETTES ? chosen : device,
     useSetting('textSize') ?? 18,
     useSetting('lineWidth') ?? 70,
   );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
+
+/** `{ name, dark, colors, type, textSize, lineWidth, scale, column }`. `column` is a style as wide as a line. */
+export const useTheme = () => useContext(ThemeContext);
 
 /** `const useStyles = makeStyles(({ colors }) => ({ ... }))`: built once for each theme. */
 export function makeStyles(describe) {

@@ -147,7 +147,9 @@ export function PostListView({
         onScrollToIndexFailed={() => {}}
         // The browser build would also dismiss it when typing scrolls the list.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        windowSize={9}
+        // Arriving posts replace every card that is drawn, in one go.
+        windowSize={refreshingByHand ? 3 : 9}
+        maxToRenderPerBatch={5}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.column}

@@ -1,4 +1,5 @@
 import { isPrivateHost, resolveAddress } from '../../formats/address.js';
+import { breathe } from '../breathe.js';
 import { exchange } from './exchange.js';
 import { failures, MEGABYTE } from './failures.js';
 import { createTurns } from './turns.js';
@@ -90,5 +91,5 @@ function toResponse(answer) {
 /** Bytes into text, by their byte-order mark, Content-Type or own declaration. The decoder loads on first use. */
 export async function toText(bytes, contentType) {
   const { decodeText } = await import('../../formats/text/decodeText.js');
-  return decodeText(bytes, contentType);
+  return breathe(() => decodeText(bytes, contentType));
 }

@@ -23,10 +23,7 @@ export function attachPosts(app) {
   async function put(drafts, { alongside = [], cause, oneOfMany, onCleaned } = {}) {
     const { preparePost } = await import('./preparePost.js');
     const posts = [];
-    for (const draft of drafts) {
-      await breathe();
-      posts.push(preparePost(draft, clock.now()));
-    }
+    for (const draft of drafts) posts.push(await breathe(() => preparePost(draft, clock.now())));
     onCleaned?.();
     const twins = posts.filter((post) => post.twinOf);
     const statements = stored.putPosts(posts).concat(twins.map((twin) => copyMarks(twin.twinOf, twin.id)));

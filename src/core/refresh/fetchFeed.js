@@ -1,5 +1,6 @@
 import { retryAfterTime } from '../../formats/retryAfter.js';
 import { UserError } from '../../formats/UserError.js';
+import { breathe } from '../breathe.js';
 import { DAY, HOUR, MINUTE } from '../clock.js';
 import { describeStatus, MEGABYTE } from '../net/failures.js';
 import { signedIn } from './feedPasswords.js';
@@ -28,7 +29,8 @@ export async function requestFeed(app, url, { etag, lastModified, ...options } =
 
 export async function parseResponse(response, text) {
   const { parseFeed } = await import('../../formats/syndication.js');
-  return parseFeed(text ?? (await response.text()), { url: response.url });
+  const decoded = text ?? (await response.text());
+  return breathe(() => parseFeed(decoded, { url: response.url }));
 }
 
 /** The error for an answer that holds no feed, with when to ask again. */

@@ -1,7 +1,8 @@
 import { countFailure, putStatus } from '../../db/sources.js';
 import { siteOf } from '../../formats/address.js';
+import { breathe } from '../breathe.js';
 import { MINUTE } from '../clock.js';
-import { refreshSource } from './refreshSource.js';
+import { loadReaders, refreshSource } from './refreshSource.js';
 
 const FEED_TYPES = ['rss', 'atom', 'json', 'video', 'podcast'];
 const AUTOMATIC_INTERVAL = 15 * MINUTE;
@@ -43,7 +44,12 @@ export function attachRefresh(app) {
   }
 
   async function refreshAll(sources) {
-    const outcomes = await Promise.all(sources.map(attempt));
+    // On a timer, so that the requests leave first.
+    setTimeout(loadReaders);
+    const attempts = [];
+    for (const source of sources) await breathe(() => attempts.push(attempt(source)));
+    const outcomes = await Promise.all(attempts);
+    db.announce();
     const failures = outcomes.filter(({ error }) => error);
     const outage = outageIn(outcomes, failures, app.connectivity.isOnline());
     // That only the feeds known to be failing gave no answer says nothing about the connection.

@@ -1,5 +1,4 @@
 import { noteLatestPost, putStatus } from '../../db/sources.js';
-import { breathe } from '../breathe.js';
 import { createTurns } from '../net/turns.js';
 import { kindOf, soleAuthor, typeOf } from '../sources/classify.js';
 import { draftEntries } from './draftEntries.js';
@@ -8,6 +7,14 @@ import { freshUntil, parseResponse, refusalOf, requestFeed } from './fetchFeed.j
 
 // A few at a time: the first posts then show early, and few parsed feeds are in memory at once.
 const takeParsingTurn = createTurns(16, 5000);
+
+/** Loads the code that reads feeds while the sites are still answering. Whatever needs it reports a failure. */
+export const loadReaders = () =>
+  Promise.allSettled([
+    import('../../formats/text/decodeText.js'),
+    import('../../formats/syndication.js'),
+    import('../posts/preparePost.js'),
+  ]);
 
 /** Fetches one source and stores what is new. Resolves to the statements that are still to be written. */
 export async function refreshSource(app, source) {
@@ -29,7 +36,6 @@ export async function refreshSource(app, source) {
 
   const leave = await takeParsingTurn();
   try {
-    await breathe();
     const feed = await parseResponse(response).catch(async (error) => {
       const refusal = await refusalOf(response, app.clock.now());
       throw refusal.code === 'walled' ? refusal : error;

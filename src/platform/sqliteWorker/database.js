@@ -27,6 +27,17 @@ async function openFilePool(sqlite) {
   }
 }
 
+// The library's own row objects read every column's name again for each row.
+function rowsOf(statement) {
+  const rows = [];
+  let names;
+  while (statement.step()) {
+    names ??= statement.getColumnNames();
+    rows.push(Object.fromEntries(names.map((name, column) => [name, statement.get(column)])));
+  }
+  return rows;
+}
+
 export async function openDatabase(turn) {
   const [sqlite] = await Promise.all([loadSqlite(), turn]);
   const { capi } = sqlite;
@@ -43,8 +54,7 @@ export async function openDatabase(turn) {
     try {
       const statement = prepared.get(sql);
       if (params.length) statement.bind(params);
-      const rows = [];
-      while (statement.step()) rows.push(statement.get({}));
+      const rows = rowsOf(statement);
       statement.reset(true);
       return rows;
     } catch (error) {

@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { breathe } from '../../../src/core/breathe.js';
+
+test('work that waits side by side is spread over tasks, in its order', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: 1000 });
+  const timers = t.mock.method(globalThis, 'setTimeout');
+  const takeTenMs = () => {
+    t.mock.timers.tick(10);
+    return timers.mock.callCount();
+  };
+  const tasks = await Promise.all(Array.from({ length: 6 }, () => breathe(takeTenMs)));
+  assert.deepEqual(tasks, [1, 1, 2, 2, 3, 3]);
+});
