@@ -1,4 +1,3 @@
-import { withoutControls } from '../text/withoutControls.js';
 import { Addresses } from './Addresses.js';
 import { Anchors } from './Anchors.js';
 import {
@@ -13,16 +12,11 @@ import { Citations } from './Citations.js';
 import { AUTO_DIRECTION, ruleFor } from './elements.js';
 import { OpenElements } from './OpenElements.js';
 import { NO_ATTRIBUTES } from './scanHtml.js';
-import { evenlySpaced, Words } from './Words.js';
+import { Words } from './Words.js';
 
 // Deeper elements lose their tags and keep their words. Browsers stop nesting at 512.
 const DEEPEST = 200;
 const NOT_SPACE = /[^ \n\t\r]/;
-const NOT_PLAIN = /[&<>\0-\x1f\xa0]| {2}/;
-const MARKUP = /[&<>]/g;
-const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
-const hasMarkup = (text) => text.includes('&') || text.includes('<') || text.includes('>');
-const escapeOne = (character) => ESCAPES[character];
 
 /** Builds balanced HTML, and its plain text, from elements that the allow-list has passed. */
 export class Writer {
@@ -40,21 +34,17 @@ export class Writer {
     this.undecided = null;
   }
 
-  /** Adds text, which `decode` turns into characters if it is still HTML source. */
-  text(source, decode) {
-    if (!NOT_SPACE.test(source)) {
-      this.pieces.push(source);
-      if (source) this.words.space();
+  /** Adds plain characters, not HTML source. */
+  text(text) {
+    const { words } = this;
+    if (!NOT_SPACE.test(text)) {
+      this.pieces.push(text);
+      if (text) words.space();
       return;
     }
-    let words = source;
-    if (NOT_PLAIN.test(source)) {
-      const text = withoutControls(decode ? decode(source) : source);
-      this.pieces.push(hasMarkup(text) ? text.replace(MARKUP, escapeOne) : text);
-      words = evenlySpaced(text);
-    } else this.pieces.push(source);
-    this.words.add(words);
-    if (words === '' || words === ' ') return;
+    const { runCount } = words;
+    this.pieces.push(words.addAndEscape(text));
+    if (words.runCount === runCount) return;
     this.shownCount++;
     this.undecided = null;
   }

@@ -14,7 +14,7 @@ class Cleaner {
   }
 
   text(source) {
-    if (!this.writer.dropping) this.writer.text(source, decodeHTML);
+    if (!this.writer.dropping) this.writer.text(source.includes('&') ? decodeHTML(source) : source);
   }
 
   open(name, attributes, isSelfClosing) {

@@ -14,6 +14,15 @@ const END_TAGS = new Map(
     .map((name) => [name, new RegExp(`</${name}[\\s>]`, 'gi')]),
 );
 
+// Looking up a usual name is quicker than lowering its case, and gives a copy that is quick to look up again.
+const USUAL_NAMES = new Map(
+  `a b blockquote br code div em figure h2 h3 h4 i img li ol p pre span strong td tr ul
+  alt class height href id rel src srcset style target title width`
+    .split(/\s+/)
+    .map((name) => [name, name]),
+);
+const lowered = (name) => USUAL_NAMES.get(name) ?? name.toLowerCase();
+
 class Scanner {
   constructor(html, reader) {
     this.html = html;
@@ -60,12 +69,12 @@ class Scanner {
   }
 
   onopentagname(start, end) {
-    this.tag = this.html.slice(start, end).toLowerCase();
+    this.tag = lowered(this.html.slice(start, end));
     this.attributes = NO_ATTRIBUTES;
   }
 
   onattribname(start, end) {
-    this.name = this.html.slice(start, end).toLowerCase();
+    this.name = lowered(this.html.slice(start, end));
     this.value = '';
   }
 
@@ -92,7 +101,7 @@ class Scanner {
   }
 
   onclosetag(start, end) {
-    this.reader.close(this.html.slice(start, end).toLowerCase());
+    this.reader.close(lowered(this.html.slice(start, end)));
   }
 
   oncomment() {}

@@ -1,40 +1,11 @@
-import { XMLParser } from 'fast-xml-parser';
 import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
-import { createNamer, prefixFor } from './namespaces.js';
+import { createNamer } from './namespaces.js';
+import { parseElements } from './parseElements.js';
 import { isWellNested, repairXml } from './repairXml.js';
-import { ASIDE_MARK, createTextSetter } from './setTextAside.js';
+import { createTextSetter } from './setTextAside.js';
 
-const DEEPEST = 100;
 const MOST_TAGS = 1_000_000;
-const NO_ATTRIBUTES = Object.freeze({});
-const NO_CHILDREN = Object.freeze([]);
-// Only the fields that are used get decoded. This spares the parser building its tables for each feed.
-const NO_DECODING = { reset() {}, setXmlVersion() {}, addInputEntities() {} };
-
-function readAttributes(written) {
-  const attributes = {};
-  for (const name in written) attributes[name.toLowerCase()] = decodeEntities(written[name]).trim();
-  return attributes;
-}
-
-function toElement(node, texts) {
-  let name;
-  for (name in node) if (name !== ':@') break;
-  const element = { name, attributes: NO_ATTRIBUTES, children: NO_CHILDREN, source: '' };
-  for (const child of node[name]) {
-    if (child['#text'] !== undefined) element.source += child['#text'];
-    else if (element.children === NO_CHILDREN) element.children = [toElement(child, texts)];
-    else element.children.push(toElement(child, texts));
-  }
-  if (element.source[0] === ASIDE_MARK) element.source = texts[parseInt(element.source.slice(1), 10)] ?? '';
-  if (node[':@']) {
-    element.attributes = readAttributes(node[':@']);
-    const { xmlns } = element.attributes;
-    if (xmlns && !name.includes(':')) element.name = (prefixFor(xmlns) ?? '') + name;
-  }
-  return element;
-}
 
 /**
  * Makes a reader for one kind of document. It gives the root as `{ name, attributes, children, source }`,
@@ -47,39 +18,26 @@ function toElement(node, texts) {
  *   little, and misreads some ill-formed XML in silence; such a document is repaired and read again.
  */
 export function createXmlReader({ textFields, unread, repairs, isWhole }) {
-  let nameOf;
-  const parser = new XMLParser({
-    preserveOrder: true,
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
-    ignorePiTags: true,
-    parseTagValue: false,
-    processEntities: false,
-    jPath: false,
-    maxNestedTags: DEEPEST,
-    entityDecoder: NO_DECODING,
-    transformTagName: (name) => nameOf(name),
-  });
   const unreadLeaf = unread
     ? `|<(${unread})(?:\\s[^<>]*/>|(?:\\s[^<>]*)?>(?:<!\\[CDATA\\[)?[^<]*</\\1>)`
     : '';
   const filler = new RegExp(`>(?:\\s+(?=<)${unreadLeaf}){1,50}`, 'g');
   const setTextAside = createTextSetter(textFields);
 
-  function readAsWritten(source, texts) {
+  function readAsWritten(source, texts, nameOf) {
     if (!isWellNested(source)) return null;
     try {
-      const root = toElement(parser.parse(source)[0], texts);
+      const root = parseElements(source, texts, nameOf);
       return isWhole(root, source) ? root : null;
     } catch {
       return null;
     }
   }
 
-  function readRepaired(source, texts) {
+  function readRepaired(source, texts, nameOf) {
     const repaired = repairXml(source, nameOf, repairs);
     try {
-      return repaired && toElement(parser.parse(repaired)[0], texts);
+      return repaired && parseElements(repaired, texts, nameOf);
     } catch (cause) {
       throw new UserError('This file is nested too deeply, or too damaged, to read.', {
         code: 'too-complex',
@@ -95,17 +53,14 @@ export function createXmlReader({ textFields, unread, repairs, isWhole }) {
         code: 'too-complex',
       });
     }
-    nameOf = createNamer(outline);
-    try {
-      return readAsWritten(outline.replace(filler, '>'), texts) ?? readRepaired(outline, texts);
-    } finally {
-      nameOf = undefined;
-    }
+    const nameOf = createNamer(outline);
+    return readAsWritten(outline.replace(filler, '>'), texts, nameOf) ?? readRepaired(outline, texts, nameOf);
   };
 }
 
 export function child(element, name) {
-  const children = element?.children ?? NO_CHILDREN;
+  if (!element) return undefined;
+  const { children } = element;
   for (let index = 0; index < children.length; index++)
     if (children[index].name === name) return children[index];
   return undefined;
