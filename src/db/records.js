@@ -13,6 +13,16 @@ const tablesOfKind = (kind) =>
 export const SYNCED_TABLES = [...tablesOfKind('sync').filter((name) => name !== 'marks'), 'marks'];
 export const BACKED_UP_TABLES = [...tablesOfKind('backup'), ...SYNCED_TABLES];
 
+const IS_READING = `kind IN ('read', 'opened')`;
+
+// What triggers mirror onto a post is restored before it: afterwards, it would have every post written a second time.
+// Saving and liking stay last, for the clean-ups.
+export const BACKED_UP_BEFORE_POSTS = [{ table: 'sources' }, { table: 'marks', only: IS_READING }];
+export const BACKED_UP_AFTER_POSTS = BACKED_UP_TABLES.filter((table) => table !== 'sources').map((table) => ({
+  table,
+  only: table === 'marks' ? `NOT ${IS_READING}` : undefined,
+}));
+
 /** A Map from each table's name to its columns: `{ name, type, required, fallback, keyPlace }`. */
 export async function describeTables(db, names) {
   const columns = await db.all(
@@ -37,16 +47,16 @@ export const selectRecords = (db, table, ids) =>
 
 const quoted = (columns) => columns.map((column) => `"${column}"`);
 
-/** Yields a table in pages, by its primary key. */
-export async function* pagesOf(db, table, columns, limit) {
+/** Yields a table in pages by its primary key, or `only` the rows that meet a condition. */
+export async function* pagesOf(db, { table, only = 'TRUE' }, columns, limit) {
   const key = columns
     .filter((column) => column.keyPlace)
     .sort((a, b) => a.keyPlace - b.keyPlace)
     .map((column) => column.name);
   for (let last = null; ;) {
-    const start = last ? `WHERE (${quoted(key)}) > (${key.map(() => '?')})` : '';
+    const start = last ? `AND (${quoted(key)}) > (${key.map(() => '?')})` : '';
     const page = await db.all(
-      `SELECT * FROM ${table} ${start} ORDER BY ${quoted(key)} LIMIT ${limit}`,
+      `SELECT * FROM ${table} WHERE ${only} ${start} ORDER BY ${quoted(key)} LIMIT ${limit}`,
       last ?? [],
     );
     if (page.length === 0) return;

@@ -1,6 +1,6 @@
 // A backup is JSON Lines: a heading, then entries. Each entry's checksum also covers the one before it,
 // so a line that is changed, lost or moved is found. docs/data-formats.md describes the entries.
-import { concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { DATABASE_VERSION } from '../../db/migrations.js';
 import { UserError } from '../../formats/UserError.js';
 import { MEGABYTE } from '../net/failures.js';
@@ -10,7 +10,7 @@ const FORMAT = 'blog-rss-reader-backup';
 const VERSION = 1;
 const LONGEST_HEADING = 4096;
 export const LONGEST_LINE = 128 * MEGABYTE;
-const NEWLINE = 10;
+const [NEWLINE, OPENING, CLOSING] = utf8ToBytes('\n{}');
 const ENTRY_START = /^\{"sha256":"([0-9a-f]{64})","entry":/;
 
 const refusal = (reason, code) => new UserError(`${reason} Nothing was restored.`, { code });
@@ -32,9 +32,9 @@ export async function* encodeBackup(entries, { createdAt, digest }) {
 async function* linesOf(chunks) {
   let [parts, length, number] = [[], 0, 1];
   const take = () => {
-    const text = new TextDecoder().decode(concatBytes(...parts)).trim();
+    const bytes = concatBytes(...parts);
     [parts, length] = [[], 0];
-    return { text, number: number++ };
+    return { bytes, text: new TextDecoder().decode(bytes).trim(), number: number++ };
   };
   for await (const chunk of chunks) {
     for (let start = 0, end; start < chunk.length; start = end + 1) {
@@ -66,7 +66,7 @@ function readHeading(text) {
 export async function* decodeBackup(chunks, digest) {
   let previous = null;
   let hasEnded = false;
-  for await (const { text, number, isUnfinished } of linesOf(chunks)) {
+  for await (const { bytes, text, number, isUnfinished } of linesOf(chunks)) {
     if (!text) continue;
     if (previous === null) {
       yield { heading: readHeading(text) };
@@ -74,9 +74,11 @@ export async function* decodeBackup(chunks, digest) {
       continue;
     }
     const [start, checksum] = ENTRY_START.exec(text) ?? [''];
-    const json = text.slice(start.length, -1);
-    const entry =
-      text.endsWith('}') && checksum === (await digest(previous + json)) ? parseOrNull(json) : null;
+    // Hashed as it lies in the file: encoding the text again would take longer than the hash.
+    const sealed = bytes.subarray(bytes.indexOf(OPENING) + start.length, bytes.lastIndexOf(CLOSING));
+    const isWhole =
+      text.endsWith('}') && checksum === (await digest(concatBytes(utf8ToBytes(previous), sealed)));
+    const entry = isWhole ? parseOrNull(text.slice(start.length, -1)) : null;
     if (!entry && isUnfinished && !hasEnded) break;
     if (!entry || hasEnded) throw damaged(number);
     previous = checksum;

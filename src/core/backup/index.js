@@ -18,7 +18,8 @@ export function createBackup(app, inTurn) {
   async function restore(file, onProgress) {
     try {
       await deviceState.set('unfinishedRestore', file.name);
-      await (await load()).restoreBackup(app, file, onProgress);
+      const { restoreBackup } = await load();
+      await app.search.after(() => restoreBackup(app, file, onProgress));
       await deviceState.set('unfinishedRestore', null);
     } catch (error) {
       throw explained(

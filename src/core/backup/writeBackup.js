@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { BACKED_UP_TABLES, describeTables, pagesOf, toBatch } from '../../db/records.js';
+import * as records from '../../db/records.js';
 import { selectSizesAfter, selectWholePosts } from '../../db/wholePosts.js';
 import { breathe } from '../breathe.js';
 import { recordSize, splitBySize } from '../transfer/splitBySize.js';
@@ -38,18 +38,26 @@ async function* postEntries({ db }) {
   }
 }
 
-async function* recordEntries({ db }) {
-  for (const [table, columns] of await describeTables(db, BACKED_UP_TABLES)) {
-    for await (const page of pagesOf(db, table, columns, RECORDS_AT_ONCE)) {
-      for (const run of splitBySize(page, recordSize, LINE_BYTES)) yield { batch: toBatch(table, run) };
+async function* recordEntries({ db }, parts) {
+  const shapes = await records.describeTables(db, records.BACKED_UP_TABLES);
+  for (const part of parts) {
+    for await (const page of records.pagesOf(db, part, shapes.get(part.table), RECORDS_AT_ONCE)) {
+      for (const run of splitBySize(page, recordSize, LINE_BYTES))
+        yield { batch: records.toBatch(part.table, run) };
     }
   }
 }
 
-// In the order of restoring: whatever a record points at is in place before the record is.
+// In the order of restoring.
 async function* entries(app) {
-  for (const part of [fileEntries, postEntries, recordEntries]) {
-    for await (const entry of part(app)) {
+  const parts = [
+    fileEntries(app),
+    recordEntries(app, records.BACKED_UP_BEFORE_POSTS),
+    postEntries(app),
+    recordEntries(app, records.BACKED_UP_AFTER_POSTS),
+  ];
+  for (const part of parts) {
+    for await (const entry of part) {
       yield entry;
       await breathe();
     }

@@ -12,9 +12,11 @@ const mayChangeLinks = ({ isNew, links, likeOf, inReplyTo }) =>
   !isNew || links.length + likeOf.length + inReplyTo.length > 0;
 
 /** The intake step. It only notes the links, so that new posts show without waiting for the index. */
-export function noteLinks(posts) {
+export function noteLinks(posts, cause) {
+  // A backup carries the links of its posts, in the order in which they are quickest to store.
+  const comesLater = (post) => cause === 'restore' && post.isNew;
   const found = posts
-    .filter((post) => post.sourceId && mayChangeLinks(post))
+    .filter((post) => post.sourceId && mayChangeLinks(post) && !comesLater(post))
     .map((post) => [post.id, linksOf(post)]);
   return found.length > 0 ? [putFoundLinks(Object.fromEntries(found))] : [];
 }

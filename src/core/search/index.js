@@ -17,6 +17,7 @@ export function attachSearch(app) {
   const { db, events } = app;
   let closed = false;
   let timer;
+  let holds = 0;
 
   // Read and written in one transaction, or an edit in between would leave the queue unindexed.
   const indexSome = () =>
@@ -36,10 +37,11 @@ export function attachSearch(app) {
 
   function catchUpWhenIdle() {
     clearTimeout(timer);
+    if (closed || holds > 0) return;
     timer = setTimeout(() => catchUp().catch((error) => events.emit('fault', error)), IDLE_MS);
   }
 
-  db.subscribe(['bodies'], () => closed || catchUpWhenIdle());
+  db.subscribe(['bodies'], catchUpWhenIdle);
   events.on('close', () => {
     closed = true;
     clearTimeout(timer);
@@ -48,6 +50,17 @@ export function attachSearch(app) {
 
   app.search = {
     catchUp,
+    /** Keeps idle indexing from competing with a long `work` that stores many posts. */
+    async after(work) {
+      holds += 1;
+      clearTimeout(timer);
+      try {
+        return await work();
+      } finally {
+        holds -= 1;
+        catchUpWhenIdle();
+      }
+    },
     /** Turns a scope's `search` into the `matches` that the list query takes. */
     async narrow(scope) {
       await catchUp();

@@ -7,13 +7,15 @@ const FIELDS = [...stored.POST_TEXT_FIELDS, ...stored.POST_NUMBER_FIELDS];
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 const webAddress = (url) => (/^https?:\/\//i.test(url) ? url : null);
 
-const toDraft = (post) => ({
-  ...Object.fromEntries(FIELDS.map((field) => [field, post[field]])),
-  url: webAddress(post.url),
-  imageUrl: webAddress(post.imageUrl),
-  rawHtml: post.html,
-  extra: JSON.parse(post.extra),
-});
+function toDraft(post, isNew) {
+  const draft = { isNew, rawHtml: post.html };
+  for (const field of FIELDS) draft[field] = post[field];
+  return Object.assign(draft, {
+    url: webAddress(post.url),
+    imageUrl: webAddress(post.imageUrl),
+    extra: JSON.parse(post.extra),
+  });
+}
 
 /** A Map from the id of each post that is already here under another id, to that id. */
 async function findUnderOtherIds(app, posts) {
@@ -88,7 +90,7 @@ export async function receivePosts(app, posts, { cause, alongside = [] }) {
     present,
   );
   const twinIds = added.filter((post) => post.twinOf).map((post) => post.id);
-  const drafts = [...added.map((post) => ({ ...toDraft(post), isNew: true })), ...completed.map(toDraft)];
+  const drafts = [...added.map((post) => toDraft(post, true)), ...completed.map((post) => toDraft(post))];
   await app.posts.put(drafts, {
     cause,
     alongside: [stored.keepExcerpts([...added, ...completed]), ...alongside, ...shareMarks(twinIds)],

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { markMatches, snippetOf } from '../../../src/core/search/snippet.js';
 import { testApp, titles } from '../../support/testApp.js';
@@ -75,6 +76,32 @@ test('among many matches, the earliest arrivals are found too', async (t) => {
   assert.equal(await app.posts.count({ search: 'common' }), 1683);
 });
 
+test('a search finds exactly the posts in which each typed word starts a word', async (t) => {
+  const word = fc.string({ unit: fc.constantFrom('a', 'b', '7', 'ж', '𐐨'), minLength: 3, maxLength: 6 });
+  const posts = fc.sample(fc.array(word, { minLength: 30, maxLength: 40 }), { seed: 3, numRuns: 60 });
+  const { find } = await withPosts(
+    t,
+    Object.fromEntries(posts.map((words, n) => [`P${n}`, words.join(' ')])),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 2 }), async (typed) => {
+      const holdsAll = (words) => typed.every((start) => words.some((each) => each.startsWith(start)));
+      const expected = posts.flatMap((words, n) => (holdsAll(words) ? `P${n}` : []));
+      assert.deepEqual(await find(typed.join(' ')), expected.reverse());
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+});
+
+test('a word is found under every letter that can follow it, however many', async (t) => {
+  const endings = ['', ...Array.from({ length: 60 }, (_, n) => String.fromCodePoint(0xac00 + n))];
+  const { app } = await withPosts(
+    t,
+    Object.fromEntries(endings.map((ending, n) => [`P${n}`, `tide${ending}`])),
+  );
+  assert.equal(await app.posts.count({ search: 'tide' }), endings.length);
+});
+
 test('whatever is typed stays text', async (t) => {
   const { find } = await withPosts(t, { One: 'cats NOT dogs' });
   assert.deepEqual(await find('"cats" NOT (dogs*'), ['One']);
@@ -94,4 +121,17 @@ test('a snippet starts near the match and marks it as written', () => {
     marked.map(({ text }) => text),
     ['Cafés', 'タワー'],
   );
+});
+
+test('idle indexing waits for a long import to end, even one that fails', { timeout: 30_000 }, async (t) => {
+  const { app, sourceId } = await withPosts(t, {});
+  const waiting = async () => (await app.db.all('SELECT * FROM search_queue')).length;
+  const importing = app.search.after(async () => {
+    await app.posts.put([{ id: 'One', sourceId, title: 'One' }]);
+    await sleep(1700);
+    assert.equal(await waiting(), 1);
+    throw new Error('Stopped');
+  });
+  await assert.rejects(importing, /Stopped/);
+  while ((await waiting()) > 0) await sleep(50, null, { signal: t.signal });
 });

@@ -192,3 +192,14 @@ test('a duplicate that was stored long before the item it stands behind is resto
   assert.deepEqual(await titles(other, { mark: 'saved' }), ['Essay']);
   assert.deepEqual(await wholeContents(other), await wholeContents(app));
 });
+
+test('posts are stored already followed and read, so that a restore writes each of them once', async (t) => {
+  const [source, app] = await Promise.all([testApp(t), testApp(t)]);
+  const sourceId = await source.sources.add({ feedUrl: 'https://a.test/feed' });
+  await source.posts.put([{ id: 'one', sourceId, title: 'One' }]);
+  await source.posts.mark(['one'], 'read', true);
+  const onArrival = new Promise((resolve) => app.events.on('posts', () => resolve(app.posts.get('one'))));
+  await restoreText(app, await backupText(source));
+  const { inFeed, readAt } = await onArrival;
+  assert.deepEqual([inFeed, readAt], [1, (await source.posts.get('one')).readAt]);
+});
