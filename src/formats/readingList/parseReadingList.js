@@ -20,6 +20,16 @@ function readTime(text) {
   return /^[\d.,]+(e\+?\d+)?$/i.test(text) ? null : parseDate(text);
 }
 
+function readRows(text) {
+  const rows = [];
+  const read = text.trimStart().startsWith('<') ? readBookmarkRows : readCsvRows;
+  read(text, (row) => {
+    if (rows.push(row) > MOST_ROWS)
+      throw new UserError('This list has over 100,000 pages. Split it into smaller files.');
+  });
+  return rows;
+}
+
 /**
  * Reads a Pocket or Instapaper CSV, or bookmarks HTML. Gives `pages` as `{ url, title, savedAt, archived,
  * passage }` without repeats, and the numbers of the rows that had no web address (`skipped`), a date that
@@ -31,15 +41,12 @@ export function parseReadingList(text) {
       'This is a ZIP archive or a workbook. Unzip it or save it as CSV, then choose that file.',
     );
   }
-  const rows = text.trimStart().startsWith('<') ? readBookmarkRows(text) : readCsvRows(text);
-  if (rows.length > MOST_ROWS)
-    throw new UserError('This list has over 100,000 pages. Split it into smaller files.');
 
   const pages = new Map();
   const skipped = [];
   const undated = [];
   const garbled = [];
-  for (const { row, url: written, title, added, status, passage } of rows) {
+  for (const { row, url: written, title, added, status, passage } of readRows(text)) {
     const isGarbled = `${written}${title}${passage}`.includes(UNDECODED);
     if (isGarbled) garbled.push(row);
     if (written.includes(UNDECODED)) continue;
@@ -52,7 +59,7 @@ export function parseReadingList(text) {
     const url = pageAddress(address);
     const savedAt = added ? readTime(added) : null;
     if (!savedAt && added && added !== '0') undated.push(row);
-    const name = title === written || isGarbled ? '' : collapseSpace(withoutControls(title)).trim();
+    const name = title === written || isGarbled ? '' : collapseSpace(withoutControls(title));
     const key = pageKey(url);
     if (!pages.has(key))
       pages.set(key, { url, title: name, savedAt, archived: ARCHIVED.test(status.trim()), passage });

@@ -2,12 +2,15 @@ import { scanHtml } from '../html/scanHtml.js';
 import { decodeEntities } from '../text/decodeEntities.js';
 import { UserError } from '../UserError.js';
 
-/** The links of a browser's bookmarks file or Pocket's HTML export, in the shape of `readCsvRows`. */
-export function readBookmarkRows(html) {
+/**
+ * Gives `onRow` each link of a browser's bookmarks file or Pocket's HTML export, in the shape of `readCsvRows`.
+ * A row's title is filled in afterwards.
+ */
+export function readBookmarkRows(html, onRow) {
   if (!/<!doctype netscape-bookmark|<dt>\s*<a\s|\stime_added=/i.test(html)) {
     throw new UserError('This is not a bookmarks file. In your browser, choose “Export bookmarks to HTML”.');
   }
-  const rows = [];
+  let count = 0;
   const section = { title: '' };
   let reading = null;
   scanHtml(html, {
@@ -17,14 +20,14 @@ export function readBookmarkRows(html) {
       if (name !== 'a') return;
       const added = attributes.add_date ?? attributes.time_added ?? '';
       reading = {
-        row: rows.length + 1,
+        row: ++count,
         url: attributes.href ?? '',
         title: '',
         added,
         status: section.title,
         passage: '',
       };
-      rows.push(reading);
+      onRow(reading);
     },
     text(source) {
       if (reading) reading.title += decodeEntities(source);
@@ -33,5 +36,4 @@ export function readBookmarkRows(html) {
       if (name === 'a' || name === 'h1') reading = null;
     },
   });
-  return rows;
 }

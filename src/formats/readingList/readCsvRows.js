@@ -21,31 +21,51 @@ const isHeader = (row) => row.some((cell) => COLUMNS.url.includes(columnName(cel
 // Undoes the apostrophe that our export, like a spreadsheet, puts before what could be a formula.
 const cellText = (cell = '') => cell.trim().replace(/^'(?=\s*[=+\-@])/, '');
 
-/** The rows of a Pocket or Instapaper export as `{ row, url, title, added, status, passage }`, all text. */
-export function readCsvRows(file) {
-  const text = file.replace(/\r\n?/g, '\n');
-  const parse = (delimiter, preview) => Papa.parse(text, { delimiter, preview, newline: '\n' });
-  const headerWidth = (delimiter) => parse(delimiter, ROWS_ABOVE_HEADER).data.find(isHeader)?.length ?? 0;
-  const widths = SEPARATORS.map(headerWidth);
+// A block at a time: one `replace` over millions of lines takes several times the file's size.
+const withLineFeeds = (text) => text.replace(/[^]{1,65536}\n?/g, (block) => block.split(/\r\n?/).join('\n'));
+
+// Papa's fast mode splits the whole file into lines before it reads the first.
+const parse = (text, options) => Papa.parse(text, { newline: '\n', fastMode: false, ...options });
+
+/** The separator that gives the widest header row. */
+function findSeparator(text) {
+  const widths = SEPARATORS.map(
+    (delimiter) => parse(text, { delimiter, preview: ROWS_ABOVE_HEADER }).data.find(isHeader)?.length ?? 0,
+  );
   if (!widths.some(Boolean)) {
     throw new UserError(
       'This file has no “url” column. Choose a CSV from Pocket or Instapaper, or a browser’s bookmarks file.',
     );
   }
-  const { data, errors } = parse(SEPARATORS[widths.indexOf(Math.max(...widths))]);
-  // A stray quotation mark makes one cell of the rows after it, and they would be lost unseen.
-  const broken = errors.find(({ code, row }) => code === 'MissingQuotes' || data[row]?.join().includes('\n'));
-  if (broken) throw new UserError(`Row ${broken.row + 1} opens a quotation mark that is never closed.`);
+  return SEPARATORS[widths.indexOf(Math.max(...widths))];
+}
 
-  const headerAt = data.findIndex(isHeader);
-  const names = data[headerAt].map(columnName);
-  const positions = Object.entries(COLUMNS).map(([field, known]) => [
+function positionsIn(header) {
+  const names = header.map(columnName);
+  return Object.entries(COLUMNS).map(([field, known]) => [
     field,
     names.indexOf(known.find((name) => names.includes(name))),
   ]);
-  return data.flatMap((cells, index) => {
-    if (index <= headerAt || cells.every((cell) => !cell.trim())) return [];
-    const row = Object.fromEntries(positions.map(([field, at]) => [field, cellText(cells[at])]));
-    return COLUMNS.url.includes(row.url.toLowerCase()) ? [] : [{ ...row, row: index + 1 }];
-  });
+}
+
+/** Gives `onRow` each row of a Pocket or Instapaper export as `{ row, url, title, added, status, passage }`. */
+export function readCsvRows(file, onRow) {
+  const text = withLineFeeds(file);
+  let positions = null;
+  let number = 0;
+
+  function step({ data: cells, errors }) {
+    number++;
+    // A stray quotation mark makes one cell of the rows after it, and they would be lost unseen.
+    if (errors.some(({ code }) => code === 'MissingQuotes' || cells.join().includes('\n')))
+      throw new UserError(`Row ${number} opens a quotation mark that is never closed.`);
+    if (!positions) positions = isHeader(cells) ? positionsIn(cells) : null;
+    else if (cells.some((cell) => cell.trim())) {
+      const row = { row: number };
+      for (const [field, at] of positions) row[field] = cellText(cells[at]);
+      if (!COLUMNS.url.includes(row.url.toLowerCase())) onRow(row);
+    }
+  }
+
+  parse(text, { delimiter: findSeparator(text), step });
 }

@@ -21,12 +21,19 @@ function expandEntities(prolog, body) {
   for (const value of values.values()) {
     if ([...value.matchAll(ENTITY)].some((match) => values.has(match[1]))) refuse();
   }
+  // Not `replace`, which finds every reference before it reports the first.
   let growth = 0;
-  return body.replace(ENTITY, (reference, name) => {
-    const value = values.get(name) ?? reference;
-    growth += Math.max(0, value.length - reference.length);
-    return growth > MOST_EXPANSION ? refuse() : value;
-  });
+  let expanded = '';
+  let copied = 0;
+  for (const { 0: reference, 1: name, index } of body.matchAll(ENTITY)) {
+    const value = values.get(name);
+    if (value === undefined) continue;
+    growth += Math.max(1, value.length - reference.length);
+    if (growth > MOST_EXPANSION) refuse();
+    expanded += body.slice(copied, index) + value;
+    copied = index + reference.length;
+  }
+  return expanded + body.slice(copied);
 }
 
 /**

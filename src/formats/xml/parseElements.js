@@ -3,7 +3,8 @@ import { decodeEntities } from '../text/decodeEntities.js';
 import { prefixFor } from './namespaces.js';
 import { ASIDE_MARK } from './setTextAside.js';
 
-const DEEPEST = 100;
+/** How many elements may be around another. */
+export const DEEPEST = 100;
 const NO_ATTRIBUTES = Object.freeze({});
 const NO_CHILDREN = Object.freeze([]);
 // Only the fields that are used get decoded. This spares the parser building its tables for each feed.

@@ -22,7 +22,7 @@ export function createXmlReader({ textFields, unread, repairs, isWhole }) {
     ? `|<(${unread})(?:\\s[^<>]*/>|(?:\\s[^<>]*)?>(?:<!\\[CDATA\\[)?[^<]*</\\1>)`
     : '';
   const filler = new RegExp(`>(?:\\s+(?=<)${unreadLeaf}){1,50}`, 'g');
-  const setTextAside = createTextSetter(textFields);
+  const setTextAside = createTextSetter(textFields, MOST_TAGS / 2);
 
   function readAsWritten(source, texts, nameOf) {
     if (!isWellNested(source)) return null;

@@ -1,3 +1,4 @@
+import { DEEPEST } from './parseElements.js';
 import { createSectionFinder } from './setTextAside.js';
 
 const NAME = String.raw`[A-Za-z_][\w.:-]{0,99}`;
@@ -97,6 +98,8 @@ function rewrite(source, nameOf, { records = [], isAlwaysEmpty, findEnd }) {
       }
     }
     if (repaired && open.length === 0) return { repaired, hasUnclosed };
+    // The parser will refuse this much, so the rest need not be written.
+    if (open.length > DEEPEST + 1) return { repaired, hasUnclosed: true };
   }
   return null;
 }

@@ -45,9 +45,9 @@ function findEnd(source, from, name, mayNest, sectionEnd) {
 /**
  * Makes a function that replaces the content of the named elements, under any prefix, with its number in
  * `texts`. Text is most of a feed and holds most of its faults. The parser, even in a stop node, reads it a
- * character at a time, and a bare < there makes it swallow the items that follow.
+ * character at a time, and a bare < there makes it swallow the items that follow. It gives up past `mostTexts`.
  */
-export function createTextSetter(localNames) {
+export function createTextSetter(localNames, mostTexts) {
   const name = `(?:[\\w.-]{1,20}:)?(?:${localNames.join('|')})`;
   const start = new RegExp(`<(?:!|(${name})(\\s[^<>]*)?>)`, 'gi');
   const nextField = new RegExp(`<(?:${name}|item|entry)[\\s>]`, 'i');
@@ -60,7 +60,7 @@ export function createTextSetter(localNames) {
     // Going back for the fields after an unended one reads them twice, so it is rationed.
     let rereadAllowance = source.length * 4;
     start.lastIndex = 0;
-    for (let match; (match = start.exec(source));) {
+    for (let match; texts.length <= mostTexts && (match = start.exec(source));) {
       const written = match[1];
       const attributes = match[2];
       if (!written) start.lastIndex = sectionEnd(match.index) || start.lastIndex;

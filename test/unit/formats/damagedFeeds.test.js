@@ -109,5 +109,6 @@ test('thousands of entities are fine, plain declared ones expand, and bombs are 
 
 test('endless nesting and a flood of tags are refused', () => {
   assert.throws(() => read(rss('<a/>'.repeat(1_000_001))), /more than a million tags/);
+  assert.throws(() => read(rss('<id></id>'.repeat(500_100))), /more than a million tags/);
   assert.throws(() => read(rss('<a>'.repeat(50000))), { code: 'too-complex' });
 });

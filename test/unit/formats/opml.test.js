@@ -91,3 +91,9 @@ test('repairing one outline leaves sound ones where they are', () => {
     'A/b',
   ]);
 });
+
+test('hundreds of feeds left open are not taken for nesting', () => {
+  const names = Array.from({ length: 300 }, (_, index) => `f${index}`);
+  const leftOpen = names.map((name) => feed(name).replace('/>', '>')).join('');
+  assert.deepEqual(places(leftOpen), names);
+});

@@ -108,3 +108,15 @@ test('letters in an unnamed legacy encoding are reported, and never stored garbl
   const { pages, garbled } = parseReadingList(decodeText(Buffer.from(POCKET, 'latin1')));
   assert.deepEqual([pages, garbled], [[{ ...PAGES[0], title: '' }, PAGES[1]], [2]]);
 });
+
+test('rows keep their numbers in a long file, with any line end and between blank lines', () => {
+  for (const lineEnd of ['\n', '\r\n', '\r']) {
+    // An odd and an even start, so that a pair of CR and LF meets the edge of a block.
+    for (const header of ['url', 'href']) {
+      const { pages, skipped } = parseReadingList(
+        `${header}${lineEnd.repeat(100_001)}https://a.test/${lineEnd}no address`,
+      );
+      assert.deepEqual([pages.map(({ url }) => url), skipped], [['https://a.test/'], [100_003]]);
+    }
+  }
+});
