@@ -1,3 +1,5 @@
+import { collapseSpace } from './text/collapseSpace.js';
+
 const MARKUP = /[\\`*_[\]<>|~]|&(?=#?\w+;)/g;
 const OPENS_BLOCK = /^(\s*)(?:([#+=-])|(\d+)([.)])(?=\s|$))/gm;
 
@@ -16,7 +18,7 @@ const literal = (text) =>
 const quoted = (text) => text.replace(/^/gm, '> ').replace(/^> $/gm, '>');
 
 function heading({ title, url }) {
-  const words = literal(title.replace(/\s+/g, ' ')).replace(/#$/, '\\#');
+  const words = literal(collapseSpace(title)).replace(/#$/, '\\#');
   const address = url?.replace(/[()<>\s\\]/g, (sign) => `%${sign.charCodeAt(0).toString(16).toUpperCase()}`);
   return address ? `## [${words}](${address})` : `## ${words}`;
 }

@@ -17,7 +17,7 @@ export const isInline = (element) => INLINE_TAGS.has(element.name);
 export const isMedia = (node) => MEDIA_TAGS.has(node.name);
 export const childElements = (node) => node.children.filter((child) => child.attribs);
 export const elementsIn = (node, test) => DomUtils.findAll(test, node.children);
-export const textOf = (node) => collapseSpace(DomUtils.textContent(node)).trim();
+export const textOf = (node) => collapseSpace(DomUtils.textContent(node));
 
 /** The node itself or its nearest ancestor that passes `test`, or null. */
 export function closest(node, test) {

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { scanHtml } from '../html/scanHtml.js';
+import { collapseSpace } from '../text/collapseSpace.js';
 import { targetOf } from './paths.js';
 import { refusals } from './refusals.js';
 
@@ -40,10 +41,7 @@ function elementsOf(source) {
 }
 
 const named = (elements, wanted) => elements.filter(({ name }) => name === wanted);
-const wordsOf = (element) =>
-  decodeHTML(element?.text ?? '')
-    .replace(/\s+/g, ' ')
-    .trim();
+const wordsOf = (element) => collapseSpace(decodeHTML(element?.text ?? ''));
 const hasWord = (list, word) => (list ?? '').split(/\s+/).includes(word);
 
 /** EPUB 3 lists its contents in a page of links, and EPUB 2 in an NCX file. */

@@ -14,6 +14,10 @@ export function address(written, base) {
   );
 }
 
+/** An entry's id often serves as its address too. */
+export const addressOfGuid = (guid, otherwise = null) =>
+  /^https?:\/\//i.test(guid) ? address(guid) : otherwise;
+
 /** Every <link> of an element, in Atom's form or RSS's, as `{ rel, type, url, length, isText }`. */
 export function linksOf(element, base) {
   const links = [];

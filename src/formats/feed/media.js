@@ -80,10 +80,7 @@ export function readMedia(item, links, base) {
   const enclosures = [...files.values()];
   const episode = enclosures.find(isPlayable);
   if (episode) episode.seconds ??= readSeconds(duration);
-  return {
-    enclosures,
-    imageUrl: address(contentPicture ?? picture, base) ?? enclosures.find(isImage)?.url ?? null,
-  };
+  return { enclosures, imageUrl: address(contentPicture ?? picture, base) };
 }
 
 export function mediaField(item, name) {

@@ -1,9 +1,9 @@
 import { parseDate } from '../dates.js';
 import { textToHtml } from '../html/escapeHtml.js';
 import { plainLine } from '../text/plainLine.js';
-import { completeEntry } from './entryRules.js';
-import { address } from './links.js';
-import { enclosure, isImage } from './media.js';
+import { createEntry } from './entryRules.js';
+import { address, addressOfGuid } from './links.js';
+import { enclosure } from './media.js';
 import { emailIn } from './people.js';
 import { asHtml } from './prose.js';
 
@@ -38,30 +38,24 @@ function readEnclosures(attachments, base) {
 function readEntry(item, feed, base) {
   const guid = text(item.id) || null;
   const externalUrl = address(item.external_url, base);
-  const url = address(item.url, base) ?? (/^https?:\/\//i.test(guid) ? address(guid) : externalUrl);
-  const title = plainLine(text(item.title));
+  const url = address(item.url, base) ?? addressOfGuid(guid, externalUrl);
   const full = asHtml(text(item.content_html)) || textToHtml(text(item.content_text));
-  const rawHtml = full || asHtml(text(item.summary));
-  const enclosures = readEnclosures(item.attachments, base);
-  const own = readAuthors(item);
-  const entry = {
+  const found = {
     guid,
     url,
-    title,
-    author: own.author,
-    authorEmail: own.authorEmail,
+    title: plainLine(text(item.title)),
+    byline: readAuthors(item),
     publishedAt: parseDate(text(item.date_published)) ?? parseDate(text(item.date_modified)),
-    rawHtml,
-    baseUrl: url ?? feed.siteUrl ?? base ?? null,
-    summaryOnly: false,
-    imageUrl: address(item.image || item.banner_image, url ?? base) ?? enclosures.find(isImage)?.url ?? null,
-    enclosures,
-    videoId: null,
-    inReplyTo: [address(item._indieweb?.['in-reply-to'], base)].filter(Boolean),
+    rawHtml: full || asHtml(text(item.summary)),
+    hasFullField: Boolean(full),
+    baseUrl: url ?? feed.siteUrl ?? base,
+    imageUrl: address(item.image || item.banner_image, url ?? base),
+    enclosures: readEnclosures(item.attachments, base),
+    inReplyTo: [address(item._indieweb?.['in-reply-to'], base)],
     externalUrl,
     language: text(item.language),
   };
-  return completeEntry(entry, feed, Boolean(full));
+  return createEntry(found, feed);
 }
 
 /** JSON Feed 1 and 1.1. Returns undefined for any other JSON. */

@@ -1,7 +1,7 @@
 import { parseDate } from '../dates.js';
 import { child, childrenNamed, textOf } from '../xml/readXml.js';
-import { completeEntry } from './entryRules.js';
-import { address, baseOf, linksOf, linkWithRel, pageLink } from './links.js';
+import { createEntry } from './entryRules.js';
+import { address, addressOfGuid, baseOf, linksOf, linkWithRel, pageLink } from './links.js';
 import { mediaField, readMedia } from './media.js';
 import { readAuthors } from './people.js';
 import { bodyOf, lineOf } from './prose.js';
@@ -54,40 +54,34 @@ export function readXmlEntry(item, feed) {
   const base = baseOf(item, feed.base);
   const links = linksOf(item, base);
   const guid = textOf(child(item, 'guid') ?? child(item, 'id')) || item.attributes['rdf:about'] || null;
-  const url = pageLink(links) ?? (/^https?:\/\//i.test(guid) ? address(guid) : null);
-  const title =
-    lineOf(child(item, 'title')) || lineOf(child(item, 'dc:title') ?? child(item, 'itunes:title'));
+  const url = pageLink(links) ?? addressOfGuid(guid);
   const full = firstBody(item, FULL_FIELDS, feed.isAtom);
   const body = full ?? firstBody(item, SUMMARY_FIELDS, feed.isAtom);
-  const rawHtml = body?.rawHtml ?? bodyOf(mediaField(item, 'media:description'), true);
   const { enclosures, imageUrl } = readMedia(item, links, base);
-  const videoId = /^[\w-]{11}$/.exec(textOf(child(item, 'yt:videoid')))?.[0] ?? null;
-  const own = readAuthors(item, AUTHOR_FIELDS);
   // Without an xml:base, a post's relative addresses are those of its page, not of the feed.
   const hasOwnBase = feed.hasBase || 'xml:base' in item.attributes || body?.element.attributes['xml:base'];
   const pageUrl = address(textOf(child(item, 'feedburner:origlink'))) ?? url;
 
-  const entry = {
+  const found = {
     guid,
     url,
-    title,
-    author: own.author,
-    authorEmail: own.authorEmail,
+    title: lineOf(child(item, 'title')) || lineOf(child(item, 'dc:title') ?? child(item, 'itunes:title')),
+    byline: readAuthors(item, AUTHOR_FIELDS),
     publishedAt: readDate(item),
-    rawHtml,
-    baseUrl: (hasOwnBase ? baseOf(body?.element, base) : (pageUrl ?? feed.siteUrl ?? base)) ?? null,
-    summaryOnly: false,
+    rawHtml: body?.rawHtml ?? bodyOf(mediaField(item, 'media:description'), true),
+    hasFullField: Boolean(full),
+    baseUrl: hasOwnBase ? baseOf(body?.element, base) : (pageUrl ?? feed.siteUrl ?? base),
     imageUrl,
     enclosures,
-    videoId,
-    inReplyTo: childrenNamed(item, 'thr:in-reply-to')
-      .map(({ attributes }) => address(attributes.href, base) ?? address(attributes.ref))
-      .filter(Boolean),
+    videoId: /^[\w-]{11}$/.exec(textOf(child(item, 'yt:videoid')))?.[0],
+    inReplyTo: childrenNamed(item, 'thr:in-reply-to').map(
+      ({ attributes }) => address(attributes.href, base) ?? address(attributes.ref),
+    ),
     externalUrl: linkWithRel(links, 'related'),
     language:
       body?.element.attributes['xml:lang'] ||
       item.attributes['xml:lang'] ||
       textOf(child(item, 'dc:language')),
   };
-  return completeEntry(entry, feed, Boolean(full));
+  return createEntry(found, feed);
 }

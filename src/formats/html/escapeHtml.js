@@ -1,11 +1,7 @@
-const SPECIAL = /[&<>"']/g;
-const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-const escapeOne = (character) => ESCAPES[character];
+import escape from 'lodash/escape.js';
 
 /** Makes text safe between tags and inside quoted attributes, in HTML and XML. */
-export function escapeHtml(text) {
-  return String(text ?? '').replace(SPECIAL, escapeOne);
-}
+export const escapeHtml = escape;
 
 /** Plain text as paragraphs: a blank line starts a new one, and a single line break is kept. */
 export function textToHtml(text) {

@@ -1,3 +1,4 @@
+import trim from 'lodash/trim.js';
 import { addressesIn, addressKey, resolveAddress, typedAddress, withoutTracking } from '../address.js';
 import { plainLine } from '../text/plainLine.js';
 import { UserError } from '../UserError.js';
@@ -17,12 +18,7 @@ const oneLine = (text) => plainLine(text, false);
 const parted = (text) =>
   text.replace(/\?\S*|[,;](?=https?:\/\/)/gi, (found) => (found[0] === '?' ? found : ' '));
 
-function withoutJoiners(text) {
-  let [start, end] = [0, text.length];
-  while (start < end && JOINERS.includes(text[start])) start++;
-  while (end > start && JOINERS.includes(text[end - 1])) end--;
-  return text.slice(start, end);
-}
+const withoutJoiners = (text) => trim(text, JOINERS);
 
 /** The words around an address, without the brackets and punctuation that set it off. */
 function wordsAround(text, address) {

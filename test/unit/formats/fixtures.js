@@ -20,5 +20,8 @@ export const tidy = (html) => html.replaceAll(' dir="auto"', '');
 export const shown = (entry) => tidy(cleanHtml(entry.rawHtml, entry).html);
 export const clean = (html) => tidy(cleanHtml(html, { baseUrl: POST_URL }).html);
 
-/** Quick by default; FUZZ_RUNS=100000 makes it long. */
-export const FUZZ = { seed: 20260101, numRuns: Number(process.env.FUZZ_RUNS ?? 300) };
+/** Quick by default; FUZZ_RUNS=100000 makes it long, and FUZZ_SEED tries other input. */
+export const FUZZ = {
+  seed: Number(process.env.FUZZ_SEED ?? 20260101),
+  numRuns: Number(process.env.FUZZ_RUNS ?? 300),
+};

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { decodeHTMLStrict } from 'entities/decode';
 import fc from 'fast-check';
 import { resolveAddress } from '../../../src/formats/address.js';
 import { parseDate } from '../../../src/formats/dates.js';
@@ -7,6 +8,7 @@ import { readPage } from '../../../src/formats/discovery/readPage.js';
 import { escapeHtml } from '../../../src/formats/html/escapeHtml.js';
 import { parseOpml } from '../../../src/formats/opml/parseOpml.js';
 import { writeOpml } from '../../../src/formats/opml/writeOpml.js';
+import { decodeEntities } from '../../../src/formats/text/decodeEntities.js';
 import { UserError } from '../../../src/formats/UserError.js';
 import { FUZZ, POST_URL, read, rss } from './fixtures.js';
 
@@ -68,6 +70,17 @@ test('the quick way to resolve an address agrees with the URL class', () => {
   );
   check(soup(pieces, 7), bases, (href, base) => {
     assert.equal(resolveAddress(href, base), resolveSlowly(href.trim(), base));
+  });
+});
+
+test("entities are read as HTML's, whichever decoder is chosen", () => {
+  for (let code = 0; code < 300; code++) {
+    const [hex, upper] = [code.toString(16), code.toString(16).toUpperCase()];
+    for (const text of [`&#${code};`, `&#0${code};`, `&#x${hex};`, `&#X${upper};`, `&#x0${hex};`])
+      assert.equal(decodeEntities(text), decodeHTMLStrict(text), text);
+  }
+  check(soup('& &# ; x 0 15 9 D800 lt LT gt amp quot apos nbsp ltimes &lt; &amp;'.split(' '), 8), (text) => {
+    assert.equal(decodeEntities(text), decodeHTMLStrict(text));
   });
 });
 

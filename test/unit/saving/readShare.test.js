@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { pageKey, readShare } from '../../../src/formats/sharing/readShare.js';
+import { FUZZ } from '../formats/fixtures.js';
 
 const PAGE = 'http://a.test/p';
 const only = (share) => {
@@ -127,12 +128,26 @@ test('pages of an app that routes by fragment are told apart, and anchors are no
 });
 
 test('whatever is shared, only web addresses come out, and one set in words is found', () => {
-  const field = fc.oneof(fc.string(), fc.webUrl({ withQueryParameters: true, withFragments: true }));
+  const address = fc.webUrl({ withQueryParameters: true, withFragments: true });
+  const pieces = fc.constantFrom(
+    ...' \n,;"“”()[]<>-|%#?@\\é漢\ud83d\0',
+    PAGE,
+    'https://',
+    'www.a.test',
+    'xn--',
+    'javascript:alert(1)',
+    'https://www.google.com/url?q=',
+    'https://www.google.com/amp/s/',
+    '#:~:text=',
+    '?utm_source=a',
+  );
+  const jumble = fc.array(pieces, { maxLength: 12 }).map((chosen) => chosen.join(''));
+  const field = fc.oneof(fc.constant(''), fc.string(), address, jumble);
   fc.assert(
     fc.property(field, field, field, (url, title, text) =>
       readShare({ url, title, text }).every((page) => /^https?:\/\//.test(page.url)),
     ),
-    { seed: 4 },
+    FUZZ,
   );
   fc.assert(
     fc.property(
@@ -140,7 +155,7 @@ test('whatever is shared, only web addresses come out, and one set in words is f
       fc.lorem(),
       (before, after) => only({ text: `${before} ${PAGE}, ${after}` }).url === PAGE,
     ),
-    { seed: 4 },
+    FUZZ,
   );
 });
 
