@@ -3,44 +3,9 @@ import { LIST, list } from './statements.js';
 const MATCHING = 'SELECT rowid FROM search WHERE search MATCH ?';
 const MANY_MATCHES = 1500;
 
-// Shorter words start so many others that splitting them costs more than it saves.
-const SHORTEST_TO_SPLIT = 4;
-const MOST_STARTS = 40;
-
-const TERMS = 'CREATE VIRTUAL TABLE IF NOT EXISTS temp.search_terms USING fts5vocab (main, search, instance)';
-
-// The word, if the index has it, and the word with each letter that follows it there, at one seek a letter.
-const startFrom = (least) =>
-  `(SELECT substr(term, 1, length(word) + 1) FROM search_terms
-    WHERE term >= ${least} AND term < word || char(0x10FFFF) LIMIT 1)`;
-const STARTS = `
-  WITH RECURSIVE starts (word, start) AS (
-    SELECT word, ${startFrom('word')} FROM (SELECT ? AS word)
-    UNION ALL SELECT word, ${startFrom('start || char(IIF(start = word, 1, 0x10FFFF))')} FROM starts WHERE start IS NOT NULL)
-  SELECT start FROM starts WHERE start IS NOT NULL LIMIT ${MOST_STARTS + 1}`;
-
-/** Quoted, a word is never read as an operator. */
-const quoted = (word) => `"${word.replaceAll('"', '""')}"`;
-const starting = (word) => `${quoted(word)}*`;
-
-/**
- * The index reads all of a prefix's posts before it gives the first, but a whole word's only as far as it is asked.
- * So `time*` is put as `time OR timer* OR times*`, which leaves the longest list unread.
- */
-async function alternativesFor(db, { word, isPrefix }) {
-  if (!isPrefix) return [quoted(word)];
-  if (word.length < SHORTEST_TO_SPLIT) return [starting(word)];
-  const [first, ...longer] = (await db.all(STARTS, [word])).map((row) => row.start);
-  const isWorthSplitting = first === word && longer.length < MOST_STARTS;
-  return isWorthSplitting ? [quoted(word), ...longer.map(starting)] : [starting(word)];
-}
-
-/** Every word must be there. */
-async function toQuery(db, words) {
-  await db.script(TERMS);
-  const each = await Promise.all(words.map((word) => alternativesFor(db, word)));
-  return each.map((alternatives) => `(${alternatives.join(' OR ')})`).join(' AND ');
-}
+/** Every word must be there. Quoted, a word is never read as an operator. */
+const toQuery = (words) =>
+  words.map(({ word, isPrefix }) => `"${word.replaceAll('"', '""')}"${isPrefix ? '*' : ''}`).join(' ');
 
 const TEXTS =
   'SELECT i.seq, i.id, i.title, i.author, b.html, b.articleHtml FROM items i JOIN bodies b ON b.itemId = i.id';
@@ -63,24 +28,31 @@ export const indexPosts = (posts) => [
 /** Of every post when there are no words. Latest arrivals first. */
 export async function selectMatchingSeqs(db, words) {
   const rows =
-    words.length > 0
-      ? await db.all(MATCHING, [await toQuery(db, words)])
-      : await db.all('SELECT seq FROM items');
+    words.length > 0 ? await db.all(MATCHING, [toQuery(words)]) : await db.all('SELECT seq FROM items');
   return rows.map((row) => row.rowid ?? row.seq).reverse();
 }
+
+// SQLite runs each subquery only when the walk first needs it, so all the matches are seldom gathered.
+const amongMany = (query, edge, [isLatestMatch, params]) => ({
+  condition: [`IIF(i.seq >= ?, ${isLatestMatch}, i.seq IN (${MATCHING}))`, [edge, ...params, query]],
+});
 
 /** A scope's `matches`. Few matches are fetched and sorted; among many, walking down the dates fills a page sooner. */
 export async function matchCondition(db, words) {
   if (words.length === 0) return { condition: ['FALSE', []] };
-  const query = await toQuery(db, words);
+  const query = toQuery(words);
+  // The index reads all of a prefix's posts before it gives the first, but a whole word's only as far as it is asked.
+  const wholeWords = toQuery(words.map(({ word }) => ({ word })));
+  const edge = await db.get(`${MATCHING} ORDER BY rowid DESC LIMIT 1 OFFSET ${MANY_MATCHES}`, [wholeWords]);
+  if (edge) {
+    const since = `i.seq IN (${MATCHING} AND rowid >= ?)`;
+    return amongMany(query, edge.rowid, [
+      `${since} OR ${since}`,
+      [wholeWords, edge.rowid, query, edge.rowid],
+    ]);
+  }
   const rows = await db.all(`${MATCHING} ORDER BY rowid DESC LIMIT ${MANY_MATCHES}`, [query]);
-  const latest = list(rows.map((row) => row.rowid));
-  if (rows.length < MANY_MATCHES) return { condition: [`i.seq IN ${LIST}`, [latest]], areFew: true };
-  // SQLite gathers all the matches only if the walk reaches a post that arrived before the latest ones.
-  return {
-    condition: [
-      `IIF(i.seq >= ?, i.seq IN ${LIST}, i.seq IN (${MATCHING}))`,
-      [rows.at(-1).rowid, latest, query],
-    ],
-  };
+  const latest = [`i.seq IN ${LIST}`, [list(rows.map((row) => row.rowid))]];
+  if (rows.length < MANY_MATCHES) return { condition: latest, areFew: true };
+  return amongMany(query, rows.at(-1).rowid, latest);
 }
