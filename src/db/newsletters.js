@@ -7,3 +7,9 @@ export const selectPrivateAddresses = (db) =>
 
 export const selectNewsletterSourceIds = async (db) =>
   (await db.all(`SELECT id FROM sources WHERE type = 'newsletter' AND NOT deleted`)).map((row) => row.id);
+
+export const selectUnfollowedSenders = (db) =>
+  db.all(
+    `SELECT id, feedUrl, title FROM source_details WHERE type = 'newsletter' AND deleted
+     ORDER BY title COLLATE NOCASE, id`,
+  );

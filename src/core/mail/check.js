@@ -1,5 +1,5 @@
 import { selectCorrespondents, summariseReplies } from '../../db/letters.js';
-import { selectPrivateAddresses } from '../../db/newsletters.js';
+import { selectPrivateAddresses, selectUnfollowedSenders } from '../../db/newsletters.js';
 import { UserError } from '../../formats/UserError.js';
 import { DAY, MINUTE } from '../clock.js';
 import { createSorter } from './incoming.js';
@@ -23,10 +23,12 @@ export function createMailCheck(app) {
     );
     if (since === Infinity) return {};
 
-    // Cursors pass over mail that matched nothing. They hold only while no reply or address has turned up
-    // that the last check did not know of: one from a backup or from sync, or one written during it.
+    // Cursors pass over mail that matched nothing. They hold only while the same senders are unfollowed, and no
+    // reply or address has turned up that the last check did not know of: one from a backup or from sync, or one
+    // written during it.
+    const unfollowed = (await selectUnfollowedSenders(db)).map(({ feedUrl }) => feedUrl);
     const addresses = privateAddresses.map(({ address }) => address);
-    const scopeOf = ({ count }) => JSON.stringify([imap.host, imap.user, addresses, count]);
+    const scopeOf = ({ count }) => JSON.stringify([imap.host, imap.user, addresses, count, ...unfollowed]);
     const unchanged = before.scope === scopeOf(await summariseReplies(db, before.checkedAt ?? 0));
 
     const transport = await app.mailbox.transport();
@@ -34,7 +36,7 @@ export function createMailCheck(app) {
       correspondents: await selectCorrespondents(db, clock.now() - CORRESPONDENCE_MS),
       privateAddresses: addresses,
       cursors: unchanged ? before.cursors : {},
-      ...createSorter(app, { ownAddress, privateAddresses }),
+      ...createSorter(app, { ownAddress, privateAddresses, unfollowed }),
     });
     return { cursors, scope: scopeOf(replies), checkedAt: clock.now() };
   }

@@ -5,13 +5,13 @@ import { ID_MARK } from '../../services/mail/messageIds.js';
 import { citedIds, citedLetter, letterBySubject, oneLine } from '../../services/mail/threading.js';
 import { idFrom } from '../ids.js';
 import { mailText } from './mailText.js';
-import { storeIssue } from './storeIssue.js';
+import { senderFeedUrl, storeIssue } from './storeIssue.js';
 
 /** Some senders use one Message-ID again and again, so that alone does not tell mails apart. */
 const mailId = ({ messageId, from, subject }) => idFrom(`${messageId} ${from.address} ${subject}`);
 
 /** Sorts one check's mail into answers, bounces, newsletters and tests of a private address. */
-export function createSorter(app, { ownAddress, privateAddresses }) {
+export function createSorter(app, { ownAddress, privateAddresses, unfollowed }) {
   const { db, clock, outbox } = app;
   const testedBy = (ids) => privateAddresses.find(({ testId }) => ids.includes(testId));
   const settleTest = ({ address }, outcome) =>
@@ -74,7 +74,8 @@ export function createSorter(app, { ownAddress, privateAddresses }) {
     const cited = citedLetter(mail, letters);
     if (!cited && privateAddresses.some(({ address }) => mail.recipients.includes(address))) {
       const isEarlierTest = mail.from.address === ownAddress && mail.references.join().includes(ID_MARK);
-      return isEarlierTest ? null : () => storeIssue(app, mailId(mail), mail, handled);
+      if (isEarlierTest || unfollowed.includes(senderFeedUrl(mail))) return null;
+      return () => storeIssue(app, mailId(mail), mail, handled);
     }
 
     const parent = cited ?? letterBySubject(mail, letters);

@@ -1,4 +1,8 @@
-import { selectNewsletterSourceIds, selectPrivateAddresses } from '../../db/newsletters.js';
+import {
+  selectNewsletterSourceIds,
+  selectPrivateAddresses,
+  selectUnfollowedSenders,
+} from '../../db/newsletters.js';
 import { deleteRecord, patchRecord, saveRecord } from '../../db/statements.js';
 import { UserError } from '../../formats/UserError.js';
 import { mailAddressIn, readMailto } from '../../services/mail/addresses.js';
@@ -46,6 +50,13 @@ export function createNewsletters(app) {
     addresses: () => selectPrivateAddresses(db),
     sourceIds: () => selectNewsletterSourceIds(db),
     removeAddress: (address) => db.write([deleteRecord('newsletter_addresses', address, clock.stamp())]),
+    unfollowed: () => selectUnfollowedSenders(db),
+
+    /** Also fetches the issues that were passed over meanwhile. */
+    async followAgain(sourceId) {
+      await db.write([patchRecord('sources', sourceId, { deleted: 0 }, clock.stamp())]);
+      await app.mailCheck.run();
+    },
 
     async makeAddress() {
       const [name, domain] = (await ownAddress()).split('@');

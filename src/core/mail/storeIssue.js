@@ -12,11 +12,13 @@ function waysToUnsubscribe({ unsubscribe: links, unsubscribesInOneClick }) {
   return url || mailto ? { url, mailto, oneClick } : undefined;
 }
 
+export const senderFeedUrl = (mail) => `mailto:${mail.from.address}`;
+
 /** Makes a mail to a private address into a post, and its sender into a source. */
 export async function storeIssue(app, id, mail, handled) {
   const sender = oneLine(mail.from.name) || mail.from.address || 'Unknown sender';
   const sourceId = await app.sources.add({
-    feedUrl: `mailto:${mail.from.address}`,
+    feedUrl: senderFeedUrl(mail),
     type: 'newsletter',
     title: sender,
   });

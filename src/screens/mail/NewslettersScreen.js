@@ -12,6 +12,7 @@ import { useMailAccount } from '../../stores/replies';
 import { GUTTER } from '../../theme';
 import { SplitView } from '../SplitView';
 import { PrivateAddress } from './PrivateAddress';
+import { UnfollowedSenders } from './UnfollowedSenders';
 
 const refresh = () => attempt(getApp().mailCheck.run);
 const menu = (post) => [
@@ -32,9 +33,10 @@ export function NewslettersScreen() {
                 onRefresh={refresh}
                 menu={menu}
                 header={
-                  <View style={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}>
+                  <View style={{ paddingHorizontal: GUTTER, paddingVertical: 8, gap: GUTTER }}>
                     {account && <PrivateAddress addresses={addresses} />}
                     {account === null && <ConnectFirst />}
+                    <UnfollowedSenders />
                   </View>
                 }
                 empty={

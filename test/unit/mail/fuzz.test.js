@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DomUtils, parseDocument } from 'htmlparser2';
 import PostalMime from 'postal-mime';
 
 import { reportOn } from '../../../demo/mail/letters.js';
+import { createSorter } from '../../../src/core/mail/incoming.js';
 import { issueHtml } from '../../../src/core/mail/issueHtml.js';
 import { mailText } from '../../../src/core/mail/mailText.js';
 import { cleanHtml } from '../../../src/formats/html/cleanHtml.js';
@@ -14,8 +16,10 @@ import { splitHistory } from '../../../src/services/mail/quotedHistory.js';
 import { readMessage } from '../../../src/services/mail/readMessage.js';
 import { askForTls } from '../../../src/services/mail/startTls.js';
 import { oneLine, replySubject } from '../../../src/services/mail/threading.js';
+import { mailApp } from '../../support/mail/mailApp.js';
+import { FUZZ } from '../formats/fixtures.js';
 
-const holds = (...property) => fc.assert(fc.asyncProperty(...property), { seed: 57, numRuns: 300 });
+const holds = (...property) => fc.assert(fc.asyncProperty(...property), FUZZ);
 const madeOf = (...pieces) =>
   fc
     .array(fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'grapheme', maxLength: 8 })), {
@@ -49,6 +53,26 @@ const MAIL_TEXT = madeOf(
   'https://a.example/?a&b',
   "'",
 );
+const JUNK = madeOf(
+  '\r\n',
+  ':',
+  '<',
+  '"',
+  '--part',
+  ';',
+  'text/html',
+  '=?',
+  '%',
+  '<script>',
+  ' onclick=a() ',
+);
+const damagedCopies = (raw) =>
+  fc
+    .array(fc.tuple(fc.nat(raw.length), fc.nat(40), JUNK), { maxLength: 5 })
+    .map((changes) =>
+      changes.reduce((text, [at, gap, junk]) => text.slice(0, at) + junk + text.slice(at + gap), raw),
+    );
+
 const MESSAGE = { to: 'ann@b.example', messageId: '<0a.blogreader@a.example>', date: 0 };
 const HEADERS =
   'content-transfer-encoding content-type date from message-id mime-version references subject to';
@@ -111,16 +135,7 @@ test('a damaged mail still gives a whole record', () => {
     messageId: MESSAGE.messageId,
   };
   const { raw } = reportOn(sent);
-  const damage = fc.tuple(
-    fc.nat(raw.length),
-    fc.nat(40),
-    madeOf('\r\n', ':', '<', '--part', ';', 'text/html', '=?'),
-  );
-  return holds(fc.array(damage, { maxLength: 5 }), async (changes) => {
-    const damaged = changes.reduce(
-      (text, [at, gap, junk]) => text.slice(0, at) + junk + text.slice(at + gap),
-      raw,
-    );
+  return holds(damagedCopies(raw), async (damaged) => {
     const mail = await readMessage(Buffer.from(damaged));
     for (const value of [
       mail.from.address,
@@ -133,6 +148,41 @@ test('a damaged mail still gives a whole record', () => {
     }
     assert.ok(mail.bounce === null || mail.bounce.reason.length <= 400);
   });
+});
+
+test('a damaged issue or answer never stops a check, and stores no script', async (t) => {
+  const { app, mailbox, reply } = await mailApp(t);
+  const to = await app.newsletters.makeAddress();
+  const sent = await reply('Hello');
+  const privateAddresses = await app.newsletters.addresses();
+  const sorter = createSorter(app, { ownAddress: mailbox.address, privateAddresses, unfollowed: [] });
+  const mails = [`To: ${to}`, `In-Reply-To: ${sent.messageId}`].map((header) =>
+    [
+      header,
+      'From: =?utf-8?q?Tide_Table?= <post@tides.example>',
+      'Subject: Issue',
+      'List-Unsubscribe: <mailto:a@tides.example?subject=stop%20it>, <https://tides.example/out>',
+      'Content-Type: text/html; charset=utf-8',
+      '',
+      '<table><tr><td><a href="javascript:a()">Go</a><img src="https://a.example/a.png" alt="A" onerror="a()">',
+      '<script>a()</script><blockquote>Words</blockquote></td></tr></table>',
+    ].join('\r\n'),
+  );
+  const isScript = ({ name, attribs }) =>
+    name === 'script' ||
+    Object.entries(attribs).some(
+      ([key, value]) => /^on/.test(key) || (/^(href|src)$/.test(key) && /^\s*javascript:/i.test(value)),
+    );
+
+  await holds(fc.oneof(...mails.map(damagedCopies)), async (damaged) => {
+    const mail = await readMessage(Buffer.from(damaged));
+    await sorter.receive({ ...mail, messageId: `<${app.newId()}@a.example>`, receivedAt: Date.now() });
+  });
+  const bodies = await app.db.all('SELECT html FROM bodies');
+  assert.ok(
+    bodies.length > FUZZ.numRuns / 10 && (await app.replies.conversation('post')).length > FUZZ.numRuns / 10,
+  );
+  for (const { html } of bodies) assert.ok(!DomUtils.existsOne(isScript, parseDocument(html).children), html);
 });
 
 test('STARTTLS is agreed however the server’s lines are cut, and only on its go-ahead', () =>

@@ -52,6 +52,22 @@ describe('newsletters', { concurrency: 4 }, () => {
     assert.deepEqual((await titles(app)).sort(), ['Alias', 'New', 'Tides']);
   });
 
+  test('an unfollowed sender stays away until it is followed again, and then no issue is missing', async (t) => {
+    const { app, receive } = await mailApp(t);
+    const to = await app.newsletters.makeAddress();
+    await receive({ from: FROM, to, subject: 'Before', text: 'One' });
+    await app.sources.unfollow((await app.newsletters.sourceIds())[0]);
+    await receive({ from: FROM, to, subject: 'Meanwhile', text: 'Two' });
+    assert.deepEqual(await app.newsletters.sourceIds(), []);
+    assert.deepEqual(await titles(app), ['Tides']);
+
+    const [sender] = await app.newsletters.unfollowed();
+    assert.equal(sender.title, 'Tide Table');
+    await app.newsletters.followAgain(sender.id);
+    assert.deepEqual((await titles(app)).sort(), ['Meanwhile', 'Tides']);
+    assert.deepEqual(await app.newsletters.unfollowed(), []);
+  });
+
   test('issues that share a Message-ID, or have none, are all kept', async (t) => {
     const { app, receive } = await mailApp(t);
     const to = await app.newsletters.makeAddress();
