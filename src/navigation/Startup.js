@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
@@ -13,6 +14,9 @@ import { routeNamed } from './links';
 
 const FIRST_SCREENS = ['Today', 'Feeds'];
 const OTHER_TAB = 'Blog RSS Reader is open in another tab';
+
+// Android can draw the app anew while the script lives on, and what a feature started is then still running.
+const startFeatures = once((app) => FEATURES.forEach((feature) => attempt(() => feature.start?.(app))));
 
 /** Shows its children once the database is open, or else why it is not. */
 export function Startup({ children }) {
@@ -33,7 +37,7 @@ export function Startup({ children }) {
   }, []);
 
   useEffect(() => {
-    if (app) for (const feature of FEATURES) attempt(() => feature.start?.(app));
+    if (app) startFeatures(app);
   }, [app]);
 
   useEffect(() => (app && !takenOver ? keepUp(app) : undefined), [app, takenOver]);
