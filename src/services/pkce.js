@@ -1,7 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { UserError } from '../formats/UserError.js';
+import { base64 } from './base64.js';
 
-export const base64 = (bytes) => btoa(String.fromCharCode(...bytes));
 const base64Url = (bytes) => base64(bytes).replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 
 /** The one-time values of an OAuth sign-in, with an S256 challenge (RFC 7636). */

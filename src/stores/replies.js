@@ -1,5 +1,3 @@
-import debounce from 'lodash/debounce';
-import { useEffect, useMemo, useState } from 'react';
 import { ACCOUNT_TABLES } from '../core/accounts';
 import { OUTBOX_TABLES } from '../core/outbox';
 import { UserError } from '../formats/UserError';
@@ -10,8 +8,6 @@ import { attempt } from './feedback';
 import { open } from './navigation';
 import { useAccount } from './outbox';
 import { useQuery } from './useQuery';
-
-const SAVE_EVERY_MS = 300;
 
 /** Accounts brings the user back to the reply once there is a way to send it. */
 export function openAccountsFor({ itemId, answerId }) {
@@ -57,21 +53,3 @@ export const useConversation = (itemId) =>
 
 export const useUnseenAnswers = () =>
   useQuery((app) => app.replies.unseenAnswers(), [], ['letters']).data ?? [];
-
-/** A draft that is stored as it is typed. `flush` comes before sending or discarding it. */
-export function useDraft({ itemId, answerId }, opened) {
-  const [draft, setDraft] = useState(opened);
-  const save = useMemo(() => {
-    const store = (latest) => attempt(() => getApp().replyDrafts.save({ itemId, answerId }, latest));
-    return debounce(store, SAVE_EVERY_MS, { leading: true, maxWait: SAVE_EVERY_MS });
-  }, [itemId, answerId]);
-  useEffect(() => () => void save.flush(), [save]);
-
-  function change(field, value) {
-    const next = { ...draft, [field]: value };
-    setDraft(next);
-    save(next);
-  }
-  const suggestRecipient = (to) => setDraft((current) => ({ ...current, to: current.to || to }));
-  return { draft, change, suggestRecipient, flush: save.flush };
-}

@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import { SITE_POST_TABLES } from '../core/sitePosts';
 import { getApp } from './app';
 import { attempt } from './feedback';
@@ -18,19 +17,3 @@ export const editUnsent = (sitePost) =>
     await getApp().sitePosts.withdraw(sitePost.id);
     openDraft(sitePost);
   });
-
-/** A draft being written. `change` takes new fields, or a function of the latest draft, and stores it at once. */
-export function useDraft(initial) {
-  const [draft, setDraft] = useState(initial);
-  const latest = useRef(initial);
-
-  function change(fields) {
-    latest.current = {
-      ...latest.current,
-      ...(typeof fields === 'function' ? fields(latest.current) : fields),
-    };
-    setDraft(latest.current);
-    return attempt(() => getApp().sitePosts.drafts.save(latest.current));
-  }
-  return [draft, change];
-}

@@ -1,8 +1,7 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { isPrivateHost } from '../../formats/address.js';
 import { percentDecoded } from '../../formats/text/percentDecoded.js';
 import { UserError } from '../../formats/UserError.js';
-import { base64 } from '../../services/pkce.js';
+import { basicAuthorization } from '../../services/base64.js';
 
 // A private feed may be given as https://name:password@host/feed. Only the name stays in the stored address.
 const SIGN_IN = /^(https?:\/\/)([^/?#:@]+)(?::([^/?#]*))?@(([^/?#]+).*)$/i;
@@ -28,5 +27,5 @@ export async function signedIn(app, url) {
     throw new UserError("A feed's password is sent only over https.");
   }
   const password = given ?? (await app.secrets.get(secretName(name, host))) ?? '';
-  return { address, authorization: `Basic ${base64(utf8ToBytes(percentDecoded(`${name}:${password}`)))}` };
+  return { address, authorization: basicAuthorization(percentDecoded(`${name}:${password}`)) };
 }

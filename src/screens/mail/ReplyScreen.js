@@ -10,8 +10,9 @@ import { Text } from '../../components/Text';
 import { readReplyForm } from '../../core/mail/replyForm';
 import { getApp, useOnline } from '../../stores/app';
 import { attempt, toast, toastWithUndo } from '../../stores/feedback';
-import { handOffReply, openAccountsFor, useDraft, useMailAccount, useReplyRoute } from '../../stores/replies';
+import { handOffReply, openAccountsFor, useMailAccount, useReplyRoute } from '../../stores/replies';
 import { useAction } from '../../stores/useAction';
+import { useDraft } from '../../stores/useDraft';
 import { useQuery } from '../../stores/useQuery';
 
 export function ReplyScreen() {
@@ -40,13 +41,15 @@ function Composer({ target, opened }) {
   const online = useOnline();
   const route = useReplyRoute().data;
   const account = useMailAccount().data;
-  const { draft, change, suggestRecipient, flush } = useDraft(target, opened.draft);
+  const { draft, change, fill } = useDraft(opened.draft, (latest) =>
+    getApp().replyDrafts.save(target, latest),
+  );
+  const suggestRecipient = (address) => fill(({ to }) => ({ to: to || address }));
   const isLooking = useHomePageAddress(post, !opened.draft.to, suggestRecipient);
   const [tried, setTried] = useState(false);
   const { errors, ...reply } = readReplyForm(draft, link);
 
   const sending = useAction(async () => {
-    await flush();
     if (!route) return openAccountsFor(target);
     setTried(true);
     if (Object.keys(errors).length > 0) return undefined;
@@ -59,7 +62,6 @@ function Composer({ target, opened }) {
 
   const discard = () =>
     attempt(async () => {
-      await flush();
       await getApp().replyDrafts.discard(target);
       navigation.goBack();
       toastWithUndo('Draft discarded', () => getApp().replyDrafts.save(target, draft));
@@ -67,7 +69,7 @@ function Composer({ target, opened }) {
 
   const field = (name) => ({
     value: draft[name],
-    onChangeText: (text) => change(name, text),
+    onChangeText: (text) => change({ [name]: text }),
     error: tried && errors[name],
   });
   const noAddress = isLooking

@@ -13,8 +13,8 @@ import { attempt, confirm, toast } from '../../stores/feedback';
 import { open } from '../../stores/navigation';
 import { useAccount } from '../../stores/outbox';
 import { usePost } from '../../stores/posts';
-import { useDraft } from '../../stores/sitePosts';
 import { useAction } from '../../stores/useAction';
+import { useDraft } from '../../stores/useDraft';
 import { useQuery } from '../../stores/useQuery';
 import { RADIUS } from '../../theme';
 import { Attachments } from './Attachments';
@@ -44,7 +44,7 @@ export function ComposeScreen({ route, navigation }) {
 }
 
 function Composer({ initial, onPosted, onDiscarded }) {
-  const [draft, save] = useDraft(initial);
+  const { draft, change: save } = useDraft(initial, getApp().sitePosts.drafts.save);
   const [faults, setFaults] = useState({});
   const [addingPhotos, setAddingPhotos] = useState(false);
   const { data: account } = useAccount('blog');

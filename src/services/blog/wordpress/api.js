@@ -1,5 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64 } from '../../pkce.js';
+import { basicAuthorization } from '../../base64.js';
 import { createSignedRequests, failureOf, withQuery } from '../signedRequests.js';
 
 /** A site without pretty permalinks names its routes in the query. */
@@ -12,7 +11,7 @@ export function routeUrl(apiRoot, route, query) {
 /** Calls the site's REST API with an application password. An error carries the answer's `status`. */
 export function createApi(context, { url, apiRoot }, { username, password }) {
   const request = createSignedRequests(context, url);
-  const authorization = `Basic ${base64(utf8ToBytes(`${username}:${password}`))}`;
+  const authorization = basicAuthorization(`${username}:${password}`);
 
   return async function call(route, query, options = {}) {
     const address = routeUrl(apiRoot, `wp/v2/${route}`, query);
