@@ -14,13 +14,13 @@ export function readReplyForm(draft, link) {
   const to = mailAddressIn(draft.to);
   const subject = oneLine(draft.subject);
   const text = draft.body.replace(/\r\n?/g, '\n').trim();
-  const saysSomething = quoteRuns(withoutLink(text, link)).some(({ isQuote }) => !isQuote);
 
   if (!to) errors.to = 'Enter one email address, such as name@example.org.';
   if (!subject) errors.subject = 'Enter a subject.';
   if (subject.length > MAX_SUBJECT_LENGTH)
     errors.subject = `Keep the subject to ${MAX_SUBJECT_LENGTH} characters.`;
-  if (!saysSomething) errors.body = 'Write your reply first.';
   if (text.length > MAX_BODY_LENGTH) errors.body = 'Keep the reply to 50,000 characters.';
+  else if (quoteRuns(withoutLink(text, link)).every(({ isQuote }) => isQuote))
+    errors.body = 'Write your reply first.';
   return { to, subject, body: link && !text.includes(link) ? `${link}\n\n${text}` : text, errors };
 }

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { describe, test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { createHttp } from '../../../src/core/net/http.js';
+import { openSecureStream } from '../../../src/services/mail/secureStream.js';
+import { CUT_OFFS } from '../../support/limits/cutOffs.js';
+import { REFUSALS } from '../../support/limits/refusals.js';
+
+const RUN = fileURLToPath(new URL('../../support/limits/run.js', import.meta.url));
+// For the whole process, with its input. The time is the processor's, which a busy machine does not stretch.
+const CAPS = { heapMegabytes: 256, megabytes: 512, seconds: 20 };
+
+describe('a limit holds under a cap on memory and time', { concurrency: 2 }, () => {
+  for (const [name, [expected]] of Object.entries({ ...REFUSALS, ...CUT_OFFS })) {
+    test(name, async (t) => {
+      const command = [`--max-old-space-size=${CAPS.heapMegabytes}`, RUN, name];
+      const { stdout } = await promisify(execFile)(process.execPath, command, { timeout: 180_000 });
+      const { outcome, megabytes, seconds } = JSON.parse(stdout);
+      t.diagnostic(`${megabytes} MB, ${seconds.toFixed(1)} s`);
+      assert.match(outcome, expected);
+      assert.ok(megabytes < CAPS.megabytes && seconds < CAPS.seconds, stdout);
+    });
+  }
+});
+
+/** Moves a false clock on a second at a time until the work fails. Resolves to "seconds: message". */
+async function timeToFail(t, work) {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  let failure;
+  work().catch((error) => (failure = error));
+  let seconds = 0;
+  for (await nextTurn(); !failure && seconds < 600; await nextTurn()) {
+    t.mock.timers.tick(1000);
+    seconds += 1;
+  }
+  return `${seconds}: ${failure?.message}`;
+}
+
+const never = () => new Promise(() => {});
+const request = (transport) => createHttp(transport, { emit() {} }).request('https://slow.example/');
+
+test('a silent site is given 20 seconds', async (t) => {
+  assert.match(await timeToFail(t, () => request(never)), /^20: .*sent nothing for 20 seconds/);
+});
+
+test('a site that trickles is given 60 seconds', async (t) => {
+  async function* trickle() {
+    for (;;) yield await new Promise((resolve) => setTimeout(resolve, 5000, Uint8Array.of(1)));
+  }
+  const transport = async () => ({ status: 200, headers: {}, body: trickle() });
+  assert.match(await timeToFail(t, () => request(transport)), /^60: .*took more than 60 seconds/);
+});
+
+test('a mail server is given 30 seconds to connect', async (t) => {
+  const server = { host: 'mail.example', port: 993, security: 'tls' };
+  const connect = () => openSecureStream({ connect: never }, 'imap', server);
+  assert.match(await timeToFail(t, connect), /^30: Couldn't reach mail.example/);
+});
