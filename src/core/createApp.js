@@ -5,6 +5,7 @@ import { migrate } from '../db/migrations.js';
 import { attachBlog } from './blog/index.js';
 import { createClock } from './clock.js';
 import { attachData } from './data/index.js';
+import { explainFullFiles, explainFullStorage } from './explainFullStorage.js';
 import { randomId } from './ids.js';
 import { createJobs } from './jobs.js';
 import { attachLibrary } from './library/index.js';
@@ -52,7 +53,8 @@ const AREAS = [
 export async function createApp(platform) {
   await finishErasing(platform);
   const events = mitt();
-  const [settings] = await Promise.all([loadSettings(platform.storage, events), migrate(platform.sqlite)]);
+  const storage = explainFullStorage(platform.storage, 'setItem');
+  const [settings] = await Promise.all([loadSettings(storage, events), migrate(platform.sqlite)]);
   const db = createDatabase(platform.sqlite);
   const app = {
     platform,
@@ -64,8 +66,8 @@ export async function createApp(platform) {
     http: createHttp(platform.transport, events),
     jobs: createJobs(events),
     connectivity: platform.connectivity,
-    files: platform.files,
-    secrets: platform.secrets,
+    files: explainFullFiles(platform.files),
+    secrets: explainFullStorage(platform.secrets, 'set'),
     newId: () => randomId(platform.randomBytes),
     async close() {
       events.emit('close');

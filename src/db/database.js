@@ -1,10 +1,9 @@
 import throttle from 'lodash/throttle.js';
-import { UserError } from '../formats/UserError.js';
 import { createGroupWriter } from './groupWriter.js';
 import { alsoChanges } from './schema/index.js';
+import { explainedIfFull } from './storageFull.js';
 
 const WRITTEN_TABLE = /\b(?:INSERT(?: OR \w+)? INTO|DELETE FROM|(?<!DO )UPDATE(?: OR \w+)?)\s+"?(\w+)/i;
-const DISK_FULL = /SQLITE_FULL|disk is full|quota/i;
 const BULK_ANNOUNCE_MS = 500;
 
 /**
@@ -66,7 +65,7 @@ export function createDatabase(driver) {
       } catch (error) {
         // SQLite may have rolled back already, as it does when the disk is full.
         await executeQuietly(driver, 'ROLLBACK');
-        throw explained(error);
+        throw explainedIfFull(error);
       }
     });
     for (const table of tablesChangedBy(written)) unannounced.add(table);
@@ -136,15 +135,4 @@ async function executeQuietly(driver, sql) {
 function tablesChangedBy(sqlTexts) {
   const tables = [...sqlTexts].map((sql) => WRITTEN_TABLE.exec(sql)?.[1]).filter(Boolean);
   return tables.flatMap((table) => [table, ...(alsoChanges[table] ?? [])]);
-}
-
-function explained(error) {
-  if (!DISK_FULL.test(`${error.code} ${error.message}`)) return error;
-  return new UserError(
-    'This device is out of storage, so that was not saved. Free some space and try again.',
-    {
-      code: 'storage-full',
-      cause: error,
-    },
-  );
 }

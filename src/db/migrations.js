@@ -11,6 +11,8 @@ export async function migrate(driver) {
   if (version > DATABASE_VERSION) {
     throw new UserError('Your data was stored by a newer version of this app. Update the app to open it.');
   }
+  // Lets clearing posts give space back.
+  if (version === 0) await driver.script('PRAGMA auto_vacuum = INCREMENTAL; VACUUM');
   for (let done = version; done < DATABASE_VERSION; done += 1) {
     await driver.script(`BEGIN; ${MIGRATIONS[done]}; PRAGMA user_version = ${done + 1}; COMMIT;`);
   }

@@ -1,7 +1,7 @@
+// None of these writes to a database that exists, so it still opens when storage is full.
 export const CONNECTION_PRAGMAS = [
-  // Only a new, empty file takes these two. The second lets clearing posts give space back.
+  // Only a new, empty file takes this.
   'page_size = 8192',
-  'auto_vacuum = INCREMENTAL',
   // With a write-ahead log, NORMAL survives a killed app whole, and a power cut costs only the last commits.
   'journal_mode = WAL',
   'synchronous = NORMAL',

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { attempt } from './feedback';
 
 const useAppStore = create(() => ({ app: null, settings: {}, refresh: null, online: true }));
 
@@ -17,7 +18,7 @@ export function adoptApp(app) {
 export const getApp = () => useAppStore.getState().app;
 
 export const useSetting = (key) => useAppStore((state) => state.settings[key]);
-export const changeSettings = (changes) => getApp().settings.set(changes);
+export const changeSettings = (changes) => attempt(() => getApp().settings.set(changes));
 
 /** The `value` and `onChange` of a control that sets one setting. */
 export function useSettingControl(key) {

@@ -24,3 +24,25 @@ export function servePages(web, pages, name = 'site') {
   });
   return (path) => web.address(name, path);
 }
+
+/** Serves an article called Essay with this many pictures, and returns its address. */
+export function serveEssay(web, pictureCount) {
+  const paths = Array.from({ length: pictureCount }, (_, n) => `/${n}.png`);
+  const images = paths.map((path) => `<img src="${path}" alt="Reeds">`).join('');
+  const pages = Object.fromEntries(paths.map((path, n) => [path, picture(300 + n)]));
+  return servePages(
+    web,
+    { ...pages, '/essay': articlePage('Essay', prose('reeds').repeat(2) + images) },
+    'essays',
+  )('/essay');
+}
+
+/** The state of the one saved Essay, with the widths of the pictures that are whole on the device. */
+export async function essayOn(app) {
+  const [post] = (await app.posts.page({ mark: 'saved' })).filter(({ url }) => url.endsWith('/essay'));
+  if (!post) return null;
+  const { state, reason, images } = await app.saving.copyOf(post.id);
+  const files = await Promise.all(Object.values(images).map(({ path }) => app.files.read(path)));
+  const widths = files.map((bytes) => PNG.sync.read(Buffer.from(bytes)).width).sort();
+  return { title: post.title, state, reason, widths };
+}

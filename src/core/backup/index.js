@@ -1,11 +1,10 @@
+import { isStorageFull } from '../../db/storageFull.js';
 import { UserError } from '../../formats/UserError.js';
 
 const load = () => import('../transfer/work.js');
 
-const FULL = /quota|ENOSPC|no space|enough space|out of storage/i;
-
 function explained(error, outcome) {
-  const cause = FULL.test(`${error.name} ${error.message}`)
+  const cause = isStorageFull(error)
     ? 'this device is out of storage. Free some space first'
     : error.message.replace(/\.?( Nothing was restored\.)?$/, '');
   return new UserError(outcome(cause), { cause: error });

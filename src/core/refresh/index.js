@@ -59,6 +59,8 @@ export function attachRefresh(app) {
       ...outcomes.flatMap(({ statements }) => statements ?? []),
       ...failures.flatMap((failure) => failureStatements(failure, !outage, nextTry)),
     ]);
+    const noRoom = failures.find(({ error }) => error.code === 'storage-full');
+    if (noRoom) throw noRoom.error;
     const blamed = outage && !nothingNew ? [] : failures;
     const failed = blamed.map(({ source, error }) => ({ source, message: error.message }));
     report({ outage: nothingNew ? null : outage, failed: [...progress.failed, ...failed] });

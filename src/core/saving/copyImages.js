@@ -66,7 +66,9 @@ export async function copyImages(app, post, { known, from, signal }) {
   }
 
   const limit = pLimit(AT_ONCE);
-  await Promise.all(addresses.slice(0, MOST_IMAGES).map((address) => limit(copy, address)));
+  await Promise.all(addresses.slice(0, MOST_IMAGES).map((address) => limit(copy, address))).finally(
+    limit.clearQueue,
+  );
   for (const [address, { path }] of Object.entries(known)) {
     if (!images[address] && sizes.has(path)) await app.files.remove(path);
   }

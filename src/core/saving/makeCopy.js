@@ -17,6 +17,8 @@ async function fetchText(app, post, copy, options) {
     // The author's own feed text is the better copy, unless the page shows that it was cut short.
     return await fetchFullText(app, post.id, { ...options, onlyIfFuller: !post.summaryOnly });
   } catch (error) {
+    // No fault of the page: its task stays in the queue until there is room.
+    if (error.code === 'storage-full') throw error;
     if (error instanceof UserError) return { error };
     app.events.emit('fault', error);
     return { error: new UserError('This page could not be read.', { cause: error }) };

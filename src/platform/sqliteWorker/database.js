@@ -1,4 +1,5 @@
 /* eslint-disable import/no-unresolved -- the build puts these beside this file */
+import { openWithoutRoom, watchForFullDisk } from './fullDisk.js';
 import { CONNECTION_PRAGMAS } from './sqlitePragmas.js';
 import { cacheStatements } from './statementCache.js';
 import loadSqlite from './wasm/index.mjs';
@@ -41,7 +42,9 @@ function rowsOf(statement) {
 export async function openDatabase(turn) {
   const [sqlite] = await Promise.all([loadSqlite(), turn]);
   const { capi } = sqlite;
+  openWithoutRoom();
   const database = new (await openFilePool(sqlite)).OpfsSAHPoolDb('/library.db');
+  const lackedRoom = watchForFullDisk();
   // These files have no shared memory, so write-ahead logging needs the exclusive mode.
   database.exec(`PRAGMA locking_mode = EXCLUSIVE; ${CONNECTION_PRAGMAS}`);
 
@@ -59,7 +62,8 @@ export async function openDatabase(turn) {
       return rows;
     } catch (error) {
       prepared.drop(sql);
-      throw Object.assign(error, { code: capi.sqlite3_js_rc_str(error.resultCode) });
+      const code = capi.sqlite3_js_rc_str(error.resultCode);
+      throw Object.assign(error, { code: /IOERR/.test(code) && lackedRoom() ? 'SQLITE_FULL' : code });
     }
   }
 

@@ -1,56 +1,68 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { nodePlatform } from '../../../node/platform.js';
-import { createApp } from '../../../src/core/createApp.js';
+import { DATABASE_VERSION } from '../../../src/db/migrations.js';
+import { finishUpkeep } from '../../support/data/sampleLife.js';
+import { temporaryFolder } from '../../support/data/syncingApps.js';
+import { atEachKill, onDevice } from '../../support/kills.js';
+import { essayOn, serveEssay } from '../../support/savingWeb.js';
 import { testWeb } from '../../support/testApp.js';
 
-const WORKER = fileURLToPath(new URL('../../support/killedWorker.js', import.meta.url));
+test('a migration that is killed is finished at the next start', (t) =>
+  atEachKill(async (run) => {
+    const folder = temporaryFolder(t);
+    await run(folder, 'migrate');
+    await onDevice(folder, async (app) => {
+      assert.deepEqual(await app.db.get('PRAGMA user_version'), { user_version: DATABASE_VERSION });
+      assert.deepEqual(await app.posts.page({}), []);
+    });
+  }));
 
-function device(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'reader-killed-'));
-  t.after(() => rmSync(folder, { recursive: true }));
-  return {
-    /** Resolves to whether the process was killed before it finished. */
-    kill: async (...work) =>
-      (await once(spawn(process.execPath, [WORKER, folder, ...work]), 'exit'))[1] === 'SIGKILL',
-    async reopen(look) {
-      const app = await createApp(nodePlatform(folder));
-      assert.deepEqual(await app.db.all('PRAGMA integrity_check'), [{ integrity_check: 'ok' }]);
-      return look(app).finally(() => app.close());
-    },
-  };
-}
-
-test('killed during a migration, an import and a refresh, the app loses nothing and finishes next time', async (t) => {
+test('an import that is killed stores all of the file or none of it', async (t) => {
   const web = await testWeb(t, { samples: true });
-  const opml = web.address('', '/sample.opml');
-  const { kill, reopen } = device(t);
-  const sourceCount = () => reopen(async (app) => (await app.sources.list()).length);
+  await atEachKill(async (run) => {
+    const folder = temporaryFolder(t);
+    await onDevice(folder, (app) => app.sources.add({ feedUrl: web.address('earlier') }));
+    const { wasKilled } = await run(folder, 'import', web.address('', '/sample.opml'));
+    assert.equal((await onDevice(folder, (app) => app.sources.list())).length, wasKilled ? 1 : 9);
+  });
+});
 
-  assert.ok(await kill('migrate', 0));
-  assert.ok(await kill('import', 12, opml));
-  assert.equal(await sourceCount(), 0);
-  assert.ok(!(await kill('import', Infinity, opml)));
-  assert.equal(await sourceCount(), 8);
+test('a refresh that is killed leaves no feed seen but unread', async (t) => {
+  const web = await testWeb(t, { samples: true });
+  const blogs = Object.values(web.blogs).filter((blog) => blog.feedUrl);
+  await atEachKill(async (run) => {
+    const folder = temporaryFolder(t);
+    await onDevice(folder, async (app) => {
+      for (const { feedUrl } of blogs) await app.sources.add({ feedUrl });
+    });
+    await run(folder, 'refresh');
+    await onDevice(folder, async (app) => {
+      await app.refresh.run({ byHand: true });
+      for (const { feedUrl, posts } of blogs) {
+        const { id } = await app.sources.findByFeed(feedUrl);
+        assert.equal(await app.posts.count({ sourceIds: [id] }), posts.length, feedUrl);
+      }
+    });
+  });
+});
 
-  for (const writes of [1, 9, 30]) assert.ok(await kill('refresh', writes));
-  await reopen(async (app) => {
-    await app.refresh.run({ byHand: true });
-    for (const source of await app.sources.list()) {
-      const blog = Object.values(web.blogs).find(({ feedUrl }) => feedUrl === source.feedUrl);
-      assert.equal(await app.posts.count({ sourceIds: [source.id] }), blog.posts.length, source.title);
-    }
+test('a shared page that was confirmed gets its text and every image after a kill', async (t) => {
+  const url = serveEssay(await testWeb(t), 4);
+  await atEachKill(async (run) => {
+    const folder = temporaryFolder(t);
+    const { wasConfirmed } = await run(folder, 'save', url);
+    await onDevice(folder, async (app) => {
+      await finishUpkeep(app);
+      const essay = await essayOn(app);
+      if (!essay && !wasConfirmed) return assert.deepEqual(await app.files.list(''), []);
+      assert.deepEqual(essay, { title: 'Essay', state: 'ready', reason: null, widths: [300, 301, 302, 303] });
+      return assert.equal((await app.files.list('')).length, 4);
+    });
   });
 });
 
 test('a database from a newer release is refused, not changed', async (t) => {
-  const { reopen } = device(t);
-  await reopen((app) => app.db.script('PRAGMA user_version = 99'));
-  await assert.rejects(reopen(), /newer version/);
+  const folder = temporaryFolder(t);
+  await onDevice(folder, (app) => app.db.script('PRAGMA user_version = 99'));
+  await assert.rejects(onDevice(folder), /newer version/);
 });

@@ -1,42 +1,13 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
-import { createCloudDrive } from '../../../node/cloudDrive.js';
-import { nodePlatform } from '../../../node/platform.js';
-import { createApp } from '../../../src/core/createApp.js';
 import { backupText, restoreText, syncedContents, wholeContents } from '../../support/data/contents.js';
 import { liveSampleLife } from '../../support/data/sampleLife.js';
 import { syncAll, syncingApp, temporaryFolder, twoDevices } from '../../support/data/syncingApps.js';
+import { allowGrowth, stopGrowth } from '../../support/fillingDevice.js';
+import { atEachKill, onDevice } from '../../support/kills.js';
 import { testApp, testWeb, titles } from '../../support/testApp.js';
-
-const KILLED_RUN = fileURLToPath(new URL('../../support/data/killedRun.js', import.meta.url));
-const KILLS = Number(process.env.KILLS ?? 6);
-
-async function onDevice(folder, drive, work) {
-  const app = await createApp(nodePlatform(folder, { cloudDrive: createCloudDrive(drive) }));
-  await work(app).finally(app.close);
-}
-
-/** Calls `attempt(run)` once to count the SQL statements, and then with a `run` that is killed at one of them. */
-async function atEachKill(attempt) {
-  const runUntil = (step, args) =>
-    spawnSync(process.execPath, [KILLED_RUN, ...args, step], { encoding: 'utf8' });
-  let total;
-  await attempt((...args) => assert.ok((total = Number(runUntil(0, args).stdout)) > 20));
-  for (let kill = 1; kill <= KILLS; kill += 1) {
-    await attempt(
-      (...args) => assert.equal(runUntil(Math.ceil((total * kill) / (KILLS + 1)), args).signal, 'SIGKILL'),
-      true,
-    );
-  }
-}
-
-const fillStorage = async ({ db }) =>
-  db.get(`PRAGMA max_page_count = ${(await db.get('PRAGMA page_count')).page_count}`);
-const freeStorage = ({ db }) => db.get('PRAGMA max_page_count = 1000000');
 
 function saveLongPosts(app) {
   const posts = ['One', 'Two'].map((id) => ({ id, title: id, rawHtml: `<p>${id}</p>`.repeat(20_000) }));
@@ -50,11 +21,11 @@ test('a restore that is killed loses nothing, is reported, and is finished by an
   const path = join(temporaryFolder(t), 'backup.jsonl');
   fs.writeFileSync(path, backup);
 
-  await atEachKill(async (run, wasKilled) => {
+  await atEachKill(async (run) => {
     const folder = temporaryFolder(t);
-    await onDevice(folder, '', (app) => app.folders.create('Already here'));
-    run(folder, 'restore', path);
-    await onDevice(folder, '', async (app) => {
+    await onDevice(folder, (app) => app.folders.create('Already here'));
+    const { wasKilled } = await run(folder, 'restore', path);
+    await onDevice(folder, async (app) => {
       assert.equal((await app.backup.status()).unfinishedRestore, wasKilled ? 'backup.jsonl' : null);
       await restoreText(app, backup);
       await app.jobs.runOnly('muted words');
@@ -73,14 +44,15 @@ test('a sync that is killed loses nothing in either direction', async (t) => {
 
   await atEachKill(async (run) => {
     const [folder, drive] = [temporaryFolder(t), temporaryFolder(t)];
+    const onSyncingDevice = (work) => onDevice(folder, work, { drive });
     fs.cpSync(original, drive, { recursive: true });
-    await onDevice(folder, drive, async (app) => {
+    await onSyncingDevice(async (app) => {
       await app.folders.create('Made before sync');
       await app.sync.chooseFolder();
       await app.folders.create('Made after');
     });
-    run(folder, 'sync', drive);
-    await onDevice(folder, drive, async (app) => {
+    await run(folder, 'sync', drive);
+    await onSyncingDevice(async (app) => {
       const other = await syncingApp(t, drive);
       await syncAll(app, other);
       assert.deepEqual(await syncedContents(app), await syncedContents(other));
@@ -94,12 +66,12 @@ test('a restore that fills the storage says so, and can be finished later', asyn
   const [source, app] = await Promise.all([testApp(t), testApp(t)]);
   await saveLongPosts(source);
   const backup = await backupText(source);
-  await fillStorage(app);
+  await stopGrowth(app);
   await assert.rejects(
     restoreText(app, backup),
     /restore stopped: this device is out of storage.*Nothing was lost/,
   );
-  await freeStorage(app);
+  await allowGrowth(app);
   await restoreText(app, backup);
   assert.deepEqual(await wholeContents(app), await wholeContents(source));
 });
@@ -115,11 +87,11 @@ test('a sync that fills the storage says so, and catches up later', async (t) =>
   const { phone, tablet } = await twoDevices(t);
   await saveLongPosts(phone);
   await phone.sync.run();
-  await fillStorage(tablet);
+  await stopGrowth(tablet);
   await tablet.sync.run();
   assert.match((await tablet.sync.status()).fault, /out of storage/);
   assert.deepEqual(await titles(tablet, { mark: 'saved' }), []);
-  await freeStorage(tablet);
+  await allowGrowth(tablet);
   await syncAll(tablet);
   assert.deepEqual((await titles(tablet, { mark: 'saved' })).sort(), ['One', 'Two']);
 });
