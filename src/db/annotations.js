@@ -1,3 +1,5 @@
+import { LIST, list } from './statements.js';
+
 // One post can be stored under several ids, from two feeds or two devices. What is written on one shows on all.
 const WITH_TWINS = `
   WITH original AS (SELECT COALESCE((SELECT twinOf FROM items WHERE id = ?), ?) AS id),
@@ -17,14 +19,43 @@ export const selectPostNote = (db, itemId) =>
 
 const ABOUT_POST = 'i.id IS NOT NULL AS stored, COALESCE(i.muted, 0) AS muted';
 
-export const selectHighlights = (db) =>
-  db.all(
-    `SELECT h.*, ${ABOUT_POST} FROM highlights h LEFT JOIN items i ON i.id = h.itemId
-     WHERE NOT h.deleted ORDER BY h.place, h.createdAt`,
-  );
+const among = (column, itemIds) => (itemIds ? [`AND ${column} IN ${LIST}`, [list(itemIds)]] : ['', []]);
 
-export const selectPostNotes = (db) =>
-  db.all(
-    `SELECT n.*, n.id AS itemId, ${ABOUT_POST} FROM post_notes n LEFT JOIN items i ON i.id = n.id
-     WHERE NOT n.deleted`,
+/** Of these posts, or of all. */
+export function selectHighlights(db, itemIds) {
+  const [condition, params] = among('h.itemId', itemIds);
+  return db.all(
+    `SELECT h.*, ${ABOUT_POST} FROM highlights h LEFT JOIN items i ON i.id = h.itemId
+     WHERE NOT h.deleted ${condition} ORDER BY h.place, h.createdAt`,
+    params,
   );
+}
+
+export function selectPostNotes(db, itemIds) {
+  const [condition, params] = among('n.id', itemIds);
+  return db.all(
+    `SELECT n.*, n.id AS itemId, ${ABOUT_POST} FROM post_notes n LEFT JOIN items i ON i.id = n.id
+     WHERE NOT n.deleted ${condition}`,
+    params,
+  );
+}
+
+// Whether a highlight, and a post's own note, count as one of each kind.
+const COUNTS_AS = { highlight: ['1', '0'], note: [`IFNULL(note, '') != ''`, '1'] };
+
+/** The `itemIds` of the posts last annotated that have this kind, with how many `entries` and `mutedPosts` there are in all. */
+export async function selectAnnotated(db, kind, { withMuted, limit }) {
+  const [ofHighlight, ofNote] = COUNTS_AS[kind];
+  const { itemIds, ...totals } = await db.get(
+    `WITH annotated AS MATERIALIZED (
+       SELECT itemId, MAX(at) AS at, SUM(counts) AS entries, itemId IN (SELECT itemId FROM mutes) AS muted FROM (
+         SELECT itemId, createdAt AS at, ${ofHighlight} AS counts FROM highlights WHERE NOT deleted
+         UNION ALL SELECT id, writtenAt, ${ofNote} FROM post_notes WHERE NOT deleted)
+       GROUP BY itemId HAVING entries > 0),
+     listed AS (SELECT * FROM annotated WHERE ? OR NOT muted)
+     SELECT (SELECT json_group_array(itemId) FROM (SELECT itemId FROM listed ORDER BY at DESC, itemId LIMIT ?)) AS itemIds,
+       (SELECT TOTAL(entries) FROM listed) AS entries, (SELECT TOTAL(muted) FROM annotated) AS mutedPosts`,
+    [Number(withMuted), limit],
+  );
+  return { ...totals, itemIds: JSON.parse(itemIds) };
+}

@@ -1,3 +1,4 @@
+import { useCallback, useState } from 'react';
 import { exportDocument } from '../platform/documents';
 import { getApp } from './app';
 import { attempt, toastWithUndo } from './feedback';
@@ -10,8 +11,22 @@ export const useHighlights = (itemId) =>
 export const usePostNote = (itemId) =>
   useQuery((app) => app.annotations.noteOf(itemId), [itemId], ['post_notes']);
 
-export const useAnnotatedPosts = () =>
-  useQuery((app) => app.annotations.byPost(), [], ['highlights', 'post_notes', 'items']);
+const PAGE = 30;
+
+/** A query of `annotations.latest`, with `loadMore()`. What it has stays on show while it loads more. */
+export function useAnnotatedPosts(kind, withMuted) {
+  const [limit, setLimit] = useState(PAGE);
+  const query = useQuery(
+    (app) => app.annotations.latest(kind, { withMuted, limit }),
+    [kind, withMuted, limit],
+    ['highlights', 'post_notes', 'items'],
+  );
+  const [data, setData] = useState(query.data);
+  if (query.data && query.data !== data) setData(query.data);
+  const loaded = data?.posts.length ?? 0;
+  const loadMore = useCallback(() => setLimit((asked) => (loaded < asked ? asked : asked + PAGE)), [loaded]);
+  return { ...query, data, loadMore };
+}
 
 export const editNote = (itemId, highlightId) =>
   open('PostNote', highlightId ? { id: itemId, highlight: highlightId } : { id: itemId });

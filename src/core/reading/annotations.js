@@ -1,4 +1,5 @@
 import {
+  selectAnnotated,
   selectHighlights,
   selectHighlightsOf,
   selectPostNote,
@@ -7,6 +8,11 @@ import {
 import { deleteRecord, patchRecord, saveRecord } from '../../db/statements.js';
 import { highlightsMarkdown } from '../../formats/highlightsMarkdown.js';
 import { citationOf } from './citation.js';
+
+const ONLY = {
+  highlight: (post) => ({ ...post, note: null }),
+  note: (post) => ({ ...post, highlights: post.highlights.filter(({ note }) => note) }),
+};
 
 /** Highlights, the notes attached to them, and each post's own note. All are private. */
 export function createAnnotations({ db, clock, newId }) {
@@ -22,9 +28,12 @@ export function createAnnotations({ db, clock, newId }) {
     return entry.written;
   }
 
-  /** Everything, by post, the latest annotated first: `{ itemId, title, url, sourceTitle, note, highlights, … }`. */
-  async function byPost() {
-    const [highlights, notes] = await Promise.all([selectHighlights(db), selectPostNotes(db)]);
+  /** By post, for these or for all, the latest annotated first: `{ itemId, title, url, sourceTitle, note, highlights, … }`. */
+  async function byPost(itemIds) {
+    const [highlights, notes] = await Promise.all([
+      selectHighlights(db, itemIds),
+      selectPostNotes(db, itemIds),
+    ]);
     const posts = new Map();
     function postOf({ itemId, title, url, sourceTitle, stored, muted }, at) {
       const post = posts.get(itemId) ?? {
@@ -43,11 +52,16 @@ export function createAnnotations({ db, clock, newId }) {
     }
     for (const highlight of highlights) postOf(highlight, highlight.createdAt).highlights.push(highlight);
     for (const note of notes) postOf(note, note.writtenAt).note = note.text;
-    return [...posts.values()].sort((a, b) => b.at - a.at);
+    return [...posts.values()].sort((a, b) => b.at - a.at || (a.itemId < b.itemId ? -1 : 1));
   }
 
   return {
     byPost,
+    /** The first `limit` posts with a `kind`, 'highlight' or 'note': `{ posts, entries, mutedPosts }`. */
+    async latest(kind, { withMuted = false, limit }) {
+      const { itemIds, ...totals } = await selectAnnotated(db, kind, { withMuted, limit });
+      return { ...totals, posts: (await byPost(itemIds)).map(ONLY[kind]) };
+    },
     exportMarkdown: async () => highlightsMarkdown(await byPost()),
 
     highlightsOf: (itemId) => selectHighlightsOf(db, itemId),

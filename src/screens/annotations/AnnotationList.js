@@ -12,7 +12,6 @@ import { AnnotatedPost } from './AnnotatedPost';
 
 const HIGHLIGHTS = {
   noun: 'highlight',
-  pick: (post) => ({ ...post, note: null }),
   empty: {
     icon: 'color-wand',
     title: 'No highlights yet',
@@ -21,7 +20,6 @@ const HIGHLIGHTS = {
 };
 const NOTES = {
   noun: 'note',
-  pick: (post) => ({ ...post, highlights: post.highlights.filter(({ note }) => note) }),
   empty: {
     icon: 'create',
     title: 'No notes yet',
@@ -29,46 +27,47 @@ const NOTES = {
   },
 };
 
-const entriesIn = (post) => post.highlights.length + (post.note ? 1 : 0);
-
 export const HighlightsTab = (props) => <AnnotationTab kind={HIGHLIGHTS} {...props} />;
 export const NotesTab = (props) => <AnnotationTab kind={NOTES} {...props} />;
 
 function AnnotationTab({ kind, ...props }) {
+  const [showsMuted, setShowsMuted] = useState(false);
+  const query = useAnnotatedPosts(kind.noun, showsMuted);
   return (
-    <Loaded query={useAnnotatedPosts()}>
-      {(posts) => <AnnotationList kind={kind} all={posts.map(kind.pick).filter(entriesIn)} {...props} />}
+    <Loaded query={query}>
+      {({ posts, entries, mutedPosts }) => (
+        <AnnotationList
+          {...{ kind, posts, entries }}
+          hidden={showsMuted ? 0 : mutedPosts}
+          onShowMuted={() => setShowsMuted(true)}
+          loadMore={query.loadMore}
+          {...props}
+        />
+      )}
     </Loaded>
   );
 }
 
-function AnnotationList({ kind, all, onOpenPost, openPostId }) {
+function AnnotationList({ kind, posts, entries, hidden, onShowMuted, loadMore, onOpenPost, openPostId }) {
   const styles = useStyles();
-  const [showsMuted, setShowsMuted] = useState(false);
-  const posts = all.filter(({ muted }) => showsMuted || !muted);
-  const hidden = all.length - posts.length;
-
   const focused = useIsFocused();
   const ids = posts.flatMap(({ stored, itemId }) => (stored ? itemId : [])).join(' ');
   useEffect(() => {
     offerQueue(
       kind,
       ids.split(' ').filter(Boolean),
-      { openPost: onOpenPost, loadMore: undefined },
+      { openPost: onOpenPost, loadMore },
       { focused, reading: Boolean(openPostId) },
     );
-  }, [kind, ids, onOpenPost, focused, openPostId]);
+  }, [kind, ids, loadMore, onOpenPost, focused, openPostId]);
 
   useEffect(() => () => withdrawQueue(kind), [kind]);
 
-  const header = all.length > 0 && (
+  const header = entries + hidden > 0 && (
     <>
       <View style={styles.summary}>
         <Text type="small" color="quiet">
-          {counted(
-            posts.reduce((sum, post) => sum + entriesIn(post), 0),
-            kind.noun,
-          )}
+          {counted(entries, kind.noun)}
         </Text>
         <Button
           look="plain"
@@ -82,7 +81,7 @@ function AnnotationList({ kind, all, onOpenPost, openPostId }) {
         <Banner
           icon="volume-mute"
           message={`Muted words hide ${counted(hidden, 'post')}`}
-          action={{ label: 'Show', onPress: () => setShowsMuted(true) }}
+          action={{ label: 'Show', onPress: onShowMuted }}
           style={styles.banner}
         />
       )}
@@ -96,6 +95,8 @@ function AnnotationList({ kind, all, onOpenPost, openPostId }) {
       renderItem={({ item }) => (
         <AnnotatedPost post={item} isOpen={item.itemId === openPostId} onOpenPost={onOpenPost} />
       )}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
       ListHeaderComponent={header || null}
       ListEmptyComponent={hidden > 0 ? null : <EmptyState {...kind.empty} />}
       contentContainerStyle={styles.column}

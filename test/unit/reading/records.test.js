@@ -138,3 +138,23 @@ test('a double tap makes one highlight', async (t) => {
   assert.equal(second.id, first.id);
   assert.equal((await app.annotations.highlightsOf(tides.id)).length, 1);
 });
+
+test('highlights and notes are listed a page at a time, with totals that leave out muted posts', async (t) => {
+  let now = 1e12;
+  const app = await testApp(t, { now: () => (now += 1000) });
+  const posts = await app.posts.put(['Tides', 'Geese', 'Reeds', 'Crypto'].map((id) => ({ id, title: id })));
+  const [tides, geese, reeds, crypto] = posts;
+  for (const post of [geese, tides, crypto]) await app.annotations.highlight(post, QUOTE);
+  const { id } = await app.annotations.highlight(geese, { ...QUOTE, text: 'the tide' });
+  await app.annotations.setHighlightNote(id, 'True.');
+  await app.annotations.setNote(reeds, 'Ask Ann.');
+  await app.rules.add('crypto', 'mute');
+  async function listed(kind, paging) {
+    const { posts: page, entries, mutedPosts } = await app.annotations.latest(kind, paging);
+    return [page.map(({ title, highlights }) => `${title} ${highlights.length}`), entries, mutedPosts];
+  }
+  assert.deepEqual(await listed('highlight', { limit: 1 }), [['Geese 2'], 3, 1]);
+  assert.deepEqual(await listed('highlight', { limit: 9 }), [['Geese 2', 'Tides 1'], 3, 1]);
+  assert.deepEqual(await listed('highlight', { limit: 2, withMuted: true }), [['Geese 2', 'Crypto 1'], 4, 1]);
+  assert.deepEqual(await listed('note', { limit: 9 }), [['Reeds 0', 'Geese 1'], 2, 0]);
+});
