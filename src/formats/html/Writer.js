@@ -81,7 +81,8 @@ export class Writer {
     if (direction || rule.takesDirection) written += this.direction(element, direction);
     if (!written && !link && (tag === 'span' || tag === 'a')) return this.openUnwritten(family);
 
-    if (classes || link) this.citations.open(element, classes, link?.url);
+    // A link to a place in this post cites nothing.
+    if (classes || link) this.citations.open(element, classes, link?.targetId ? null : link?.url);
     if (tag === 'a')
       element.anchor = this.anchors.open(link, attributes, written, mayBeEmpty ? -1 : this.shownCount);
     if (written === AUTO_DIRECTION) this.pieces.push(rule.autoStart);

@@ -36,6 +36,7 @@ function readRows(text) {
  * could not be read for certain (`undated`), or letters in an encoding that the file does not name (`garbled`).
  */
 export function parseReadingList(text) {
+  if (!text.trim()) throw new UserError('This file is empty.');
   if (text.startsWith('PK\x03\x04')) {
     throw new UserError(
       'This is a ZIP archive or a workbook. Unzip it or save it as CSV, then choose that file.',

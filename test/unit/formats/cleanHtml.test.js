@@ -165,3 +165,11 @@ test('text becomes HTML without becoming markup', () => {
   assert.equal(escapeHtml(`<a b="c" d='e'>&`), '&lt;a b=&quot;c&quot; d=&#39;e&#39;&gt;&amp;');
   assert.equal(textToHtml('a\r\nb\r\n \r\n<c>'), '<p>a<br>b</p><p>&lt;c&gt;</p>');
 });
+
+test('a link to a place in the post itself is not what it likes', () => {
+  const { likeOf } = cleanHtml(
+    '<div class="h-cite u-like-of"><a href="#note">1</a> <a href="https://b.test/p">Bo</a></div><p id="note">',
+    { baseUrl: POST_URL },
+  );
+  assert.deepEqual(likeOf, ['https://b.test/p']);
+});

@@ -201,7 +201,7 @@ const name = soup(['a', 'é', '漢', '<', '>', '&', '"', "'", '/', 'b c', '<b>',
   Boolean,
 );
 // In a title, an entity or a pair of tags is taken for the feed's own escaping.
-const title = name.filter((text) => !/&amp;|<\/b>|<a>/.test(text));
+const title = name.filter((text) => !/&amp;|<\/b[ >]|<a>/.test(text));
 
 test('text survives as a plain title', () => {
   check(title, (title) => {

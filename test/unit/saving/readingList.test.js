@@ -71,7 +71,7 @@ test('a date that could mean two days, or that a spreadsheet rounded, is reporte
 
 test('a file that is not a reading list is refused with the cause', () => {
   const refusals = [
-    ['', /no “url” column/],
+    ['', /is empty/],
     ['name,price\ntea,2', /no “url” column/],
     ['title,url\n', /no web addresses/],
     ['<opml><outline xmlUrl="https://a.test/feed"/></opml>', /not a bookmarks file/],
