@@ -26,7 +26,7 @@ export async function withImap({ sockets, server, password }, work) {
     secure: true,
     transport: {
       connect(_options, onConnect) {
-        setTimeout(onConnect);
+        setTimeout(onConnect, 0);
         return stream;
       },
     },
@@ -36,6 +36,7 @@ export async function withImap({ sockets, server, password }, work) {
     disableAutoIdle: true,
     disableBinary: true,
     disableCompression: true,
+    greetingTimeout: IDLE_TIMEOUT_MS,
     socketTimeout: IDLE_TIMEOUT_MS,
     maxResponseSize: MAX_RESPONSE_BYTES,
   });

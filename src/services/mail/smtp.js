@@ -20,6 +20,7 @@ export async function withSmtp({ sockets, server, password }, work) {
     secured: true,
     // The device's own name is nobody's business.
     name: '[127.0.0.1]',
+    greetingTimeout: IDLE_TIMEOUT_MS,
     socketTimeout: IDLE_TIMEOUT_MS,
   });
   let interrupt;

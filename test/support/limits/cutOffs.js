@@ -1,4 +1,5 @@
 import { answerTo } from '../../../demo/mail/letters.js';
+import { visibleText } from '../../../src/formats/html/visibleText.js';
 import { mailApp } from '../mail/mailApp.js';
 import { articlePage, prose } from '../savingWeb.js';
 import { follow } from '../testApp.js';
@@ -31,11 +32,11 @@ export const CUT_OFFS = {
     async (on) => (await onlyPost(on, described(`<a href="https://a.test/${flood('a', 10)}">Kept</a>`))).html,
   ],
   'a post with 50,000 links': [
-    /^500$/,
+    /^500 links, 50 blogs$/,
     async (on) => {
       await onlyPost(on, described(times(50_000, (n) => `<a href="https://b${n}.example/">a</a>`)));
-      await on.app.jobs.runOnly('links');
-      return countOf(on.app, 'links');
+      const blogs = await on.app.people.blogsLinkedBy((await on.app.sources.list())[0]);
+      return `${await countOf(on.app, 'links')} links, ${blogs.length} blogs`;
     },
   ],
   'a page with 500 MB of images': [
@@ -59,6 +60,21 @@ export const CUT_OFFS = {
         await app.classifieds.addFeed(serve(rssOf(times(2000, ad))));
       }
       return `${await countOf(app, 'job_listings')} kept, ${(await app.classifieds.listings()).length} shown`;
+    },
+  ],
+  'a newsletter of 6 MB': [
+    /^2 MB$/,
+    async ({ t }) => {
+      const { app, receive } = await mailApp(t);
+      const to = await app.newsletters.makeAddress();
+      await receive({
+        from: 'post@tides.example',
+        to,
+        subject: 'Long',
+        text: flood('Some words on a line.\n', 6),
+      });
+      const [{ id }] = await app.posts.page({ sourceIds: await app.newsletters.sourceIds() });
+      return `${Math.round(visibleText((await app.posts.body(id)).html).length / MB)} MB`;
     },
   ],
   'an answer of 6 MB': [

@@ -5,7 +5,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createHttp } from '../../../src/core/net/http.js';
+import { withImap } from '../../../src/services/mail/imap.js';
 import { openSecureStream } from '../../../src/services/mail/secureStream.js';
+import { withSmtp } from '../../../src/services/mail/smtp.js';
 import { CUT_OFFS } from '../../support/limits/cutOffs.js';
 import { REFUSALS } from '../../support/limits/refusals.js';
 
@@ -39,6 +41,7 @@ async function timeToFail(t, work) {
   return `${seconds}: ${failure?.message}`;
 }
 
+const MAIL_SERVER = { host: 'mail.example', port: 993, security: 'tls', user: 'sam' };
 const never = () => new Promise(() => {});
 const request = (transport) => createHttp(transport, { emit() {} }).request('https://slow.example/');
 
@@ -55,7 +58,25 @@ test('a site that trickles is given 60 seconds', async (t) => {
 });
 
 test('a mail server is given 30 seconds to connect', async (t) => {
-  const server = { host: 'mail.example', port: 993, security: 'tls' };
-  const connect = () => openSecureStream({ connect: never }, 'imap', server);
+  const connect = () => openSecureStream({ connect: never }, 'imap', MAIL_SERVER);
   assert.match(await timeToFail(t, connect), /^30: Couldn't reach mail.example/);
 });
+
+for (const [protocol, signIn, greeting] of [
+  ['IMAP', withImap, '* OK ready\r\n'],
+  ['IMAP', withImap],
+  ['SMTP', withSmtp, '220 ready\r\n'],
+  ['SMTP', withSmtp],
+]) {
+  test(`an ${protocol} server that is silent ${greeting ? 'after' : 'before'} its greeting is given 60 seconds`, async (t) => {
+    const unread = greeting ? [Buffer.from(greeting)] : [];
+    const socket = {
+      read: async () => unread.shift() ?? never(),
+      async write() {},
+      async startTls() {},
+      close() {},
+    };
+    const connection = { sockets: { connect: async () => socket }, server: MAIL_SERVER, password: 'sample' };
+    assert.match(await timeToFail(t, () => signIn(connection, never)), /^6\d: Lost the connection/);
+  });
+}
