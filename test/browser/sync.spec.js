@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { expect, expectAccessible, test } from '../support/browser.js';
 import { allowFolder, downloadBackup, syncNow, turnSyncOn } from '../support/data/dataInBrowser.js';
 import { folderText } from '../support/data/syncingApps.js';
-import { button, follow, openTab, shown } from '../support/flows.js';
+import { button, card, follow, openTab, shown } from '../support/flows.js';
 import { highlight, readPost } from '../support/reading.js';
 import { SYNCED_TABLES } from '../../src/db/records.js';
 
@@ -11,6 +11,15 @@ async function syncedRecords(page) {
   return lines
     .map((line) => JSON.parse(line).entry.batch)
     .filter((batch) => SYNCED_TABLES.includes(batch?.table));
+}
+
+/** A synced feed's post waits behind the pill if it arrives after the list is drawn. */
+async function readSyncedPost(page, title) {
+  await openTab(page, 'Feeds');
+  const pill = button(page, '1 new post');
+  await expect(pill.or(card(page, title))).toBeVisible();
+  if (await pill.isVisible()) await pill.click();
+  await readPost(page, title);
 }
 
 test('two browser profiles on one folder end the same, and keep the folder across a restart', async ({
@@ -34,8 +43,7 @@ test('two browser profiles on one folder end the same, and keep the folder acros
   await turnSyncOn(first, folder);
   await turnSyncOn(second, folder);
 
-  await openTab(second, 'Feeds');
-  await readPost(second, 'By Ann');
+  await readSyncedPost(second, 'By Ann');
   await highlight(second, 'Words of Ann');
   await expect.poll(() => folderText(folder), 'changes go out by themselves').toContain('"highlights"');
   expect(folderText(folder)).not.toContain('Words of Bob');
@@ -44,21 +52,21 @@ test('two browser profiles on one folder end the same, and keep the folder acros
   first = await openProfile('first');
   await first.goto('/saved?tab=highlights');
   await expect(shown(first, 'Words of Ann')).toBeVisible();
-  await openTab(first, 'Feeds');
-  // The post waits behind the pill if it arrives after the list is drawn.
-  const pill = first.getByRole('button', { name: '1 new post' });
-  await expect(pill.or(first.getByText('By Bob')).first()).toBeVisible();
-  if (await pill.isVisible()) await pill.click();
-  await readPost(first, 'By Bob');
+  await readSyncedPost(first, 'By Bob');
 
-  for (const page of [first, second, first]) await syncNow(page);
-  await expect(first.getByText(/^Browser/)).toHaveCount(2);
-  await expectAccessible(first);
-  const records = await syncedRecords(first);
+  // Nothing on screen tells one finished round from the last, so leaving the page may cut a round short.
+  let records;
+  await expect(async () => {
+    for (const page of [first, second, first]) await syncNow(page);
+    records = await syncedRecords(first);
+    expect(await syncedRecords(second)).toEqual(records);
+  }).toPass();
   expect(records.map((batch) => batch.table)).toEqual(
     expect.arrayContaining(['sources', 'highlights', 'marks']),
   );
-  expect(await syncedRecords(second)).toEqual(records);
+  await first.goto('/sync');
+  await expect(first.getByText(/^Browser/)).toHaveCount(2);
+  await expectAccessible(first);
 
   rmSync(folder, { recursive: true });
   await first.goto('/settings');

@@ -11,8 +11,10 @@ export function temporaryFolder(t) {
   return folder;
 }
 
+/** Leaves out the .crswap files in which Chromium writes, since they vanish while being read. */
 export const folderText = (folder) =>
   readdirSync(folder)
+    .filter((name) => !name.endsWith('.crswap'))
     .map((name) => readFileSync(join(folder, name), 'utf8'))
     .join('');
 
