@@ -1,10 +1,21 @@
 import { UserError } from '../formats/UserError.js';
 import { firstSchema } from './schema/index.js';
 
+// Saved counts its posts, and those that muted words hide, from these alone.
+const coverMarkCounts = ['saved', 'liked', 'opened']
+  .map(
+    (mark) => `DROP INDEX ${mark}_items;
+      CREATE INDEX ${mark}_items ON items (${mark}At, seq, muted, twinOf, archivedAt) WHERE ${mark}At IS NOT NULL`,
+  )
+  .join(';');
+
 // A database's user_version counts how many of these it has had. Released entries never change.
-const MIGRATIONS = [firstSchema];
+const MIGRATIONS = [firstSchema, coverMarkCounts];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
+
+/** The last migration that changed a synced or backed-up table. Files state it, and older apps refuse a higher one. */
+export const RECORDS_VERSION = 1;
 
 export async function migrate(driver) {
   const [[{ user_version: version }]] = await driver.execute([['PRAGMA user_version', []]]);

@@ -1,7 +1,7 @@
 // A backup is JSON Lines: a heading, then entries. Each entry's checksum also covers the one before it,
 // so a line that is changed, lost or moved is found. docs/data-formats.md describes the entries.
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { DATABASE_VERSION } from '../../db/migrations.js';
+import { RECORDS_VERSION } from '../../db/migrations.js';
 import { UserError } from '../../formats/UserError.js';
 import { MEGABYTE } from '../net/failures.js';
 import { parseOrNull } from '../transfer/checkContent.js';
@@ -18,7 +18,7 @@ const notABackup = () => refusal('This is not a backup made by this app.', 'not-
 export const damaged = (line) => refusal(`This backup is damaged at line ${line}.`, 'damaged');
 
 export async function* encodeBackup(entries, { createdAt, digest }) {
-  let previous = JSON.stringify({ format: FORMAT, version: VERSION, schema: DATABASE_VERSION, createdAt });
+  let previous = JSON.stringify({ format: FORMAT, version: VERSION, schema: RECORDS_VERSION, createdAt });
   yield `${previous}\n`;
   async function seal(entry) {
     const json = JSON.stringify(entry);
@@ -55,7 +55,7 @@ async function* linesOf(chunks) {
 function readHeading(text) {
   const heading = parseOrNull(text);
   if (heading?.format !== FORMAT) throw text.includes(FORMAT) ? damaged(1) : notABackup();
-  if (heading.version > VERSION || heading.schema > DATABASE_VERSION) {
+  if (heading.version > VERSION || heading.schema > RECORDS_VERSION) {
     throw refusal('This backup was made by a newer version of the app. Update the app to open it.', 'newer');
   }
   if (Number.isNaN(new Date(heading.createdAt).getTime())) throw damaged(1);

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
-import { DATABASE_VERSION } from '../../db/migrations.js';
+import { RECORDS_VERSION } from '../../db/migrations.js';
 import { SYNCED_TABLES } from '../../db/records.js';
 import { closeLedger, hasUnsent, openLedger, selectDevices } from '../../db/syncLedger.js';
 import { UserError } from '../../formats/UserError.js';
@@ -84,7 +84,7 @@ export async function createSync(app, inTurn) {
       stopRequests -= 1;
       const deviceId = state.deviceId ?? app.newId().slice(0, 12);
       await save(
-        { deviceId, folder, schema: DATABASE_VERSION, lastSyncedAt: null },
+        { deviceId, folder, schema: RECORDS_VERSION, lastSyncedAt: null },
         folder ? openLedger() : closeLedger(),
       );
       fault = null;
@@ -110,8 +110,7 @@ export async function createSync(app, inTurn) {
   app.jobs.add('sync', run);
 
   // An update may have added tables, and may read files that the last version could not.
-  if (state.folder && state.schema !== DATABASE_VERSION)
-    await save({ schema: DATABASE_VERSION }, openLedger());
+  if (state.folder && state.schema !== RECORDS_VERSION) await save({ schema: RECORDS_VERSION }, openLedger());
   if (state.folder) app.secrets.setSharing(true).catch((error) => events.emit('fault', error));
 
   return {

@@ -1,4 +1,4 @@
-import { DATABASE_VERSION } from '../../db/migrations.js';
+import { RECORDS_VERSION } from '../../db/migrations.js';
 import { areValidPosts, isValidBatch, LATEST_STAMP, parseOrNull } from '../transfer/checkContent.js';
 import { areValidPhotos } from './notePhotos.js';
 
@@ -14,7 +14,7 @@ export const isNamedFor = (device, { name }) => Boolean(name?.includes(`blog-rea
 
 export async function encodeSyncFile(content, digest) {
   const json = JSON.stringify(content);
-  const heading = { format: FORMAT, version: VERSION, schema: DATABASE_VERSION, sha256: await digest(json) };
+  const heading = { format: FORMAT, version: VERSION, schema: RECORDS_VERSION, sha256: await digest(json) };
   return `${JSON.stringify(heading).slice(0, -1)},"content":${json}}\n`;
 }
 
@@ -32,7 +32,7 @@ export async function decodeSyncFile(text, digest, shapes) {
   const file = parseOrNull(text.trim());
   if (file === null) return { problem: 'unreadable' };
   if (file.format !== FORMAT) return { problem: file.sha256 && file.content ? 'unreadable' : 'foreign' };
-  if (file.version > VERSION || file.schema > DATABASE_VERSION) return { problem: 'newer' };
+  if (file.version > VERSION || file.schema > RECORDS_VERSION) return { problem: 'newer' };
   const isWhole = file.sha256 === (await digest(JSON.stringify(file.content ?? null)));
   return isWhole && isValidContent(file.content, shapes)
     ? { content: file.content }

@@ -9,6 +9,7 @@ import { ROOT } from '../../../scripts/support/project.js';
 import { restoreText } from '../../support/data/contents.js';
 import { PASSAGE, PHOTO, postTitled } from '../../support/data/sampleLife.js';
 import { syncAll, syncingApp, temporaryFolder } from '../../support/data/syncingApps.js';
+import { atEachKill, onDevice } from '../../support/kills.js';
 import { testApp, titles } from '../../support/testApp.js';
 
 const RELEASES = join(ROOT, 'test/fixtures/releases');
@@ -46,10 +47,22 @@ async function assertHoldsEverything(app) {
 for (const release of readdirSync(RELEASES)) {
   const fixture = (name) => join(RELEASES, release, name);
 
-  test(`the database of release ${release} opens`, async (t) => {
+  function releasedDevice(t) {
     const folder = temporaryFolder(t);
     writeFileSync(join(folder, 'reader.db'), gunzipSync(readFileSync(fixture('database.sqlite.gz'))));
     cpSync(fixture('files'), join(folder, 'files'), { recursive: true });
+    return folder;
+  }
+
+  test(`the database of release ${release} loses nothing if its migration is killed`, (t) =>
+    atEachKill(async (run) => {
+      const folder = releasedDevice(t);
+      await run(folder, 'migrate');
+      await onDevice(folder, assertHoldsEverything);
+    }));
+
+  test(`the database of release ${release} opens`, async (t) => {
+    const folder = releasedDevice(t);
     const app = await testApp(t, {
       sqlite: openSqlite(join(folder, 'reader.db')),
       files: createFiles(join(folder, 'files')),
