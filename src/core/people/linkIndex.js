@@ -24,11 +24,12 @@ export function noteLinks(posts, cause) {
 /** Brings the index up to date with the posts that were added, changed or removed since it was last read. */
 export async function indexLinks({ db }) {
   while (await hasQueuedPosts(db)) {
-    await breathe();
     await db.transaction(async (tx) => {
       const posts = await selectQueuedPosts(tx, POSTS_AT_ONCE);
+      const links = [];
+      for (const post of posts) links.push(...(await breathe(() => outwardLinks(post))));
       const ids = posts.map((post) => post.id);
-      await tx.write(replaceLinks(ids, posts.flatMap(outwardLinks)));
+      await tx.write(replaceLinks(ids, links));
     });
   }
 }

@@ -20,12 +20,16 @@ export const selectQueuedPosts = (db, limit) =>
     [limit],
   );
 
+const LINK_COLUMNS = ['fromId', 'toKey', 'anchor', 'kind', 'url', 'sourceId', 'blog', 'home'];
+
 export const replaceLinks = (postIds, links) => [
   [`DELETE FROM links WHERE fromId IN ${LIST}`, [list(postIds)]],
-  ...links.map(({ fromId, toKey, anchor, kind, url, sourceId, blog, home }) => [
-    'INSERT INTO links VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
-    [fromId, toKey, anchor, kind, url, sourceId, blog, home],
-  ]),
+  [
+    `INSERT INTO links (${LINK_COLUMNS})
+     WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     SELECT ${LINK_COLUMNS.map((_, index) => `value ->> ${index}`)} FROM given`,
+    [list(links.map((link) => LINK_COLUMNS.map((column) => link[column])))],
+  ],
   [`DELETE FROM link_queue WHERE itemId IN ${LIST}`, [list(postIds)]],
 ];
 
