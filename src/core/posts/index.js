@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { copyMarks, markPosts, markScope } from '../../db/marks.js';
 import { countPosts, selectLatestSeq, selectPage, selectUnreadCounts } from '../../db/postLists.js';
 import * as stored from '../../db/posts.js';
@@ -9,8 +10,17 @@ import { createStorage } from './storage.js';
 export function attachPosts(app) {
   const { db, clock, events } = app;
   const intakeSteps = [];
+  // Cleaned side by side, feeds would all finish together, and this thread and the database's would take turns to idle.
+  const cleanInTurn = pLimit(1);
   const narrowed = (scope) => (scope.search ? app.search.narrow(scope) : scope);
   const times = (at) => ({ at: at ?? clock.now(), changedAt: clock.stamp() });
+
+  async function prepare(drafts) {
+    const { preparePost } = await import('./preparePost.js');
+    const posts = [];
+    for (const draft of drafts) posts.push(await breathe(() => preparePost(draft, clock.now())));
+    return posts;
+  }
 
   /**
    * Cleans and stores drafts in one transaction, with the `alongside` statements. A draft is
@@ -21,9 +31,7 @@ export function attachPosts(app) {
    * called when only database work is left.
    */
   async function put(drafts, { alongside = [], cause, oneOfMany, onCleaned } = {}) {
-    const { preparePost } = await import('./preparePost.js');
-    const posts = [];
-    for (const draft of drafts) posts.push(await breathe(() => preparePost(draft, clock.now())));
+    const posts = await (oneOfMany ? cleanInTurn(prepare, drafts) : prepare(drafts));
     onCleaned?.();
     const twins = posts.filter((post) => post.twinOf);
     const statements = stored.putPosts(posts).concat(twins.map((twin) => copyMarks(twin.twinOf, twin.id)));
