@@ -17,7 +17,7 @@ export const selectPostNote = (db, itemId) =>
     [itemId, itemId, itemId],
   );
 
-const ABOUT_POST = 'i.id IS NOT NULL AS stored, COALESCE(i.muted, 0) AS muted';
+const STORED = 'i.id IS NOT NULL AS stored';
 
 const among = (column, itemIds) => (itemIds ? [`AND ${column} IN ${LIST}`, [list(itemIds)]] : ['', []]);
 
@@ -25,7 +25,7 @@ const among = (column, itemIds) => (itemIds ? [`AND ${column} IN ${LIST}`, [list
 export function selectHighlights(db, itemIds) {
   const [condition, params] = among('h.itemId', itemIds);
   return db.all(
-    `SELECT h.*, ${ABOUT_POST} FROM highlights h LEFT JOIN items i ON i.id = h.itemId
+    `SELECT h.*, ${STORED} FROM highlights h LEFT JOIN items i ON i.id = h.itemId
      WHERE NOT h.deleted ${condition} ORDER BY h.place, h.createdAt`,
     params,
   );
@@ -34,7 +34,7 @@ export function selectHighlights(db, itemIds) {
 export function selectPostNotes(db, itemIds) {
   const [condition, params] = among('n.id', itemIds);
   return db.all(
-    `SELECT n.*, n.id AS itemId, ${ABOUT_POST} FROM post_notes n LEFT JOIN items i ON i.id = n.id
+    `SELECT n.*, n.id AS itemId, ${STORED} FROM post_notes n LEFT JOIN items i ON i.id = n.id
      WHERE NOT n.deleted ${condition}`,
     params,
   );

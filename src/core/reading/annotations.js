@@ -35,14 +35,13 @@ export function createAnnotations({ db, clock, newId }) {
       selectPostNotes(db, itemIds),
     ]);
     const posts = new Map();
-    function postOf({ itemId, title, url, sourceTitle, stored, muted }, at) {
+    function postOf({ itemId, title, url, sourceTitle, stored }, at) {
       const post = posts.get(itemId) ?? {
         itemId,
         title,
         url,
         sourceTitle,
         stored,
-        muted,
         at,
         highlights: [],
       };
