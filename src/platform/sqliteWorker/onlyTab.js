@@ -9,6 +9,8 @@ export function becomeOnlyTab(onWanted) {
   tabs.onmessage = ({ data: otherOpenedAt }) => {
     // A tab that has long held the lock is the older one, even if the clock was set back since.
     if (otherOpenedAt > openedAt || performance.now() - heldSince > 5000) onWanted();
+    // An older tab that was still starting may have missed our first message.
+    else tabs.postMessage(openedAt);
   };
   tabs.postMessage(openedAt);
 

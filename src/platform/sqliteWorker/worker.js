@@ -4,14 +4,16 @@ import { becomeOnlyTab } from './onlyTab.js';
 
 const TRANSACTION_GRACE_MS = 10_000;
 
+let hasTurn = false;
 let isWanted = false;
 let isHandedOver = false;
 
-const opening = openDatabase(becomeOnlyTab(onWanted));
+const opening = openDatabase(becomeOnlyTab(onWanted).then(() => (hasTurn = true)));
 
 async function onWanted() {
   isWanted = true;
-  const database = await opening.catch(() => null);
+  // The newer tab may be ahead in the queue, and this one's turn would then never come.
+  const database = hasTurn ? await opening.catch(() => null) : null;
   if (database?.isInTransaction()) setTimeout(handOver, TRANSACTION_GRACE_MS, database);
   else handOver(database);
 }
