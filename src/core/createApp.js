@@ -54,7 +54,10 @@ export async function createApp(platform) {
   await finishErasing(platform);
   const events = mitt();
   const storage = explainFullStorage(platform.storage, 'setItem');
-  const [settings] = await Promise.all([loadSettings(storage, events), migrate(platform.sqlite)]);
+  const [settings] = await Promise.all([
+    loadSettings(storage, events),
+    migrate(explainFullStorage(platform.sqlite, 'execute', 'script')),
+  ]);
   const db = createDatabase(platform.sqlite);
   const app = {
     platform,

@@ -127,3 +127,18 @@ test('with storage full, a restore says so, and finishes once there is room', as
   await page.goto('/feeds');
   await expect(card(page, 'The geese are back')).toBeVisible();
 });
+
+test('with storage full, a first visit says so, and opens once there is room', async ({
+  openProfile,
+  baseURL,
+}) => {
+  const page = await openProfile('device');
+  const session = await page.context().newCDPSession(page);
+  // Room for only some of the database's files.
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 200_000 });
+  await page.goto('/feeds');
+  await expect(shown(page, OUT_OF_STORAGE)).toBeVisible();
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await page.reload();
+  await expect(shown(page, 'Follow a site to begin')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { CONNECTION_PRAGMAS } from './sqlitePragmas.js';
 import { cacheStatements } from './statementCache.js';
 import loadSqlite from './wasm/index.mjs';
 
+const POOL_FILES = 6;
 const OPEN_ATTEMPTS = 100;
 const OPEN_PAUSE_MS = 50;
 
@@ -43,7 +44,10 @@ export async function openDatabase(turn) {
   const [sqlite] = await Promise.all([loadSqlite(), turn]);
   const { capi } = sqlite;
   openWithoutRoom();
-  const database = new (await openFilePool(sqlite)).OpfsSAHPoolDb('/library.db');
+  const pool = await openFilePool(sqlite);
+  // A first start that ran out of room leaves too few files, and the pool would never make the rest.
+  await pool.reserveMinimumCapacity(POOL_FILES);
+  const database = new pool.OpfsSAHPoolDb('/library.db');
   const lackedRoom = watchForFullDisk();
   // These files have no shared memory, so write-ahead logging needs the exclusive mode.
   database.exec(`PRAGMA locking_mode = EXCLUSIVE; ${CONNECTION_PRAGMAS}`);
@@ -52,6 +56,11 @@ export async function openDatabase(turn) {
     prepare: (sql) => database.prepare(sql),
     release: (statement) => statement.finalize(),
   });
+
+  function withCode(error) {
+    const code = capi.sqlite3_js_rc_str(error.resultCode);
+    return Object.assign(error, { code: /IOERR/.test(code) && lackedRoom() ? 'SQLITE_FULL' : code });
+  }
 
   function run([sql, params = []]) {
     try {
@@ -62,14 +71,21 @@ export async function openDatabase(turn) {
       return rows;
     } catch (error) {
       prepared.drop(sql);
-      const code = capi.sqlite3_js_rc_str(error.resultCode);
-      throw Object.assign(error, { code: /IOERR/.test(code) && lackedRoom() ? 'SQLITE_FULL' : code });
+      throw withCode(error);
+    }
+  }
+
+  function script(sql) {
+    try {
+      database.exec(sql);
+    } catch (error) {
+      throw withCode(error);
     }
   }
 
   return {
     execute: (statements) => statements.map(run),
-    script: (sql) => void database.exec(sql),
+    script,
     close: () => void database.close(),
     isInTransaction: () => database.isOpen() && !capi.sqlite3_get_autocommit(database.pointer),
   };

@@ -3,6 +3,8 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { addMicropubBlog } from '../../../demo/micropub/site.js';
+import { nodePlatform } from '../../../node/platform.js';
+import { createApp } from '../../../src/core/createApp.js';
 import { connectWithToken, likedOn } from '../../support/blogHelpers.js';
 import { backupText, restoreText } from '../../support/data/contents.js';
 import { finishUpkeep, PHOTO, postTitled } from '../../support/data/sampleLife.js';
@@ -160,4 +162,13 @@ test('opening writes nothing, so a full device can still be read, and cleared po
     assert.equal(statSync(join(folder, 'reader.db-wal')).size, 0);
     assert.deepEqual(await db.get('PRAGMA auto_vacuum'), { auto_vacuum: 2 });
   });
+});
+
+test('a migration that does not fit says so, and is done once there is room', async (t) => {
+  const folder = temporaryFolder(t);
+  const platform = nodePlatform(folder);
+  await platform.sqlite.script('PRAGMA max_page_count = 10');
+  await assert.rejects(createApp(platform), OUT_OF_STORAGE);
+  await platform.sqlite.close();
+  assert.deepEqual(await onDevice(folder, titles), []);
 });
