@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { InteractionManager, View } from 'react-native';
 import { isTab, navigationRef } from '../stores/navigation';
 import { useTheme } from '../theme';
+import { returnFocus } from './returnFocus';
 
 const EDGE = 24;
 const SWIPE_DISTANCE = 80;
@@ -24,6 +25,8 @@ export function Frame({ children, onTop }) {
     });
     Object.assign(document.body.style, { backgroundColor: colors.page });
   }, [dark, colors]);
+
+  useEffect(returnFocus, []);
 
   function end({ nativeEvent: { changedTouches } }) {
     const across = changedTouches[0].clientX - start.current.clientX;

@@ -11,6 +11,8 @@ import { isTab, navigationRef, openWaiting, stackOf, TABS } from '../stores/navi
 import { useTheme } from '../theme';
 import { Covered, Frame } from './Frame';
 import { linking, ROUTES } from './links';
+import { paneRouter } from './paneRouter';
+import { resumeReading } from './resume';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -31,7 +33,12 @@ const guarded = ({ children }) => <Boundary>{children}</Boundary>;
 function TabStack({ tab }) {
   return (
     <Covered when={!useIsFocused()}>
-      <Stack.Navigator initialRouteName={tab} screenOptions={STACK_OPTIONS} screenLayout={guarded}>
+      <Stack.Navigator
+        initialRouteName={tab}
+        screenOptions={STACK_OPTIONS}
+        screenLayout={guarded}
+        UNSTABLE_router={paneRouter}
+      >
         {ROUTES.filter(({ name }) => name === tab || !isTab(name)).map(
           ({ name, component, title, initialParams }) => (
             <Stack.Screen
@@ -57,6 +64,7 @@ export function Navigator() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={resumeReading()}
       documentTitle={DOCUMENT_TITLE}
       onReady={openWaiting}
     >

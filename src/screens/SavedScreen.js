@@ -13,7 +13,7 @@ export function SavedScreen({ route, navigation }) {
       <Segments
         options={tabs.map((tab) => ({ value: tab.key, label: tab.label }))}
         value={key}
-        onChange={(tab) => navigation.setParams({ tab })}
+        onChange={(tab) => navigation.setParams({ tab, post: undefined })}
       />
     </TabHeader>
   );

@@ -1,10 +1,9 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { Boundary } from '../components/Boundary';
 import { EmptyState } from '../components/States';
 import { lazyPart } from '../features/lazyPart';
-import { useBackButton } from '../platform/backButton';
 import { makeStyles, useLayout } from '../theme';
 
 const PRELOAD_DELAY_MS = 300;
@@ -31,7 +30,6 @@ export function SplitView({ sidebar, children }) {
   }, []);
 
   const close = () => navigation.setParams({ post: undefined });
-  useBackButton(close, useIsFocused() && Boolean(openPostId));
 
   // The reader keeps its place in the tree, so turning a tablet or a phone does not lose the post.
   return (
@@ -63,6 +61,11 @@ const useStyles = makeStyles(({ colors, scale }) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   fill: { flex: 1 },
   covered: { display: 'none' },
-  sidebar: { width: 280, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  sidebar: {
+    width: 280 * Math.max(1, scale),
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   list: { width: 380 * Math.max(1, scale), maxWidth: '46%', borderRightWidth: 1, borderColor: colors.border },
 }));

@@ -10,8 +10,9 @@ export const useReadingQueue = create(() => ({ owner: null, ids: [], focused: fa
 export function offerQueue(owner, ids, controls, { focused, reading }) {
   const current = useReadingQueue.getState();
   if (!focused && current.owner !== owner) return;
-  const order =
-    (reading || !focused) && current.owner === owner ? [...new Set([...current.ids, ...ids])] : ids;
+  // An order with no owner is from before a reload.
+  const holds = (reading || !focused) && (current.owner ?? owner) === owner;
+  const order = holds ? [...new Set([...current.ids, ...ids])] : ids;
   useReadingQueue.setState({ owner, ids: order, focused, refresh: undefined, ...controls });
 }
 

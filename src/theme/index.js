@@ -52,5 +52,6 @@ export function makeStyles(describe) {
 /** `split`: there is room for the reader beside a list. `wide`: for the folder tree too. */
 export function useLayout() {
   const { width } = useWindowDimensions();
-  return { split: width >= SPLIT_WIDTH, wide: width >= WIDE_WIDTH };
+  const { scale } = useTheme();
+  return { split: width >= SPLIT_WIDTH, wide: width >= WIDE_WIDTH * Math.max(1, scale) };
 }

@@ -5,11 +5,11 @@ import { useReadingQueue } from '../../stores/readingQueue';
 import { startSearch } from '../../stores/searchFocus';
 import { refreshByHand } from '../../stores/sources';
 
-/** With no post open, the list carries on from the last one read in it, or starts at its top. */
+/** With none of its posts open, the list carries on from the last one read in it, or starts at its top. */
 function step(direction) {
   const { front, lastPostId } = useReader.getState();
   const { ids, focused, openPost } = useReadingQueue.getState();
-  if (front) return front.step(direction);
+  if (front && (!focused || ids.includes(front.post.id))) return front.step(direction);
   const id = ids.includes(lastPostId) ? neighbourOf(ids, lastPostId, direction) : ids[0];
   if (focused && id) openPost(id);
 }

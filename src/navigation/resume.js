@@ -1,0 +1,2 @@
+// A phone has no reload.
+export const resumeReading = () => undefined;
