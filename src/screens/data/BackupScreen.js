@@ -2,17 +2,18 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/Field';
 import { Screen } from '../../components/Screen';
-import { ProgressBar } from '../../components/States';
+import { Loaded, ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
 import { backUp, openBackup, useBackupStatus, useBackupWork } from '../../stores/yourData';
 import { BackupContents } from './BackupContents';
-import { agoOrOn } from './syncWording';
+import { describeBackup } from './syncWording';
 
 const READING = { checking: 'Checking the file', restoring: 'Restoring' };
 
 export function BackupScreen() {
   const { step, progress, opened, failure } = useBackupWork();
-  const { lastBackupAt, unfinishedRestore } = useBackupStatus().data ?? {};
+  const status = useBackupStatus();
+  const { unfinishedRestore } = status.data ?? {};
   const restoreFailure = failure?.step in READING ? failure.message : null;
   const interruption =
     unfinishedRestore &&
@@ -33,9 +34,13 @@ export function BackupScreen() {
             onPress={backUp}
           />
           <ErrorText>{failure?.step === 'saving' && failure.message}</ErrorText>
-          <Text type="small" color="quiet" role="status">
-            {lastBackupAt ? `Last backed up ${agoOrOn(lastBackupAt)}.` : 'No backup yet.'}
-          </Text>
+          <Loaded query={status}>
+            {(backups) => (
+              <Text type="small" color="quiet" role="status">
+                {describeBackup(backups)}.
+              </Text>
+            )}
+          </Loaded>
         </Card>
       )}
       {opened ? (

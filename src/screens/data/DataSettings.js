@@ -9,18 +9,18 @@ import {
   useBackupStatus,
   useSyncStatus,
 } from '../../stores/yourData';
-import { agoOrOn, describeSync, NO_FOLDER_ACCESS } from './syncWording';
+import { describeBackup, describeSync, NO_FOLDER_ACCESS } from './syncWording';
 
 export function DataSettings() {
   const sync = useSyncStatus().data;
-  const lastBackupAt = useBackupStatus().data?.lastBackupAt;
+  const backups = useBackupStatus().data;
   const turnOn = async () => (await chooseSyncFolder()) && open('Sync');
   return (
     <Section title="Your data">
       <SwitchRow
         title="Sync"
         description={canSync() ? 'Through a folder that you pick in your own cloud drive.' : NO_FOLDER_ACCESS}
-        disabled={!canSync()}
+        disabled={!canSync() || !sync}
         value={sync?.isOn}
         onChange={(isOn) => (isOn ? turnOn() : turnSyncOff())}
       />
@@ -38,7 +38,7 @@ export function DataSettings() {
       )}
       <Row
         title="Backup and restore"
-        description={lastBackupAt ? `Last backed up ${agoOrOn(lastBackupAt)}` : 'No backup yet'}
+        description={backups && describeBackup(backups)}
         opens
         onPress={() => open('Backup')}
       />

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Row, SwitchRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
+import { useShowMore } from '../../components/useShowMore';
 import { CONTACT_DAYS } from '../../core/privacy';
 import { ageOf } from '../../formats/wording';
 import { changeSettings, getApp, useSetting } from '../../stores/app';
@@ -12,7 +12,6 @@ import { attempt } from '../../stores/feedback';
 import { eraseEverything, useContacts, useSyncStatus } from '../../stores/yourData';
 
 const FIRST_HOSTS = 8;
-const MORE_HOSTS = 100;
 
 const PLACES = Platform.select({
   web: {
@@ -54,7 +53,7 @@ export function PrivacyScreen() {
           description={
             sync?.isOn
               ? `What you sync is in “${sync.folderName}”, where the drive’s provider can read it.`
-              : 'Nothing: sync is off.'
+              : sync && 'Nothing: sync is off.'
           }
         />
       </Section>
@@ -66,22 +65,16 @@ export function PrivacyScreen() {
 }
 
 function Contacts({ contacts }) {
-  const [shown, setShown] = useState(FIRST_HOSTS);
+  const [shown, showMore] = useShowMore(contacts, FIRST_HOSTS);
   return (
     <Section title={`Contacted in the last ${CONTACT_DAYS} days`}>
       {contacts.length === 0 && (
         <Row title="No one" description="The app makes no request until you follow or save something." />
       )}
-      {contacts.slice(0, shown).map(({ host, purposes, lastAt }) => (
+      {shown.map(({ host, purposes, lastAt }) => (
         <Row key={host} title={host} description={purposes.join(', ')} value={ageOf(lastAt)} />
       ))}
-      {contacts.length > shown && (
-        <Button
-          look="plain"
-          label={`Show more (${contacts.length - shown})`}
-          onPress={() => setShown(shown + MORE_HOSTS)}
-        />
-      )}
+      {showMore}
       {contacts.length > 0 && (
         <Button
           look="plain"

@@ -12,3 +12,6 @@ export function describeSync({ isRunning, lastSyncedAt }) {
 
 export const NO_FOLDER_ACCESS =
   'This browser cannot open folders. Sync works in Chrome, Edge and the phone app.';
+
+export const describeBackup = ({ lastBackupAt }) =>
+  lastBackupAt ? `Last backed up ${agoOrOn(lastBackupAt)}` : 'No backup yet';

@@ -19,9 +19,10 @@ export function HiddenScreen() {
     label: nameOf(post),
     detail: post.sourceTitle,
   }));
+  const reload = () => (hidden.controls.showNew(), choices.reload());
   return (
     <Screen title="Hidden and blocked">
-      <Loaded query={hidden.error ? { error: hidden.error } : choices}>
+      <Loaded query={hidden.error ? { error: hidden.error, reload } : choices}>
         {([blocked, dismissed]) => (
           <>
             <Restorable

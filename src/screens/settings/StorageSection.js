@@ -1,5 +1,6 @@
 import { Section } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { Loaded } from '../../components/States';
 import { counted, sizeOf } from '../../formats/wording';
 import { getApp } from '../../stores/app';
 import { attempt, choose, confirm, toast } from '../../stores/feedback';
@@ -13,7 +14,7 @@ const AGES = [
 ];
 
 export function StorageSection() {
-  const { data: usage, reload } = useQuery((app) => app.storage.usage());
+  const query = useQuery((app) => app.storage.usage());
 
   async function clear() {
     const { storage } = getApp();
@@ -32,22 +33,22 @@ export function StorageSection() {
     if (!agreed) return;
     await storage.clearOldRead(days);
     toast(`Cleared ${counted(count, 'post')}`);
-    reload();
+    query.reload();
   }
 
   return (
-    <Section title="Storage">
-      <Row
-        title="Posts"
-        description={usage && counted(usage.posts, 'post')}
-        value={usage && sizeOf(usage.postBytes)}
-      />
-      <Row title="Saved pages, photos and books" value={usage && sizeOf(usage.fileBytes)} />
-      <Row
-        title="Clear old read posts"
-        description="Nothing is cleared unless you ask."
-        onPress={() => attempt(clear)}
-      />
-    </Section>
+    <Loaded query={query}>
+      {(usage) => (
+        <Section title="Storage">
+          <Row title="Posts" description={counted(usage.posts, 'post')} value={sizeOf(usage.postBytes)} />
+          <Row title="Saved pages, photos and books" value={sizeOf(usage.fileBytes)} />
+          <Row
+            title="Clear old read posts"
+            description="Nothing is cleared unless you ask."
+            onPress={() => attempt(clear)}
+          />
+        </Section>
+      )}
+    </Loaded>
   );
 }
