@@ -68,8 +68,8 @@ export function Chip({ text, count, icon, trailingIcon, selected, style, ...prop
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  segments: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
+const useStyles = makeStyles(({ colors, column }) => ({
+  segments: { ...column, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

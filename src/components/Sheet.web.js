@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { makeStyles, RADIUS, SCRIM } from '../theme';
+import { makeStyles, RADIUS, SCRIM, useLayout } from '../theme';
 import { SheetTitle } from './SheetTitle';
 
 export function Sheet({ title, tall, onClose, children }) {
   const styles = useStyles();
+  const { split } = useLayout();
   return (
     <Layer label={title} onClose={onClose}>
-      <View style={[styles.sheet, tall && { height: '75%' }]}>
+      <View style={[styles.sheet, split && styles.floating, tall && { height: '75%' }]}>
         <SheetTitle title={title} onClose={onClose} />
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </View>
@@ -43,6 +44,13 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+  },
+  // In a large window the bottom edge is far from both the eye and the pointer.
+  floating: {
+    marginBottom: 'auto',
+    maxWidth: 480,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
   },
   content: { paddingBottom: 16 },
 }));

@@ -3,7 +3,7 @@ import { PEOPLE_TABLES } from '../core/people';
 import { getApp } from './app';
 import { confirm, showMenu, toastWithUndo } from './feedback';
 import { open } from './navigation';
-import { setSaved } from './posts';
+import { saveAction } from './postActions';
 import { useQuery } from './useQuery';
 
 export const usePeopleQuery = (load, inputs) => useQuery(load, inputs, PEOPLE_TABLES);
@@ -15,8 +15,11 @@ export function useLatest({ data }) {
   return data ?? latest;
 }
 
-export const personName = (source) => source.author || source.title;
-export const writerOf = (post) => post.author || post.sourceTitle || 'Someone';
+// A blog engine's first account signs many a personal site, and names no one.
+const signed = (author) => !/^(admin(istrator)?|webmaster)$/i.test(author) && author;
+
+export const personName = (source) => signed(source.author) || source.title;
+export const writerOf = (post) => signed(post.author) || post.sourceTitle || 'Someone';
 
 export const openPerson = (id) => open('Person', { id });
 export const openThread = (id) => open('Thread', { id });
@@ -39,11 +42,7 @@ async function block(post, dialog) {
 
 export const showNeighbourMenu = (post) =>
   showMenu(writerOf(post), [
-    {
-      label: post.savedAt ? 'Remove from Read later' : 'Save for later',
-      icon: 'bookmark',
-      onPress: () => setSaved(post, !post.savedAt),
-    },
+    saveAction(post),
     {
       label: 'Hide',
       description: 'This post leaves your lists.',

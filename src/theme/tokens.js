@@ -23,7 +23,7 @@ export const PALETTES = {
     outline: '#94815F',
     primary: '#7F5536',
     onPrimary: '#FFFFFF',
-    tint: '#EEE2CE',
+    tint: '#E9DBC1',
     accent: '#4E6278',
     error: '#9E3F2A',
     highlight: '#CB936A52',

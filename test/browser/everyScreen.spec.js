@@ -15,10 +15,20 @@ function textOffTheSide() {
     .map((element) => element.textContent);
 }
 
+// What looks or is announced as a control, but is not where Tab goes.
+function controlsOutOfReach() {
+  const ROLES = /^(button|link|tab|switch|checkbox|radio|slider)$/;
+  return [...document.querySelectorAll('#root *')]
+    .filter((element) => ROLES.test(element.role) || getComputedStyle(element).cursor === 'pointer')
+    .filter((element) => element.checkVisibility() && !element.closest('[inert], [aria-disabled=true]'))
+    .filter((element) => !element.closest('[tabindex="0"]:is([role], button), a[href], input'))
+    .map((element) => element.outerHTML.slice(0, 200));
+}
+
 test('every screen is dark in the dark theme, and passes axe on a tablet', ({ page, web }) =>
   expectThemeEverywhere({ page, web }, 'Dark', TABLET));
 
-test('at text size 28 nothing runs off any screen, and each passes axe in the light theme', async ({
+test('at text size 28 nothing runs off any screen, Tab reaches every control, and each passes axe in the light theme', async ({
   page,
   web,
 }) => {
@@ -31,6 +41,7 @@ test('at text size 28 nothing runs off any screen, and each passes axe in the li
     await test.step(path, async () => {
       await visit(page, path);
       expect.soft(await page.evaluate(textOffTheSide), path).toEqual([]);
+      expect.soft(await page.evaluate(controlsOutOfReach), path).toEqual([]);
       await expectAccessible(page);
     });
   }

@@ -67,7 +67,7 @@ export const treeRows = (page) =>
     .evaluateAll((rows) =>
       rows.map(
         (row) =>
-          `${row.ariaLevel} ${row.querySelector('[role=button], button').innerText.split('\n').at(-1)}`,
+          `${row.ariaLevel} ${row.querySelector('button:not([aria-expanded])').innerText.split('\n').at(-1)}`,
       ),
     );
 

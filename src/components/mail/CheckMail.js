@@ -5,6 +5,7 @@ import { open } from '../../stores/navigation';
 import { useMailAccount, useMailCheck } from '../../stores/replies';
 import { useAction } from '../../stores/useAction';
 import { useNow } from '../../stores/useNow';
+import { GUTTER } from '../../theme';
 import { Button } from '../Button';
 import { Cluster } from '../Card';
 import { ErrorText } from '../Field';
@@ -45,7 +46,9 @@ export function CheckMail({ label }) {
           {online ? lastCheck : 'Offline'}
         </Text>
       </Cluster>
-      <ErrorText>{check.error ?? (isSignedIn && online && failure)}</ErrorText>
+      <View style={{ paddingHorizontal: GUTTER }}>
+        <ErrorText>{check.error ?? (isSignedIn && online && failure)}</ErrorText>
+      </View>
     </View>
   );
 }

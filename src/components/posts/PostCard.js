@@ -5,7 +5,8 @@ import { hostOf } from '../../formats/address';
 import { runsRightToLeft } from '../../formats/text/direction';
 import { ageOf } from '../../formats/wording';
 import { showMenu } from '../../stores/feedback';
-import { saveForLater, setSaved, toggleRead } from '../../stores/posts';
+import { cardActions } from '../../stores/postActions';
+import { saveForLater } from '../../stores/posts';
 import { GUTTER, makeStyles, RADIUS, SHADOW } from '../../theme';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -24,7 +25,7 @@ export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, m
   const unread = !post.readAt;
   const summary = search ? <Snippet post={post} search={search} /> : post.excerpt;
   const direction = runsRightToLeft(`${post.title} ${post.excerpt}`) && styles.rightToLeft;
-  const openMenu = () => showMenu(nameOf(post), [...usualActions(post), ...(menu?.(post) ?? [])]);
+  const openMenu = () => showMenu(nameOf(post), [...cardActions(post), ...(menu?.(post) ?? [])]);
 
   return (
     <SwipeRow icon="bookmark" label="Read later" onSwipe={() => saveForLater(post)}>
@@ -67,19 +68,6 @@ export const PostCard = memo(function PostCard({ post, badges, isOpen, onOpen, m
     </SwipeRow>
   );
 });
-
-const usualActions = (post) => [
-  {
-    label: post.readAt ? 'Mark as unread' : 'Mark as read',
-    icon: post.readAt ? 'ellipse' : 'checkmark-circle',
-    onPress: () => toggleRead(post),
-  },
-  {
-    label: post.savedAt ? 'Remove from Read later' : 'Save for later',
-    icon: 'bookmark',
-    onPress: () => setSaved(post, !post.savedAt),
-  },
-];
 
 function Badges({ badges }) {
   const styles = useStyles();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Cluster, Section } from '../../components/Card';
 import { SearchField } from '../../components/Field';
 import { ScrollColumn } from '../../components/Screen';
 import { Chip, Choice } from '../../components/Segments';
-import { GUTTER, makeStyles } from '../../theme';
+import { GUTTER } from '../../theme';
+import { SearchBar } from '../people/SearchBar';
 import { Discussed, DiscussionResults } from './Discussions';
 import { Recommendations } from './Recommendations';
 import { SiteResults } from './SiteResults';
@@ -19,7 +19,6 @@ const SUBJECTS = ['Life', 'Essays', 'Books', 'Food', 'Travel', 'History', 'Scien
   'Money', 'Technology', 'Programming', 'News'];
 
 export function Discover({ people }) {
-  const styles = useStyles();
   const [text, setText] = useState('');
   const [scope, setScope] = useState('sites');
   // What is on the device is searched as the user types. Words leave it only when they are submitted.
@@ -33,18 +32,16 @@ export function Discover({ people }) {
 
   return (
     <>
-      <View style={styles.bar}>
-        <View style={styles.field}>
-          <SearchField
-            label="Search blogs and news"
-            maxLength={LONGEST_QUERY}
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={search.submit}
-          />
-          {Boolean(words) && <Choice label="Search in" options={SCOPES} value={scope} onChange={setScope} />}
-        </View>
-      </View>
+      <SearchBar>
+        <SearchField
+          label="Search blogs and news"
+          maxLength={LONGEST_QUERY}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={search.submit}
+        />
+        {Boolean(words) && <Choice label="Search in" options={SCOPES} value={scope} onChange={setScope} />}
+      </SearchBar>
       {words ? (
         scope === 'sites' ? (
           <SiteResults {...search} />
@@ -56,7 +53,7 @@ export function Discover({ people }) {
           <Recommendations followsPeople={people.length > 0} />
           <Discussed />
           <Section title="Browse by subject" footnote="From the list of writers that comes with the app.">
-            <Cluster style={styles.subjects}>
+            <Cluster style={{ paddingHorizontal: GUTTER, paddingVertical: 8, rowGap: 0 }}>
               {SUBJECTS.map((subject) => (
                 <Chip key={subject} text={subject} onPress={() => (setScope('sites'), setText(subject))} />
               ))}
@@ -67,9 +64,3 @@ export function Discover({ people }) {
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors, column }) => ({
-  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
-  field: { ...column, paddingHorizontal: GUTTER, paddingVertical: 8, gap: 2 },
-  subjects: { paddingHorizontal: GUTTER, paddingVertical: 8, rowGap: 0 },
-}));

@@ -48,13 +48,14 @@ function Topic({ words }) {
 
   const help = service
     ? `These words are sent to ${hostOf(service.address)} as a news search, about once an hour.`
-    : names &&
-      `The app reads ${counted(names.length, 'news feed')} and keeps the stories that mention these words:`;
+    : names && `The app keeps the stories that mention it, from these ${counted(names.length, 'news feed')}:`;
   return (
     <Card title={`Follow “${words}” as a topic`} help={help}>
       {!service && names && (
         <>
-          <Text type="small">{names.join(', ')}.</Text>
+          <Text type="meta" color="quiet">
+            {names.join(', ')}.
+          </Text>
           <Chip
             icon="language"
             trailingIcon="chevron-down"

@@ -1,10 +1,10 @@
 import { Row } from '../../components/Row';
 import { unreadIn } from '../../core/sources/folderTree';
-import { open } from '../../stores/navigation';
-import { FolderTree } from './FolderTree';
+import { FolderTree, useUnfolded } from './FolderTree';
 
 /** Chooses what Feeds lists. `shown` and `onChoose` speak in `{ folder, source }` ids. */
-export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose, onLeave }) {
+export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose }) {
+  useUnfolded(tree, shown);
   const unread = (sourceIds) => unreadIn(sourceIds, counts) || undefined;
   const rowProps = ({ folder, source }) => ({
     value: unread(folder?.sourceIds ?? [source.id]),
@@ -16,12 +16,6 @@ export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose, onLeave 
 
   return (
     <>
-      <Row
-        title="Manage sources and folders"
-        icon="create"
-        opens
-        onPress={() => (onLeave?.(), open('Sources'))}
-      />
       <Row
         title="All posts"
         icon="albums"

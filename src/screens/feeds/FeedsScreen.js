@@ -5,6 +5,7 @@ import { SearchField } from '../../components/Field';
 import { HeaderBar, TabHeader } from '../../components/Header';
 import { PostList } from '../../components/posts/PostList';
 import { RefreshStatus } from '../../components/RefreshStatus';
+import { Row } from '../../components/Row';
 import { Screen, ScrollColumn } from '../../components/Screen';
 import { Chip } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
@@ -21,6 +22,8 @@ import { FeedPicker } from './FeedPicker';
 import { FirstSteps } from './FirstSteps';
 import { isLargeTree } from './FolderTree';
 import { SourceSummary } from './SourceSummary';
+
+const MANAGE = 'Manage sources and folders';
 
 export function FeedsScreen({ route, navigation }) {
   return (
@@ -81,8 +84,7 @@ function Feeds({ tree, params, onChoose }) {
       counts={counts}
       unreadOnly={unreadOnly}
       shown={{ folder: folder?.id, source: source?.id }}
-      onChoose={(choice) => (close(), onChoose(choice))}
-      onLeave={close}
+      onChoose={(choice) => (close(), onChoose({ ...choice, post: undefined }))}
     />
   );
 
@@ -139,6 +141,7 @@ function Feeds({ tree, params, onChoose }) {
           />
           {picking && (
             <Sheet title="Show posts from" tall={isLargeTree(tree)} onClose={close}>
+              <Row title={MANAGE} icon="create" opens onPress={() => (close(), open('Sources'))} />
               {picker}
             </Sheet>
           )}
@@ -151,7 +154,10 @@ function Feeds({ tree, params, onChoose }) {
 function Sidebar({ children }) {
   return (
     <>
-      <TabHeader title="Feeds" />
+      <TabHeader
+        title="Feeds"
+        actions={<IconButton icon="create" caption="Manage" label={MANAGE} onPress={() => open('Sources')} />}
+      />
       <ScrollView>{children}</ScrollView>
     </>
   );

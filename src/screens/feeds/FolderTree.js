@@ -1,13 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { SearchField } from '../../components/Field';
-import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Row';
 import { fold } from '../../core/search/searchWords';
 import { foldersUnder } from '../../core/sources/folderTree';
 import { GUTTER } from '../../theme';
+import { TreeRow } from './TreeRow';
 
 const SOURCES_AT_ONCE = 50;
 const FEW_SOURCES = 40;
@@ -19,8 +19,19 @@ const useLimits = create(() => ({}));
 /** True when the tree starts folded, with a field to find a source by name. */
 export const isLargeTree = (tree) => tree.sourceIds.length > FEW_SOURCES;
 
+/** Unfolds the folders that the `folder` or `source` with this id lies in, each time another is chosen. */
+export function useUnfolded(tree, { folder, source }) {
+  const holders = foldersUnder(tree)
+    .filter((node) => node.sourceIds.includes(source) || foldersUnder(node).some(({ id }) => id === folder))
+    .map(({ id }) => id)
+    .join();
+  useEffect(() => {
+    if (holders) useOpened.setState(Object.fromEntries(holders.split(',').map((id) => [id, true])));
+  }, [holders]);
+}
+
 /**
- * Nested folders and their sources. `rowProps({ folder, source })` gives each Row its action and value,
+ * Nested folders and their sources. `rowProps({ folder, source })` gives each TreeRow its action and value,
  * and `isListed(source)` can leave sources out.
  */
 export function FolderTree({ tree, rowProps, isListed = () => true }) {
@@ -50,15 +61,6 @@ export function FolderTree({ tree, rowProps, isListed = () => true }) {
       .filter((source) => fold(`${source.title} ${source.feedUrl}`).includes(wanted));
   const rows = wanted ? sourceRows({ id: 'found' }, found(), 0) : rowsUnder(tree, 0);
 
-  const toggle = (folder) => (
-    <IconButton
-      icon={isOpen(folder) ? 'chevron-down' : 'chevron-forward'}
-      label={`${isOpen(folder) ? 'Collapse' : 'Expand'} ${folder.name}`}
-      aria-expanded={isOpen(folder)}
-      onPress={() => useOpened.setState({ [folder.id]: !isOpen(folder) })}
-    />
-  );
-
   return (
     <View>
       {isLargeTree(tree) && (
@@ -80,12 +82,10 @@ export function FolderTree({ tree, rowProps, isListed = () => true }) {
                 onPress={() => useLimits.setState({ [node.id]: limitOf(node) + 4 * SOURCES_AT_ONCE })}
               />
             ) : (
-              <Row
-                depth={depth}
-                title={folder?.name ?? source.title}
-                icon="folder"
-                leading={source && <Avatar uri={source.avatarUrl} name={source.title} size={22} />}
-                control={folder && toggle(folder)}
+              <TreeRow
+                {...{ folder, source, depth }}
+                isOpen={folder && isOpen(folder)}
+                onToggle={() => useOpened.setState({ [folder.id]: !isOpen(folder) })}
                 {...rowProps({ folder, source })}
               />
             )}

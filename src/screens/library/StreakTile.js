@@ -43,7 +43,7 @@ export function StreakTile() {
 }
 
 const useStyles = makeStyles(() => ({
-  tile: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6, gap: 0 },
+  tile: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6, gap: 0, columnGap: 12 },
   part: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   streak: { flexGrow: 1, gap: 10 },
   words: { flexShrink: 1 },

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Card, Cluster } from '../../components/Card';
+import { Card, Section } from '../../components/Card';
 import { ErrorText } from '../../components/Field';
 import { CheckMail } from '../../components/mail/CheckMail';
+import { Row } from '../../components/Row';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { changeSettings, getApp, useSetting } from '../../stores/app';
@@ -40,53 +41,36 @@ export function MailboxSection({ onConnected }) {
   }
 
   return (
-    <Card title="Mailbox" help={HELP}>
-      <Loaded query={query}>
-        {(account) => {
-          const showsForm = isChanging || account?.status !== 'connected';
-          return (
-            <>
-              {account?.status === 'needsSignIn' && (
-                <ErrorText>{account.refusal ?? 'Enter your password on this device.'}</ErrorText>
-              )}
-              {showsForm ? (
-                <MailboxForm
-                  key={account?.details.address}
-                  mailbox={account?.details}
-                  onConnected={connected}
-                />
-              ) : (
-                <>
-                  <Text strong>Connected as {account.details.address}</Text>
-                  <CheckMail label="Check mail" />
-                </>
-              )}
-              {account ? (
-                <Cluster>
-                  {account.status === 'connected' && (
-                    <Button
-                      look="outlined"
-                      label={isChanging ? 'Cancel' : 'Change'}
-                      hint={isChanging ? 'Cancel' : 'Change mailbox'}
-                      onPress={() => setChanging(!isChanging)}
-                    />
-                  )}
-                  <Button
-                    look="outlined"
-                    danger
-                    label="Disconnect"
-                    hint="Disconnect mailbox"
-                    onPress={disconnect}
-                  />
-                </Cluster>
-              ) : (
-                <MailAppChoice onChosen={onConnected} />
-              )}
-            </>
-          );
-        }}
-      </Loaded>
-    </Card>
+    <Loaded query={query}>
+      {(account) =>
+        account?.status === 'connected' && !isChanging ? (
+          <Connected address={account.details.address} onChange={() => setChanging(true)} />
+        ) : (
+          <Card title="Mailbox" help={HELP}>
+            {account?.status === 'needsSignIn' && (
+              <ErrorText>{account.refusal ?? 'Enter your password on this device.'}</ErrorText>
+            )}
+            <MailboxForm key={account?.details.address} mailbox={account?.details} onConnected={connected} />
+            {!account && <MailAppChoice onChosen={onConnected} />}
+            {isChanging && <Button look="plain" label="Cancel" onPress={() => setChanging(false)} />}
+            {account?.status === 'needsSignIn' && (
+              <Button look="plain" danger label="Disconnect" hint="Disconnect mailbox" onPress={disconnect} />
+            )}
+          </Card>
+        )
+      }
+    </Loaded>
+  );
+}
+
+function Connected({ address, onChange }) {
+  return (
+    <Section title="Mailbox" footnote={HELP}>
+      <Row icon="mail" title={address} description="Connected" />
+      <CheckMail label="Check mail" />
+      <Row icon="options" title="Change" label="Change mailbox" opens onPress={onChange} />
+      <Row icon="log-out" title="Disconnect" label="Disconnect mailbox" danger onPress={disconnect} />
+    </Section>
   );
 }
 

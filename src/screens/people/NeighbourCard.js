@@ -13,6 +13,9 @@ import { openPerson, openThread, showNeighbourMenu, writerOf } from '../../store
 import { startReply } from '../../stores/replies';
 import { makeStyles, RADIUS } from '../../theme';
 
+// Few words can still run to many lines, as a list of links does.
+const MOST_LINES = 18;
+
 /** A blog post as something that its writer said. `post` has its `wholeHtml`, `answers` and maybe `replyCount`. */
 export const NeighbourCard = memo(function NeighbourCard({ post, isOpen, onOpen }) {
   const like = useLike(post);
@@ -74,7 +77,7 @@ function Words({ post, onOpen }) {
             {title}
           </Tappable>
         )}
-        <HtmlText html={post.wholeHtml} />
+        <HtmlText html={post.wholeHtml} numberOfLines={MOST_LINES} />
         {picture}
       </>
     );

@@ -1,11 +1,17 @@
+import { useState } from 'react';
+import { SearchField } from '../../components/Field';
 import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Row';
-import { Loaded } from '../../components/States';
+import { EmptyState, Loaded } from '../../components/States';
+import { fold } from '../../core/search/searchWords';
 import { siteOf } from '../../formats/address';
 import { ageOf } from '../../formats/wording';
 import { openPerson, personName, usePeopleQuery } from '../../stores/people';
 import { NoPeople } from './NoPeople';
 import { RowList } from './RowList';
+import { SearchBar } from './SearchBar';
+
+const FEW_PEOPLE = 12;
 
 const byName = (a, b) => personName(a).localeCompare(personName(b));
 
@@ -13,20 +19,36 @@ export function PeopleList({ people: unblocked }) {
   const everyone = usePeopleQuery(async (app) => (await app.people.list()).sort(byName));
   const shownIds = new Set(unblocked.map(({ id }) => id));
   const standing = ({ id, lastItemAt }) => (shownIds.has(id) ? lastItemAt && ageOf(lastItemAt) : 'Blocked');
+  const [typed, setTyped] = useState('');
+  const wanted = fold(typed.trim());
+  const isWanted = (person) =>
+    fold(`${personName(person)} ${person.title} ${person.feedUrl}`).includes(wanted);
+  const empty = wanted ? (
+    <EmptyState icon="search" title="No one has that name" />
+  ) : (
+    <NoPeople title="No people yet" />
+  );
   return (
     <Loaded query={everyone}>
       {(people) => (
-        <RowList items={people} keyOf={(person) => person.id} empty={<NoPeople title="No people yet" />}>
-          {(person) => (
-            <PersonRow
-              person={person}
-              description={
-                person.title === personName(person) ? siteOf(person.url ?? person.feedUrl) : person.title
-              }
-              value={standing(person)}
-            />
+        <>
+          {(people.length > FEW_PEOPLE || Boolean(typed)) && (
+            <SearchBar>
+              <SearchField label="Find a person" value={typed} onChangeText={setTyped} />
+            </SearchBar>
           )}
-        </RowList>
+          <RowList items={people.filter(isWanted)} keyOf={(person) => person.id} empty={empty}>
+            {(person) => (
+              <PersonRow
+                person={person}
+                description={
+                  person.title === personName(person) ? siteOf(person.url ?? person.feedUrl) : person.title
+                }
+                value={standing(person)}
+              />
+            )}
+          </RowList>
+        </>
       )}
     </Loaded>
   );

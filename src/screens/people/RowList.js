@@ -7,6 +7,7 @@ export function RowList({ items, keyOf, header, empty, children }) {
   return (
     <FlatList
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

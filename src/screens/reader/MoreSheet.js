@@ -1,20 +1,14 @@
 import { nameOf } from '../../core/reading/citation';
-import { copy, share, visitLink } from '../../stores/links';
-import { toggleRead } from '../../stores/posts';
+import { linkActions, readAction } from '../../stores/postActions';
 import { ActionSheet, SheetAction } from './ActionSheet';
 import { AreaActions } from './AreaActions';
 
 export function MoreSheet({ post, passage, fullText, onClose }) {
-  const { url } = post;
   return (
     <ActionSheet title={nameOf(post)} onClose={onClose}>
-      {Boolean(url) && (
-        <>
-          <SheetAction icon="open" label="Open original" onPress={() => visitLink(url)} />
-          <SheetAction icon="share" label="Share" onPress={() => share({ url, title: nameOf(post) })} />
-          <SheetAction icon="link" label="Copy link" onPress={() => copy(url, 'Link copied')} />
-        </>
-      )}
+      {linkActions(post).map((action) => (
+        <SheetAction key={action.label} {...action} />
+      ))}
       {fullText.available && (
         <SheetAction
           icon="document-text"
@@ -23,11 +17,7 @@ export function MoreSheet({ post, passage, fullText, onClose }) {
           onPress={() => fullText.choose(!fullText.wanted)}
         />
       )}
-      <SheetAction
-        icon={post.readAt ? 'ellipse' : 'checkmark-circle'}
-        label={post.readAt ? 'Mark as unread' : 'Mark as read'}
-        onPress={() => toggleRead(post)}
-      />
+      <SheetAction {...readAction(post)} />
       <AreaActions place="more" post={post} passage={passage} Action={SheetAction} />
     </ActionSheet>
   );

@@ -3,12 +3,14 @@ import { Slot } from '../../components/Boundary';
 import { Icon } from '../../components/Icon';
 import { Avatar } from '../../components/Picture';
 import { Banner } from '../../components/States';
+import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { episodeOf, videoOf } from '../../core/reading/media';
 import { hostOf } from '../../formats/address';
 import { runsRightToLeft } from '../../formats/text/direction';
 import { formatDate } from '../../formats/wording';
 import { visitLink } from '../../stores/links';
+import { open } from '../../stores/navigation';
 import { makeStyles, RADIUS } from '../../theme';
 import { EpisodeCard } from './EpisodeCard';
 import { FullTextSwitch } from './FullTextSwitch';
@@ -27,7 +29,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost, onShowEnd }) 
 
   return (
     <View style={styles.heading}>
-      <View style={styles.masthead}>
+      <Masthead post={post}>
         <Avatar uri={post.avatarUrl} name={source} size={36} />
         <View style={styles.grow}>
           <Text
@@ -45,7 +47,7 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost, onShowEnd }) 
           </Text>
         </View>
         {Boolean(post.paywalled) && <Icon name="lock-closed" size={16} color="quiet" label="Paywalled" />}
-      </View>
+      </Masthead>
       {Boolean(post.title) && (
         <Text type="display" heading={1} selectable style={[styles.title, styles[dir]]} dir={dir}>
           {post.title}
@@ -72,6 +74,18 @@ export function PostHeading({ post, fullText, isEmpty, onOpenPost, onShowEnd }) 
         <Text color="quiet">The feed gives no text for this post.</Text>
       )}
     </View>
+  );
+}
+
+/** Leads to a followed post's writer, or to its source's settings. */
+function Masthead({ post, children }) {
+  const styles = useStyles();
+  if (!post.inFeed) return <View style={styles.masthead}>{children}</View>;
+  const screen = post.sourceKind === 'person' ? 'Person' : 'Source';
+  return (
+    <Tappable role="link" onPress={() => open(screen, { id: post.sourceId })} style={styles.masthead}>
+      {children}
+    </Tappable>
   );
 }
 

@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useShowMore } from '../../components/useShowMore';
 import { checkHealth, findSuccessor } from '../../core/sources/health';
 import { UserError } from '../../formats/UserError';
 import { counted, dateOf } from '../../formats/wording';
@@ -17,6 +18,8 @@ import { SOURCE_TABLES, unfollow } from '../../stores/sources';
 import { useAction } from '../../stores/useAction';
 import { useQuery } from '../../stores/useQuery';
 import { GUTTER } from '../../theme';
+
+const FIRST_SOURCES = 20;
 
 const GROUPS = [
   ['broken', 'Broken', (source) => `${source.failure} Failed ${source.failCount} times in a row.`],
@@ -32,15 +35,23 @@ export function HealthScreen() {
           const groups = GROUPS.filter(([key]) => health[key].length > 0);
           if (groups.length === 0) return <AllWell total={health.total} />;
           return groups.map(([key, title, describe]) => (
-            <Section key={key} title={title}>
-              {health[key].map((source) => (
-                <Trouble key={source.id} source={source} cause={describe(source)} broken={key === 'broken'} />
-              ))}
-            </Section>
+            <Group key={key} sources={health[key]} broken={key === 'broken'} {...{ title, describe }} />
           ));
         }}
       </Loaded>
     </Screen>
+  );
+}
+
+function Group({ title, sources, describe, broken }) {
+  const [shown, showMore] = useShowMore(sources, FIRST_SOURCES);
+  return (
+    <Section title={`${title} (${sources.length})`}>
+      {shown.map((source) => (
+        <Trouble key={source.id} source={source} cause={describe(source)} broken={broken} />
+      ))}
+      {showMore}
+    </Section>
   );
 }
 

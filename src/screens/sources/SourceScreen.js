@@ -17,9 +17,10 @@ const KINDS = [
 ];
 
 export function SourceScreen({ route, navigation }) {
+  const query = useSource(route.params.id);
   return (
-    <Screen title="Source">
-      <Loaded query={useSource(route.params.id)}>
+    <Screen title={query.data?.title ?? 'Source'}>
+      <Loaded query={query}>
         {(source) =>
           source && !source.deleted ? (
             <SourceForm source={source} onUnfollowed={navigation.goBack} />

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { MINUTE } from '../../core/clock';
 import { formatDate } from '../../formats/wording';
 import { useSetting } from '../../stores/app';
+import { open } from '../../stores/navigation';
 import { useNow } from '../../stores/useNow';
 import { useQuery } from '../../stores/useQuery';
 
@@ -15,7 +17,8 @@ const greetingAt = (hour) => (hour < 12 ? 'Good morning' : hour < 18 ? 'Good aft
 /** The clock and the weather. The card is as tall without the weather, so its arrival moves nothing. */
 export function Briefing() {
   const now = useNow();
-  const inputs = [useSetting('weather'), Math.floor(now / WEATHER_CHECKED_EVERY)];
+  const weatherChoice = useSetting('weather');
+  const inputs = [weatherChoice, Math.floor(now / WEATHER_CHECKED_EVERY)];
   const { data: weather } = useQuery((app) => app.weather.current(), inputs);
   return (
     <Card
@@ -38,6 +41,9 @@ export function Briefing() {
         </Text>
       </View>
       {weather && <Weather {...weather} />}
+      {!weatherChoice && (
+        <IconButton icon="partly-sunny" caption="Add weather" onPress={() => open('Weather')} />
+      )}
     </Card>
   );
 }
