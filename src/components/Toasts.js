@@ -12,7 +12,16 @@ const CONFIG = { pill: (toast) => (toast.isVisible ? <Pill {...toast} /> : null)
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + ABOVE_BARS} swipeable={false} />;
+  // Until the first toast, the library draws its own type unseen, and Tab would stop on it.
+  return (
+    <Toast
+      type="pill"
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_BARS}
+      swipeable={false}
+    />
+  );
 }
 
 function Pill({ text1: message, props: { actions }, hide }) {
