@@ -6,11 +6,6 @@ import { FolderTree, useUnfolded } from './FolderTree';
 export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose }) {
   useUnfolded(tree, shown);
   const unread = (sourceIds) => unreadIn(sourceIds, counts) || undefined;
-  const rowProps = ({ folder, source }) => ({
-    value: unread(folder?.sourceIds ?? [source.id]),
-    selected: folder ? folder.id === shown.folder : source.id === shown.source,
-    onPress: () => onChoose({ folder: folder?.id, source: source?.id }),
-  });
   const withUnread = new Set(counts.map((row) => row.sourceId));
   const isListed = ({ id }) => !unreadOnly || withUnread.has(id) || id === shown.source;
 
@@ -23,7 +18,13 @@ export function FeedPicker({ tree, counts, unreadOnly, shown, onChoose }) {
         selected={!shown.folder && !shown.source}
         onPress={() => onChoose({ folder: undefined, source: undefined })}
       />
-      <FolderTree tree={tree} rowProps={rowProps} isListed={isListed} />
+      <FolderTree
+        tree={tree}
+        countOf={unread}
+        selectedId={shown.source ?? shown.folder}
+        onPress={({ folder, source }) => onChoose({ folder: folder?.id, source: source?.id })}
+        isListed={isListed}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '../../components/Button';
@@ -15,6 +15,7 @@ const FEW_SOURCES = 40;
 // By folder id, and kept from one opening of the tree to the next.
 const useOpened = create(() => ({}));
 const useLimits = create(() => ({}));
+const setOpened = (id, isOpen) => useOpened.setState({ [id]: isOpen });
 
 /** True when the tree starts folded, with a field to find a source by name. */
 export const isLargeTree = (tree) => tree.sourceIds.length > FEW_SOURCES;
@@ -31,10 +32,10 @@ export function useUnfolded(tree, { folder, source }) {
 }
 
 /**
- * Nested folders and their sources. `rowProps({ folder, source })` gives each TreeRow its action and value,
- * and `isListed(source)` can leave sources out.
+ * Nested folders and their sources. `onPress` gets a row's `{ folder, source }`. Optional: `countOf(sourceIds)`
+ * for the number beside each, `selectedId`, and `isListed(source)`, which can leave sources out.
  */
-export function FolderTree({ tree, rowProps, isListed = () => true }) {
+export function FolderTree({ tree, onPress, countOf, selectedId, isListed = () => true }) {
   const [opened, limits] = [useOpened(), useLimits()];
   const [typed, setTyped] = useState('');
   const isOpen = (folder) => opened[folder.id] ?? !isLargeTree(tree);
@@ -61,6 +62,12 @@ export function FolderTree({ tree, rowProps, isListed = () => true }) {
       .filter((source) => fold(`${source.title} ${source.feedUrl}`).includes(wanted));
   const rows = wanted ? sourceRows({ id: 'found' }, found(), 0) : rowsUnder(tree, 0);
 
+  const latestPress = useRef(null);
+  useEffect(() => {
+    latestPress.current = (id) => onPress(rows.find(({ key }) => key === id));
+  });
+  const press = useCallback((id) => latestPress.current(id), []);
+
   return (
     <View>
       {isLargeTree(tree) && (
@@ -73,24 +80,31 @@ export function FolderTree({ tree, rowProps, isListed = () => true }) {
       )}
       {Boolean(wanted) && rows.length === 0 && <Row title="No source has that name" />}
       <View role="list" aria-label="Folders and sources">
-        {rows.map(({ key, folder, source, node, left, depth }) => (
-          <View key={key} role="listitem" aria-level={depth + 1}>
-            {left ? (
+        {rows.map(({ key, folder, source, node, left, depth }) =>
+          left ? (
+            <View key={key} role="listitem" aria-level={depth + 1}>
               <Button
                 look="plain"
                 label={`Show more (${left} left)`}
                 onPress={() => useLimits.setState({ [node.id]: limitOf(node) + 4 * SOURCES_AT_ONCE })}
               />
-            ) : (
-              <TreeRow
-                {...{ folder, source, depth }}
-                isOpen={folder && isOpen(folder)}
-                onToggle={() => useOpened.setState({ [folder.id]: !isOpen(folder) })}
-                {...rowProps({ folder, source })}
-              />
-            )}
-          </View>
-        ))}
+            </View>
+          ) : (
+            <TreeRow
+              key={key}
+              id={key}
+              name={folder?.name ?? source.title}
+              avatarUrl={source?.avatarUrl}
+              isFolder={Boolean(folder)}
+              isOpen={folder && isOpen(folder)}
+              depth={depth}
+              count={countOf?.(folder?.sourceIds ?? [key])}
+              selected={key === selectedId}
+              onToggle={setOpened}
+              onPress={press}
+            />
+          ),
+        )}
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Avatar } from '../../components/Picture';
@@ -8,50 +9,66 @@ import { GUTTER, makeStyles, TARGET } from '../../theme';
 const INDENT = 14;
 const DEEPEST_INDENT = 6;
 
-/** One line of the folder tree: a `folder` after the arrow that unfolds it, or a `source` after its picture. */
-export function TreeRow({ folder, source, depth, isOpen, onToggle, value, selected, onPress }) {
+/**
+ * One line of the folder tree: a folder after the arrow that unfolds it, or a source after its picture.
+ * It takes plain values, so that a refresh draws only the rows whose count has changed.
+ */
+export const TreeRow = memo(function TreeRow({
+  id,
+  name,
+  avatarUrl,
+  isFolder,
+  isOpen,
+  depth,
+  count,
+  selected,
+  onToggle,
+  onPress,
+}) {
   const styles = useStyles();
   return (
     <View
+      role="listitem"
+      aria-level={depth + 1}
       style={[
         styles.row,
         selected && styles.selected,
         { paddingLeft: 5 + INDENT * Math.min(depth, DEEPEST_INDENT) },
       ]}
     >
-      {folder && (
+      {isFolder && (
         <IconButton
           icon={isOpen ? 'chevron-down' : 'chevron-forward'}
           color="primary"
-          label={`${isOpen ? 'Collapse' : 'Expand'} ${folder.name}`}
+          label={`${isOpen ? 'Collapse' : 'Expand'} ${name}`}
           aria-expanded={isOpen}
-          onPress={onToggle}
+          onPress={() => onToggle(id, !isOpen)}
         />
       )}
-      <Tappable aria-current={selected} onPress={onPress} style={styles.body}>
-        {source && (
+      <Tappable aria-current={selected} onPress={() => onPress(id)} style={styles.body}>
+        {!isFolder && (
           <View style={styles.picture}>
-            <Avatar uri={source.avatarUrl} name={source.title} size={22} />
+            <Avatar uri={avatarUrl} name={name} size={22} />
           </View>
         )}
         <Text
           type="label"
-          strong={Boolean(folder)}
+          strong={isFolder}
           color={selected ? 'primary' : 'text'}
           numberOfLines={1}
           style={styles.name}
         >
-          {folder?.name ?? source.title}
+          {name}
         </Text>
-        {Boolean(value) && (
+        {count > 0 && (
           <Text type="small" color="quiet" style={styles.count}>
-            {value}
+            {count}
           </Text>
         )}
       </Tappable>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row' },

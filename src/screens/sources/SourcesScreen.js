@@ -37,10 +37,8 @@ export function SourcesScreen() {
             ) : (
               <FolderTree
                 tree={tree}
-                rowProps={({ folder, source }) =>
-                  folder
-                    ? { onPress: () => editFolder(folder, tree) }
-                    : { onPress: () => open('Source', { id: source.id }) }
+                onPress={({ folder, source }) =>
+                  folder ? editFolder(folder, tree) : open('Source', { id: source.id })
                 }
               />
             )}
