@@ -54,7 +54,8 @@ export async function readSample(page, web, post, blogFields) {
 /** Opens the first posts in Feeds, and resolves to their titles. */
 export async function readPosts(page, count) {
   const titles = [];
-  await openTab(page, 'Feeds');
+  // A tap on the tab in front pops its stack a frame later, which would close the first post.
+  if (!page.url().includes('/feeds')) await openTab(page, 'Feeds');
   for (let index = 0; index < count; index += 1) {
     await cards(page)
       .filter({ has: page.locator('img') })
