@@ -1,13 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
-import { open } from './navigation';
+import { navigationRef, open } from './navigation';
 
 const useWanted = create(() => ({ wanted: false }));
 
-/** Goes to the search field from anywhere, as the / key does. */
+/** Goes to the search field from anywhere, as the / key does. In Feeds, the folder or source shown stays. */
 export function startSearch() {
   useWanted.setState({ wanted: true });
-  open('Feeds');
+  const { name, params } = navigationRef.getCurrentRoute();
+  open('Feeds', name === 'Feeds' ? { ...params, post: undefined } : undefined);
 }
 
 /** The ref for that field. */

@@ -205,8 +205,10 @@ test('on a tablet the keys walk the list beside the reader', async ({ page, web 
   await page.keyboard.press('?');
   await expect(page.getByRole('dialog')).toContainText('Open original');
   await page.keyboard.press('Escape');
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
   await page.keyboard.press('/');
   await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(page).toHaveURL(/\/feeds\?source=\w+$/);
   await page.keyboard.type('jk');
   await expect(page.getByRole('searchbox')).toHaveValue('jk');
 });
