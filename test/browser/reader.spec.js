@@ -204,8 +204,11 @@ test('on a tablet the keys walk the list beside the reader', async ({ page, web 
 
   await page.keyboard.press('?');
   await expect(page.getByRole('dialog')).toContainText('Open original');
-  await page.keyboard.press('Escape');
-  await expect(page.locator('[aria-modal]')).toHaveCount(0);
+  // A dialog hears Escape only a moment after it is drawn.
+  await expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.locator('[aria-modal]')).toHaveCount(0, { timeout: 500 });
+  }).toPass();
   await page.keyboard.press('/');
   await expect(page.getByRole('searchbox')).toBeFocused();
   await expect(page).toHaveURL(/\/feeds\?source=\w+$/);

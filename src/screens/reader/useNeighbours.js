@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { loadAheadOf, neighbourOf, useReader } from '../../stores/reader';
 import { useReadingQueue } from '../../stores/readingQueue';
 
@@ -12,7 +12,8 @@ export function useNeighbours(post, { focused, onStep, onClose }) {
   }
 
   useEffect(() => loadAheadOf(post.id), [post.id]);
-  useEffect(() => {
+  // Before it is painted, or a key pressed at once would be lost.
+  useLayoutEffect(() => {
     if (!focused) return undefined;
     const front = { post, step, close: onClose };
     useReader.setState({ front, lastPostId: post.id });
