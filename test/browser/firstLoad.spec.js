@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser.js';
-import { builtScripts, scriptText } from '../support/firstLoad.js';
+import { builtScripts, scriptText, totalKilobytes } from '../support/firstLoad.js';
 
 // A string from each library that survives minifying.
 const HEAVY_LIBRARIES = {
@@ -17,6 +17,10 @@ test('heavy libraries load on first use, and phone-only ones never', () => {
     expect(found, library).toEqual({ first: false, later: true });
   }
   expect(/__workletHash|RNGestureHandlerModule/.test(firstText + laterText)).toBe(false);
+});
+
+test('the first load is under 500 KB gzipped', () => {
+  expect(totalKilobytes(builtScripts().first)).toBeLessThan(500);
 });
 
 test('a first visit asks nothing of any other host', async ({ page, relay, relayNetwork }) => {

@@ -1,17 +1,9 @@
 import { addressKey } from '../../formats/address.js';
 import { cleanHtml } from '../../formats/html/cleanHtml.js';
+import { excerptOf } from '../../formats/text/excerpt.js';
 import { readingMinutes } from './readingTime.js';
 
 const EXCERPT_LENGTH = 280;
-const LONGEST_WORD = 20;
-
-/** The start of one line of text, cut at a space where there is one near. */
-export function excerptOf(text) {
-  if (text.length <= EXCERPT_LENGTH) return text;
-  const space = text.lastIndexOf(' ', EXCERPT_LENGTH);
-  const splitsPair = text.codePointAt(EXCERPT_LENGTH - 1) > 0xffff;
-  return `${text.slice(0, space >= EXCERPT_LENGTH - LONGEST_WORD ? space : EXCERPT_LENGTH - splitsPair)}…`;
-}
 
 /** A draft as it will be stored, with what cleaning found: `text`, `links`, `likeOf` and `inReplyTo`. */
 export function preparePost(draft, now) {
@@ -43,7 +35,7 @@ export function preparePost(draft, now) {
     links: cleaned.links.concat(draft.extra?.externalUrl ?? [], article?.links ?? []),
     likeOf: cleaned.likeOf,
     inReplyTo: draft.extra?.inReplyTo ? [...draft.extra.inReplyTo, ...cleaned.inReplyTo] : cleaned.inReplyTo,
-    excerpt: excerptOf(cleaned.text || (article?.text ?? '')),
+    excerpt: excerptOf(cleaned.text || (article?.text ?? ''), EXCERPT_LENGTH),
     minutes: readingMinutes(article?.text ?? cleaned.text),
     imageUrl: draft.imageUrl ?? cleaned.imageUrl ?? article?.imageUrl,
     paywalled: Boolean(draft.paywalled),

@@ -1,5 +1,6 @@
 import { resolveAddress } from '../../formats/address.js';
 import { visibleText } from '../../formats/html/visibleText.js';
+import { excerptOf } from '../../formats/text/excerpt.js';
 import { counted, formatDate } from '../../formats/wording.js';
 import { nameOf } from '../reading/citation.js';
 import { comparable, termMatcher } from '../rules/matchTerm.js';
@@ -50,10 +51,7 @@ export function createPaper(app) {
     const prose = (body.articleHtml ?? body.html).match(/<p[ >].*?<\/p>/gs) ?? [];
     // A footnote's number means nothing without its note.
     const text = visibleText(prose.join('').replace(/<sup\b[^>]*><a\b.*?<\/sup>/gs, ''));
-    const opening =
-      text.length > LEAD_LENGTH
-        ? text.slice(0, LEAD_LENGTH).replace(/ \S{0,30}$|[\uD800-\uDBFF]?$/, '…')
-        : text;
+    const opening = excerptOf(text, LEAD_LENGTH);
     return opening.length > story.text.length ? { ...story, text: opening } : story;
   }
 
