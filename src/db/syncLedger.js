@@ -109,8 +109,10 @@ export const hasUnsent = async (db) =>
 
 /** A record that changes again while it is being written goes back to CHANGED, and so is not lost. */
 export const claim = (holder, limit) => [
+  // Written with IN, this has the browser's SQLite read the whole ledger.
   `UPDATE sync_ledger SET holder = ${WRITING}
-   WHERE (tableName, id) IN (SELECT tableName, id FROM sync_ledger WHERE holder = ? LIMIT ?) RETURNING tableName, id`,
+   FROM (SELECT tableName AS dueTable, id AS dueId FROM sync_ledger WHERE holder = ? LIMIT ?)
+   WHERE tableName = dueTable AND id = dueId RETURNING tableName, id`,
   [holder, limit],
 ];
 
