@@ -1,7 +1,8 @@
 import punycode from 'punycode/punycode.js';
 
 // The URL class is slow on a phone. These patterns match only what it would return unchanged.
-const PLAIN_HOST = String.raw`(?:(?!xn--)[a-z0-9-]+\.)*(?!xn--)[a-z][a-z0-9-]*|127\.0\.0\.1`;
+const OCTET = String.raw`(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)`;
+const PLAIN_HOST = String.raw`(?:(?!xn--)[a-z0-9-]+\.)*(?!xn--)[a-z][a-z0-9-]*|(?:${OCTET}\.){3}${OCTET}`;
 const PLAIN_PORT = String.raw`:[1-5]\d{4}|:[1-9]\d{3}`;
 const PLAIN_PATH = String.raw`(?:\/(?!\.|%2[eE])[\w.~!$&'()*+,;=:@%-]*)+`;
 const PLAIN_ENDING = String.raw`(?:\?[\w.~!$&()*+,;=:@%/?-]*)?(?:#[\w.~!$&'()*+,;=:@%/?-]*)?`;

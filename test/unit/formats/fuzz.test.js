@@ -60,6 +60,10 @@ test('the quick way to resolve an address agrees with the URL class', () => {
     '-',
     'xn--',
     '127.0.0.1',
+    'http://10.0.255.',
+    '0',
+    '25',
+    '6',
   ];
   const bases = fc.constantFrom(
     undefined,
