@@ -1,10 +1,12 @@
+import debounce from 'lodash/debounce.js';
 import throttle from 'lodash/throttle.js';
 import { createGroupWriter } from './groupWriter.js';
 import { alsoChanges } from './schema/index.js';
 import { explainedIfFull } from './storageFull.js';
 
 const WRITTEN_TABLE = /\b(?:INSERT(?: OR \w+)? INTO|DELETE FROM|(?<!DO )UPDATE(?: OR \w+)?)\s+"?(\w+)/i;
-const BULK_ANNOUNCE_MS = 500;
+const BULK_ANNOUNCE_MS = 1000;
+const IDLE_MS = 3000;
 
 /**
  * One connection, used in turns. A statement is `[sql, params]`.
@@ -53,6 +55,11 @@ export function createDatabase(driver) {
     }
   }
 
+  const script = (sql) => inTurn(() => driver.script(sql));
+
+  // Copying the log back holds up every read, so it waits for a lull. If it fails, the log just stays.
+  const emptyLogWhenIdle = debounce(() => script('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {}), IDLE_MS);
+
   async function atomically(work, tell = announce) {
     const written = new Set();
     const execute = (statements) => {
@@ -69,6 +76,7 @@ export function createDatabase(driver) {
       }
     });
     for (const table of tablesChangedBy(written)) unannounced.add(table);
+    emptyLogWhenIdle();
     tell();
     return result;
   }
@@ -86,7 +94,7 @@ export function createDatabase(driver) {
 
     write: (statements) => write(statements),
 
-    /** For a run of bulk writes. Subscribers hear of them twice a second, and at `announce`, which ends the run. */
+    /** For a run of bulk writes. Subscribers hear of them once a second, and at `announce`, which ends the run. */
     writeTogether: createGroupWriter((statements) => write(statements, announceSoon)),
     announce() {
       announceSoon.cancel();
@@ -113,9 +121,12 @@ export function createDatabase(driver) {
     },
 
     /** For the few statements, such as VACUUM, that no transaction may hold. */
-    script: (sql) => inTurn(() => driver.script(sql)),
+    script,
 
-    close: () => inTurn(() => driver.close()),
+    async close() {
+      await inTurn(() => driver.close());
+      emptyLogWhenIdle.cancel();
+    },
   };
 }
 

@@ -5,8 +5,8 @@ export const CONNECTION_PRAGMAS = [
   // With a write-ahead log, NORMAL survives a killed app whole, and a power cut costs only the last commits.
   'journal_mode = WAL',
   'synchronous = NORMAL',
-  // A refresh rewrites the same index pages many times; a longer log copies each back once.
-  'wal_autocheckpoint = 5000',
+  // The log is emptied in a lull (see src/db/database.js). This caps it, at 96 MB, for writing that has none.
+  'wal_autocheckpoint = 12000',
   'journal_size_limit = 8388608',
   'cache_size = -16384',
   'temp_store = MEMORY',

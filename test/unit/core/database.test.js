@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { openSqlite } from '../../../node/sqlite.js';
 import { openSqliteThread } from '../../../node/sqliteThread.js';
 import { createDatabase } from '../../../src/db/database.js';
@@ -40,4 +44,16 @@ test('on its own thread, writes that share a commit still fail alone', async (t)
     [undefined, 'SQLITE_CONSTRAINT_UNIQUE', undefined],
   );
   assert.deepEqual(await db.all('SELECT n FROM numbers ORDER BY n'), [{ n: 1 }, { n: 2 }]);
+});
+
+test('the log is copied into the database once writing stops', { timeout: 60_000 }, async (t) => {
+  const folder = mkdtempSync(join(tmpdir(), 'reader-test-'));
+  const db = await numbersTable(t, openSqlite(join(folder, 'a.db')));
+  t.after(() => rmSync(folder, { recursive: true }));
+  const logSize = () => statSync(join(folder, 'a.db-wal')).size;
+
+  await db.write([add(1)]);
+  assert.ok(logSize() > 0);
+  while (logSize() > 0) await sleep(100);
+  assert.deepEqual(await db.all('SELECT n FROM numbers'), [{ n: 1 }]);
 });
