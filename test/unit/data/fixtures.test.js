@@ -6,6 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import { createFiles } from '../../../node/files.js';
 import { openSqlite } from '../../../node/sqlite.js';
 import { ROOT } from '../../../scripts/support/project.js';
+import { DATABASE_VERSION } from '../../../src/db/migrations.js';
 import { restoreText } from '../../support/data/contents.js';
 import { PASSAGE, PHOTO, postTitled } from '../../support/data/sampleLife.js';
 import { syncAll, syncingApp, temporaryFolder } from '../../support/data/syncingApps.js';
@@ -13,6 +14,7 @@ import { atEachKill, onDevice } from '../../support/kills.js';
 import { testApp, titles } from '../../support/testApp.js';
 
 const RELEASES = join(ROOT, 'test/fixtures/releases');
+const USER_VERSION_OFFSET = 60;
 
 async function assertHoldsWhatSyncs(app) {
   const [people, ...otherFolders] = (await app.folders.tree()).folders;
@@ -47,19 +49,22 @@ async function assertHoldsEverything(app) {
 for (const release of readdirSync(RELEASES)) {
   const fixture = (name) => join(RELEASES, release, name);
 
+  const database = gunzipSync(readFileSync(fixture('database.sqlite.gz')));
+
   function releasedDevice(t) {
     const folder = temporaryFolder(t);
-    writeFileSync(join(folder, 'reader.db'), gunzipSync(readFileSync(fixture('database.sqlite.gz'))));
+    writeFileSync(join(folder, 'reader.db'), database);
     cpSync(fixture('files'), join(folder, 'files'), { recursive: true });
     return folder;
   }
 
-  test(`the database of release ${release} loses nothing if its migration is killed`, (t) =>
-    atEachKill(async (run) => {
-      const folder = releasedDevice(t);
-      await run(folder, 'migrate');
-      await onDevice(folder, assertHoldsEverything);
-    }));
+  if (database.readUInt32BE(USER_VERSION_OFFSET) < DATABASE_VERSION)
+    test(`the database of release ${release} loses nothing if its migration is killed`, (t) =>
+      atEachKill(async (run) => {
+        const folder = releasedDevice(t);
+        await run(folder, 'migrate');
+        await onDevice(folder, assertHoldsEverything);
+      }));
 
   test(`the database of release ${release} opens`, async (t) => {
     const folder = releasedDevice(t);
