@@ -42,7 +42,7 @@ export function PostList({ scope, most, ...props }) {
 /** For a screen that brings its own `list` from usePostList, and perhaps `rows` with more than its posts. */
 export function PostListView({
   ref,
-  list: { posts, loading, error, newCount, controls },
+  list: { posts, loading, error, newCount, following, controls },
   rows = posts,
   ...props
 }) {
@@ -147,8 +147,8 @@ export function PostListView({
         onScrollToIndexFailed={() => {}}
         // The browser build would also dismiss it when typing scrolls the list.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        // Arriving posts replace every card that is drawn, in one go.
-        windowSize={refreshingByHand ? 3 : 9}
+        // Arriving posts replace every card that is drawn, in one go, so none is drawn ahead.
+        windowSize={following ? 1 : 9}
         maxToRenderPerBatch={5}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}

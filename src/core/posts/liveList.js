@@ -4,7 +4,14 @@ import { coalesce } from '../coalesce.js';
 const PAGE = 30;
 const TABLES = ['items', 'source_status'];
 
-export const EMPTY_LIST = { posts: [], loading: true, error: null, hasMore: false, newCount: 0 };
+export const EMPTY_LIST = {
+  posts: [],
+  loading: true,
+  error: null,
+  hasMore: false,
+  newCount: 0,
+  following: false,
+};
 
 /**
  * A list of posts that keeps up with the database without moving under the reader. With `holdsNew`, posts that
@@ -15,7 +22,6 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
   let size = most ?? PAGE;
   let upTo;
   let startsAfresh = true;
-  let following = false;
   let wantsMore = false;
   let stale = true;
 
@@ -27,7 +33,7 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
   }
 
   async function reload() {
-    const afresh = startsAfresh || following;
+    const afresh = startsAfresh || state.following;
     startsAfresh = false;
     if (holdsNew && (afresh || state.posts.length === 0)) upTo = await app.posts.latestSeq();
     const [page, newCount] = await Promise.all([
@@ -76,6 +82,10 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
     return update();
   }
 
+  function follow(following) {
+    if (following !== state.following) onChange((state = { ...state, following }));
+  }
+
   return {
     /** Returns the way to stop. */
     start() {
@@ -93,10 +103,10 @@ export function createLiveList(app, scope, { holdsNew = false, most, onChange })
     },
     heldScope: held,
     /** While on, new posts show as they arrive, and read ones leave an unread list. */
-    follow: (on) => (following = on),
+    follow,
     async finishFollowing() {
-      if (following) await changed();
-      following = false;
+      if (state.following) await changed();
+      follow(false);
     },
   };
 }

@@ -44,8 +44,6 @@ export function attachRefresh(app) {
   }
 
   async function refreshAll(sources) {
-    // On a timer, so that the requests leave first.
-    setTimeout(loadReaders);
     const attempts = [];
     for (const source of sources) await breathe(() => attempts.push(attempt(source)));
     const outcomes = await Promise.all(attempts);
@@ -69,9 +67,10 @@ export function attachRefresh(app) {
   /** Refreshes what is due, or by hand everything. Sources that are being fetched already are waited for. */
   async function run({ byHand = false, sourceIds } = {}) {
     const chosen = sourceIds && new Set(sourceIds);
-    const due = (await app.sources.list()).filter(
-      (source) => chosen?.has(source.id) !== false && isDue(source, byHand),
-    );
+    const followed = await app.sources.list();
+    // Even if nothing is due yet, so that a pull finds them ready. On a timer, so that requests leave first.
+    if (followed.length > 0) setTimeout(loadReaders, 0);
+    const due = followed.filter((source) => chosen?.has(source.id) !== false && isDue(source, byHand));
     const waitedFor = due.map((source) => inFlight.get(source.id));
     const sources = due.filter((source) => !inFlight.has(source.id));
     if (sources.length > 0) {

@@ -8,7 +8,7 @@ import { freshUntil, parseResponse, refusalOf, requestFeed } from './fetchFeed.j
 // A few at a time: the first posts then show early, and few parsed feeds are in memory at once.
 const takeParsingTurn = createTurns(16, 5000);
 
-/** Loads the code that reads feeds while the sites are still answering. Whatever needs it reports a failure. */
+/** Loads the code that reads feeds before any has arrived. Whatever needs it reports a failure. */
 export const loadReaders = () =>
   Promise.allSettled([
     import('../../formats/text/decodeText.js'),

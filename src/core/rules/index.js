@@ -21,10 +21,19 @@ export function attachRules(app) {
   const { db, clock, events } = app;
   const inBackground = (work) => work().catch((error) => events.emit('fault', error));
 
+  // Kept in memory, or each feed of a refresh would wait behind the writes of the others to read them.
+  let knownRules = null;
+  db.subscribe(['rules'], () => (knownRules = null));
+  function currentRules() {
+    knownRules ??= stored.selectRules(db).catch((error) => {
+      knownRules = null;
+      throw error;
+    });
+    return knownRules;
+  }
+
   app.posts.addIntakeStep(async (posts, cause) => {
-    const rules = (await stored.selectRules(db)).filter(
-      (rule) => rule.action === 'mute' || NEWS_CAUSES.has(cause),
-    );
+    const rules = (await currentRules()).filter((rule) => rule.action === 'mute' || NEWS_CAUSES.has(cause));
     if (rules.length === 0) return [];
     const texts = posts.map((post) => comparable(`${post.title}. ${post.text}`));
     const matching = (rule) => {
