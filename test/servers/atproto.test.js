@@ -89,7 +89,7 @@ test('the timeline has posts, reposts, quotes, link cards and labels, and search
 });
 
 test('a report reaches the moderators, and a block holds on the server until it is lifted', async (t) => {
-  const { me, friend, timeline, networks } = await signedIn(t);
+  const { app, me, friend, timeline, networks } = await signedIn(t);
   for (const text of ['Buy', 'Buy more']) await friend.create(POST, { text });
   const [newer, older] = await timeline();
 
@@ -105,6 +105,8 @@ test('a report reaches the moderators, and a block holds on the server until it 
   assert.deepEqual((await me.call('app.bsky.feed.getTimeline')).feed, []);
   await networks.unblock(older.author.key);
   assert.deepEqual(await me.list(BLOCK), []);
+  // Unblocking starts a fetch that can beat the server's index, and the next one would join it.
+  await app.jobs.settled();
   assert.deepEqual(textsOf(await timeline()), ['Buy']);
 });
 
