@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import { keptItems } from './schema/index.js';
-import { LIST, list, storable } from './statements.js';
+import { LIST, list, packRows, selectRows, storable } from './statements.js';
 
 /** A post as every list and the reader see it. Select it `FROM ${POST_TABLES}` and map it with `toPost`. */
 export const POST_COLUMNS = `i.*, COALESCE(s.title, t.title, i.siteName) AS sourceTitle, t.avatarUrl,
@@ -47,12 +47,9 @@ const REWRITTEN = ['sourceId', 'guid', 'url', 'urlKey', 'title', 'excerpt', 'aut
 // prettier-ignore
 const WRITTEN = [...REWRITTEN, 'id', 'imageUrl', 'publishedAt', 'firstSeenAt', 'paywalled', 'twinOf', 'twinSourceId'];
 
-// The rows cross as one JSON value: binding each field of each is most of the cost in a browser or on a phone.
-// Each row is made binary first, or reading each of its fields would parse it again.
 const PUT_ITEMS = `
   INSERT INTO items (${WRITTEN.join(', ')}, inFeed)
-  WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-  SELECT ${WRITTEN.map((_, index) => `value ->> ${index}`).join(', ')},
+  ${selectRows(WRITTEN)},
     EXISTS (SELECT 1 FROM sources WHERE id = value ->> ${WRITTEN.indexOf('sourceId')} AND NOT deleted)
   FROM given WHERE TRUE
   ON CONFLICT (id) DO UPDATE SET ${REWRITTEN.map((column) => `${column} = excluded.${column}`).join(', ')},
@@ -76,10 +73,9 @@ const putBodies = (posts, areEdits) => [
 ];
 
 export function putPosts(posts) {
-  const rowOf = (post) => WRITTEN.map((column) => storable(post[column]));
   const items = (undated) => {
     const some = posts.filter((post) => Boolean(post.undated) === undated);
-    return some.length > 0 ? [[PUT_ITEMS, [JSON.stringify(some.map(rowOf)), storable(undated)]]] : [];
+    return some.length > 0 ? [[PUT_ITEMS, [packRows(some, WRITTEN), storable(undated)]]] : [];
   };
   const bodies = (areEdits) => {
     const some = posts.filter((post) => (post.isNew === false) === areEdits);

@@ -4,6 +4,17 @@
 export const LIST = '(SELECT value FROM json_each(?))';
 export const list = (values) => JSON.stringify([...values]);
 
+/**
+ * Inserts any number of rows with one parameter: `INSERT INTO t (columns) ${selectRows(columns)} FROM given`, with
+ * `packRows(records, columns)`. Binding each field of each is most of the cost in a browser or on a phone. Each row is made
+ * binary first, or reading each of its fields would parse it again.
+ */
+export const selectRows = (columns) => `
+  WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+  SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}`;
+export const packRows = (records, columns) =>
+  JSON.stringify(records.map((record) => columns.map((column) => storable(record[column]))));
+
 /** Booleans become 0 or 1, and objects and arrays become JSON. */
 export function storable(value) {
   if (value === undefined || value === null) return null;

@@ -1,4 +1,4 @@
-import { LIST, list } from '../statements.js';
+import { LIST, list, packRows, selectRows } from '../statements.js';
 
 /** `found` maps post ids to their `[links, likeOf, inReplyTo]`. */
 export const putFoundLinks = (found) => [
@@ -25,10 +25,8 @@ const LINK_COLUMNS = ['fromId', 'toKey', 'anchor', 'kind', 'url', 'sourceId', 'b
 export const replaceLinks = (postIds, links) => [
   [`DELETE FROM links WHERE fromId IN ${LIST}`, [list(postIds)]],
   [
-    `INSERT INTO links (${LINK_COLUMNS})
-     WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-     SELECT ${LINK_COLUMNS.map((_, index) => `value ->> ${index}`)} FROM given`,
-    [list(links.map((link) => LINK_COLUMNS.map((column) => link[column])))],
+    `INSERT INTO links (${LINK_COLUMNS}) ${selectRows(LINK_COLUMNS)} FROM given`,
+    [packRows(links, LINK_COLUMNS)],
   ],
   [`DELETE FROM link_queue WHERE itemId IN ${LIST}`, [list(postIds)]],
 ];
